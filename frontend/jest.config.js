@@ -1,0 +1,63 @@
+const path = require('node:path');
+
+const CORE_TESTS = '**/__tests__/{domain,store,i18n,constants}/**/*.test.ts';
+const ALL_TESTS = '**/__tests__/**/*.test.{ts,tsx}';
+// Android repeats only the tests that reach platform code: acceptance checks, native adapters and the entries.
+const PLATFORM_TESTS = '**/__tests__/{acceptance,services,entry}/**/*.test.{ts,tsx}';
+
+// Prefixes of the packages that ship JSX, Flow or only ES modules.
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'color',
+];
+
+// Jest 29 resolves chrono-node's locales, which its export map names by pattern, only through their CommonJS paths.
+const moduleNameMapper = {
+  '^chrono-node/(\\w+)$': path.join(path.dirname(require.resolve('chrono-node')), 'locales/$1'),
+};
+
+function createPlatformProject(displayName, testMatch) {
+  return {
+    displayName,
+    preset: `jest-expo/${displayName}`,
+    testMatch,
+    moduleNameMapper,
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/mockNativeLibraries.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  // The first render of the whole app in a test file also transforms its lazily required modules.
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: [CORE_TESTS],
+      moduleNameMapper,
+      transform: {
+        '\\.ts$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
+    },
+    createPlatformProject('ios', [ALL_TESTS, `!${CORE_TESTS}`]),
+    createPlatformProject('android', [PLATFORM_TESTS]),
+  ],
+};
