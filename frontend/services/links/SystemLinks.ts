@@ -1,0 +1,4 @@
+export interface SystemLinks {
+  openAppSettings(): Promise<void>;
+  openSubscriptionSettings(): Promise<void>;
+}
