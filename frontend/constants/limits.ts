@@ -1,0 +1,19 @@
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_CATEGORY_NAME_LENGTH = 40;
+export const MAX_NOTES_LENGTH = 10_000;
+export const MAX_DOSE_LABEL_LENGTH = 80;
+export const MAX_INSTRUCTIONS_LENGTH = 2_000;
+export const MAX_CHECKLIST_TEXT_LENGTH = 200;
+export const MAX_CHECKLIST_ITEM_COUNT = 1_000;
+export const MAX_DAILY_TIME_COUNT = 12;
+export const MAX_INTERVAL = 365;
+export const MAX_ALERT_COUNT = 3;
+export const MAX_ALERT_OFFSET_MIN = 7 * 24 * 60;
+export const MAX_ALERT_REPEAT_COUNT = 12;
+export const MAX_NOTICE_AMOUNT = 365;
+/** In major units of the currency. */
+export const MAX_AMOUNT = 999_999_999;
+export const MIN_DATE = '1900-01-01';
+export const MAX_DATE = '2199-12-31';
+export const MAX_BACKUP_SIZE_BYTES = 100 * 1024 * 1024;
+export const UNDO_DURATION_MS = 6_000;

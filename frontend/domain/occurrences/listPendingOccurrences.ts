@@ -1,0 +1,95 @@
+import { MIN_DATE } from '../../constants/limits';
+import type { OpenOccurrence, Reminder } from '../records/reminder';
+import { compareByDueAt } from '../recurrence/listOccurrences';
+import { searchForward } from '../recurrence/searchForward';
+import { maxDate, type DateRange } from '../time/dates';
+import { isSameDateTime, toInstant, toLocalDate, toLocalDateTime } from '../time/timeZones';
+import { listSlots, listUnsuspendedSlots, toSingleDayRange } from './listSlots';
+import type { Occurrence, OccurrenceContext, OccurrenceStatus, Slot } from './Occurrence';
+import { createOccurrenceId } from './occurrenceIds';
+import { findOpenOccurrence } from './openOccurrences';
+
+/** Returns the instant after which every slot of `reminder` is an occurrence. */
+export function getTrackingStart(reminder: Reminder): number {
+  return Math.max(reminder.activeFrom, reminder.missedRecordedThrough);
+}
+
+/** Returns null for a slot that is not a pending occurrence. */
+function getPendingStatus(
+  reminder: Reminder,
+  slot: Slot,
+  open: OpenOccurrence | undefined,
+  now: number,
+): OccurrenceStatus | null {
+  if (open?.missAt === undefined && slot.dueAt <= getTrackingStart(reminder)) {
+    return slot.date === toLocalDate(now, reminder.timezone) ? 'earlier' : null;
+  }
+  if (open?.snoozedUntil !== undefined && open.snoozedUntil > now) return 'snoozed';
+  return slot.dueAt <= now ? 'overdue' : 'upcoming';
+}
+
+function toPinnedSlot(reminder: Reminder, { date, time }: OpenOccurrence): Slot {
+  const slot = listUnsuspendedSlots(reminder, toSingleDayRange(date)).find((candidate) => candidate.time === time);
+  return slot ?? { date, time, dueAt: toInstant({ date, time }, reminder.timezone) };
+}
+
+function listCandidateSlots(reminder: Reminder, range: DateRange): Slot[] {
+  const fromDate = maxDate(range.fromDate, toLocalDate(getTrackingStart(reminder), reminder.timezone));
+  const slots = listSlots(reminder, { fromDate, toDate: range.toDate });
+  if (reminder.openOccurrences.length === 0) return slots;
+
+  const pinnedSlots = reminder.openOccurrences
+    .filter((open) => open.missAt !== undefined && open.date >= range.fromDate && open.date <= range.toDate)
+    .filter((open) => !slots.some((slot) => isSameDateTime(slot, open)))
+    .map((open) => toPinnedSlot(reminder, open));
+  return [...pinnedSlots, ...slots].sort(compareByDueAt);
+}
+
+/** Lists the unfinished occurrences whose date, in the reminder's zone, is within `range`, in order of `dueAt`. */
+export function listPendingOccurrences(reminder: Reminder, range: DateRange, context: OccurrenceContext): Occurrence[] {
+  const occurrences: Occurrence[] = [];
+  for (const slot of listCandidateSlots(reminder, range)) {
+    const open = findOpenOccurrence(reminder, slot);
+    const status = getPendingStatus(reminder, slot, open, context.now);
+    if (status === null) continue;
+    const id = createOccurrenceId(reminder.id, slot);
+    if (context.history.getRow(id)) continue;
+
+    const local = toLocalDateTime(slot.dueAt, context.timeZone);
+    occurrences.push({
+      id,
+      reminderId: reminder.id,
+      date: slot.date,
+      time: slot.time,
+      dueAt: slot.dueAt,
+      movedFrom: slot.movedFrom,
+      renewsOn: slot.renewsOn,
+      isWarranty: slot.isWarranty,
+      status,
+      title: reminder.title,
+      doseLabel: reminder.health?.doseLabel,
+      localDate: local.date,
+      localTime: local.time,
+      snoozedUntil: status === 'snoozed' ? open?.snoozedUntil : undefined,
+      checkedItemIds: open?.checkedItemIds,
+    });
+  }
+  return occurrences;
+}
+
+/** Lists the overdue and snoozed occurrences that fell due at or before `instant`, and upcoming ones up to it. */
+export function listPendingThrough(reminder: Reminder, instant: number, context: OccurrenceContext): Occurrence[] {
+  const range = { fromDate: MIN_DATE, toDate: toLocalDate(instant, reminder.timezone) };
+  return listPendingOccurrences(reminder, range, context).filter(
+    ({ status, dueAt }) => status !== 'earlier' && dueAt <= instant,
+  );
+}
+
+/** Lists the first `count` occurrences that await an action, overdue ones included, at any distance. */
+export function listNextOccurrences(reminder: Reminder, count: number, context: OccurrenceContext): Occurrence[] {
+  return searchForward(toLocalDate(context.now, reminder.timezone), count, ({ toDate }) =>
+    listPendingOccurrences(reminder, { fromDate: MIN_DATE, toDate }, context).filter(
+      ({ status }) => status !== 'earlier',
+    ),
+  ).slice(0, count);
+}

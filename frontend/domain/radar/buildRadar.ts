@@ -1,0 +1,62 @@
+import { compareByLocalTime, findOccurrence, listOccurrencesInRange } from '../occurrences/findOccurrences';
+import { listPendingThrough } from '../occurrences/listPendingOccurrences';
+import type { Occurrence, OccurrenceContext } from '../occurrences/Occurrence';
+import type { RemindersById } from '../records/reminder';
+import { addDays, HOUR_MS } from '../time/dates';
+import { toLocalDate } from '../time/timeZones';
+
+export const UPCOMING_DAY_COUNT = 7;
+
+/** For this long after its due time, an occurrence comes before the next upcoming one in the hero. */
+const DUE_NOW_MS = 2 * HOUR_MS;
+
+export interface Radar {
+  /** What to do now. It also stays in its group. */
+  hero: Occurrence | undefined;
+  /** Holds the oldest unresolved missed occurrence of each reminder; `unresolvedMissedIds` gives their count. */
+  overdue: Occurrence[];
+  today: Occurrence[];
+  upcoming: Occurrence[];
+}
+
+function findSoonest(occurrences: Occurrence[]): Occurrence | undefined {
+  const getNextAt = ({ dueAt, snoozedUntil }: Occurrence): number => Math.max(dueAt, snoozedUntil ?? dueAt);
+  return occurrences.reduce<Occurrence | undefined>(
+    (soonest, occurrence) => (!soonest || getNextAt(occurrence) < getNextAt(soonest) ? occurrence : soonest),
+    undefined,
+  );
+}
+
+function findHero({ overdue, today, upcoming }: Omit<Radar, 'hero'>, now: number): Occurrence | undefined {
+  const isAhead = ({ status }: Occurrence): boolean => status === 'upcoming' || status === 'snoozed';
+  return (
+    overdue.find(({ status, dueAt }) => status === 'overdue' && now - dueAt < DUE_NOW_MS) ??
+    findSoonest([...overdue, ...today].filter(isAhead)) ??
+    overdue[overdue.length - 1] ??
+    findSoonest(upcoming.filter(isAhead))
+  );
+}
+
+export function buildRadar(reminders: RemindersById, context: OccurrenceContext): Radar {
+  const todayDate = toLocalDate(context.now, context.timeZone);
+  const overdue: Occurrence[] = [];
+  for (const reminder of Object.values(reminders)) {
+    const oldestMissedId = reminder.unresolvedMissedIds[0];
+    const oldestMissed = oldestMissedId && findOccurrence(reminder, oldestMissedId, context);
+    if (oldestMissed) overdue.push(oldestMissed);
+    const due = listPendingThrough(reminder, context.now, context);
+    overdue.push(...due.filter(({ status, localDate }) => status === 'overdue' || localDate < todayDate));
+  }
+
+  const overdueIds = new Set(overdue.map(({ id }) => id));
+  const range = { fromDate: todayDate, toDate: addDays(todayDate, UPCOMING_DAY_COUNT) };
+  const others = listOccurrencesInRange(reminders, range, context)
+    .filter(({ id }) => !overdueIds.has(id))
+    .sort(compareByLocalTime);
+  const groups = {
+    overdue: overdue.sort(compareByLocalTime),
+    today: others.filter(({ localDate }) => localDate === todayDate),
+    upcoming: others.filter(({ localDate }) => localDate > todayDate),
+  };
+  return { ...groups, hero: findHero(groups, context.now) };
+}

@@ -1,0 +1,20 @@
+import type { Billing } from './billing/Billing';
+import type { Device } from './device/Device';
+import type { Files } from './files/Files';
+import type { Haptics } from './haptics/Haptics';
+import type { SystemLinks } from './links/SystemLinks';
+import type { Notifier } from './notifier/Notifier';
+import type { SnapshotFile } from './snapshot/SnapshotFile';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+/** Everything outside the app's own code. An entry builds this object and hands it to `App`. */
+export interface Services {
+  storage: KeyValueStorage;
+  snapshotFile: SnapshotFile;
+  notifier: Notifier;
+  device: Device;
+  haptics: Haptics;
+  links: SystemLinks;
+  files: Files;
+  billing: Billing;
+}
