@@ -27,7 +27,11 @@ function createPlatformProject(displayName, testMatch) {
     displayName,
     preset: `jest-expo/${displayName}`,
     testMatch,
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro takes this source too. The worklets plugin does not recognize the gesture callbacks of the CommonJS build.
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/mockNativeLibraries.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
