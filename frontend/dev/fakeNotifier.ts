@@ -24,6 +24,7 @@ export interface FakeNotifierState {
   /** The user's answer to the next system prompt. */
   promptAnswer: NotificationPermission;
   schedulingFails: boolean;
+  dropsAlertsWhenUnused: boolean;
   labels: NotifierLabels | null;
   /** Sorted by `fireAt`. */
   pending: PendingNotification[];
@@ -48,6 +49,7 @@ export interface FakeNotifier extends Notifier, Observable<FakeNotifierState> {
   setPermission(permission: NotificationPermission): void;
   setPromptAnswer(promptAnswer: NotificationPermission): void;
   setSchedulingFails(schedulingFails: boolean): void;
+  setDropsAlertsWhenUnused(dropsAlertsWhenUnused: boolean): void;
   /** Runs on every change of the fake device. With a running clock, also call it periodically. */
   deliverDueNotifications(): void;
   /** Taps an action of a displayed or pending notification. As on Android, only `open` dismisses it. */
@@ -74,6 +76,7 @@ export function createFakeNotifier({
       permission,
       promptAnswer: 'granted',
       schedulingFails: false,
+      dropsAlertsWhenUnused: false,
       labels: null,
       pending: [],
       displayed: [],
@@ -116,6 +119,9 @@ export function createFakeNotifier({
   device.subscribe(deliverDueNotifications);
 
   return {
+    get dropsAlertsWhenUnused() {
+      return getState().dropsAlertsWhenUnused;
+    },
     async configure(labels) {
       calls.push({ method: 'configure' });
       update({ labels });
@@ -178,6 +184,7 @@ export function createFakeNotifier({
     setPermission: (nextPermission) => update({ permission: nextPermission }),
     setPromptAnswer: (promptAnswer) => update({ promptAnswer }),
     setSchedulingFails: (schedulingFails) => update({ schedulingFails }),
+    setDropsAlertsWhenUnused: (dropsAlertsWhenUnused) => update({ dropsAlertsWhenUnused }),
     deliverDueNotifications,
     tapNotification(id, type) {
       const { displayed, pending } = getState();

@@ -30,6 +30,8 @@ export interface NotifierLabels {
 }
 
 export interface Notifier {
+  /** True on Android, which stops the alarms of an app that is unused for months. */
+  readonly dropsAlertsWhenUnused: boolean;
   /** Registers the Android channel and the action buttons. Call it before a prompt and after a language change. */
   configure(labels: NotifierLabels): Promise<void>;
   getPermission(): Promise<NotificationPermission>;

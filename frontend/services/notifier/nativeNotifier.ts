@@ -112,6 +112,7 @@ export function createNativeNotifier(): Notifier {
   });
 
   return {
+    dropsAlertsWhenUnused: Platform.OS === 'android',
     configure,
     getPermission: async () => resolvePermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () =>
