@@ -1,0 +1,104 @@
+import { getTermIndex, MIN_FUZZY_LENGTH, PREFIX_LENGTH, type Term, type TermIndex } from './termIndex';
+import type { TermKind } from './terms/TermLists';
+
+export interface TermMatch {
+  key: string;
+  kind: TermKind;
+  tokenIndex: number;
+  tokenCount: number;
+}
+
+/** Shorter terms do not match across a stray space, or "the rapid" would contain the stem "therapi". */
+const MIN_SPLIT_WORD_LENGTH = 6;
+const MIN_SPLIT_STEM_LENGTH = 9;
+const MIN_PLURAL_LENGTH = 4;
+const MIN_SUFFIX_LENGTH = 4;
+const MAX_SUFFIX_LENGTH = 11;
+const MIN_LENGTH_BEFORE_SUFFIX = 2;
+
+function isPluralOf(text: string, key: string): boolean {
+  const ending = text.slice(key.length);
+  return key.length >= MIN_PLURAL_LENGTH && (ending === 's' || ending === 'es');
+}
+
+/** The longest term that `joinedText`, made of `tokenCount` tokens, spells by reaching into its last token. */
+function findTermEndingInLastToken(
+  index: TermIndex,
+  joinedText: string,
+  lastTokenOffset: number,
+  tokenCount: number,
+  maxKeyLength: number,
+): Term | undefined {
+  for (let length = Math.min(joinedText.length, maxKeyLength); length > lastTokenOffset; length -= 1) {
+    const term = index.termsByKey.get(joinedText.slice(0, length));
+    if (!term) continue;
+    const isEndingValid = term.isStem || length === joinedText.length || isPluralOf(joinedText, term.key);
+    const isSpacingValid =
+      tokenCount === term.wordCount || length >= (term.isStem ? MIN_SPLIT_STEM_LENGTH : MIN_SPLIT_WORD_LENGTH);
+    if (isEndingValid && isSpacingValid) return term;
+  }
+  return undefined;
+}
+
+/** Tokens are joined before the lookup, so words that OCR split or merged still match. */
+function findLongestTerm(index: TermIndex, tokens: string[], tokenIndex: number): TermMatch | undefined {
+  let match: TermMatch | undefined;
+  let joinedText = '';
+  for (let tokenCount = 1; tokenIndex + tokenCount <= tokens.length; tokenCount += 1) {
+    const lastTokenOffset = joinedText.length;
+    joinedText += tokens[tokenIndex + tokenCount - 1];
+    const maxKeyLength =
+      joinedText.length < PREFIX_LENGTH
+        ? PREFIX_LENGTH
+        : (index.maxKeyLengthByPrefix.get(joinedText.slice(0, PREFIX_LENGTH)) ?? 0);
+    const term = findTermEndingInLastToken(index, joinedText, lastTokenOffset, tokenCount, maxKeyLength);
+    if (term) match = { key: term.key, kind: term.kind, tokenIndex, tokenCount };
+    if (joinedText.length >= maxKeyLength) break;
+  }
+  return match;
+}
+
+function hasClinicalSuffix(index: TermIndex, token: string): boolean {
+  const maxLength = Math.min(MAX_SUFFIX_LENGTH, token.length - MIN_LENGTH_BEFORE_SUFFIX);
+  for (let length = MIN_SUFFIX_LENGTH; length <= maxLength; length += 1) {
+    if (index.clinicalSuffixes.has(token.slice(-length))) return true;
+  }
+  return false;
+}
+
+/** True when one substituted, inserted or deleted character separates `token` from `term`. */
+function isOneEditAway(token: string, { key, isStem }: Term): boolean {
+  if (!isStem && Math.abs(token.length - key.length) > 1) return false;
+  let offset = 0;
+  while (offset < key.length && token[offset] === key[offset]) offset += 1;
+  const hasTail = (tokenOffset: number, keyOffset: number): boolean =>
+    isStem ? token.startsWith(key.slice(keyOffset), tokenOffset) : token.slice(tokenOffset) === key.slice(keyOffset);
+  return hasTail(offset + 1, offset + 1) || hasTail(offset + 1, offset) || hasTail(offset, offset + 1);
+}
+
+/** Matches a word that is in no list: a drug or procedure by its suffix, or a listed word with one misread character. */
+function matchUnlistedWord(index: TermIndex, token: string, tokenIndex: number): TermMatch | undefined {
+  if (hasClinicalSuffix(index, token)) return { key: token, kind: 'clinical', tokenIndex, tokenCount: 1 };
+  if (token.length < MIN_FUZZY_LENGTH) return undefined;
+  for (const fragment of [token.slice(0, PREFIX_LENGTH), token.slice(PREFIX_LENGTH, MIN_FUZZY_LENGTH)]) {
+    const term = index.longWordsByFragment.get(fragment)?.find((candidate) => isOneEditAway(token, candidate));
+    // The token may be a correctly read, unrelated word, so the match counts one kind lower.
+    if (term)
+      return { key: term.key, kind: term.kind === 'clinical' ? 'ambiguous' : 'weak', tokenIndex, tokenCount: 1 };
+  }
+  return undefined;
+}
+
+/** Lists the terms in `tokens` (from `tokenizeText`) in order, without overlaps. Linear in the number of tokens. */
+export function findTerms(tokens: string[]): TermMatch[] {
+  const index = getTermIndex();
+  const matches: TermMatch[] = [];
+  let tokenIndex = 0;
+  while (tokenIndex < tokens.length) {
+    const match =
+      findLongestTerm(index, tokens, tokenIndex) ?? matchUnlistedWord(index, tokens[tokenIndex] ?? '', tokenIndex);
+    if (match) matches.push(match);
+    tokenIndex += match?.tokenCount ?? 1;
+  }
+  return matches;
+}

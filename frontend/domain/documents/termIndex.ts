@@ -1,0 +1,90 @@
+import { foldText } from '../text/foldText';
+import { ENGLISH_TERMS } from './terms/english';
+import { FRENCH_TERMS } from './terms/french';
+import { CLINICAL_SUFFIXES, INTERNATIONAL_TERMS } from './terms/international';
+import { SPANISH_TERMS } from './terms/spanish';
+import type { TermKind } from './terms/TermLists';
+import { mergeConfusableCharacters } from './tokenizeText';
+
+export interface Term {
+  /** The term's tokens, joined without separators. */
+  key: string;
+  kind: TermKind;
+  wordCount: number;
+  /** True when the term matches with any ending. */
+  isStem: boolean;
+}
+
+export interface TermIndex {
+  termsByKey: Map<string, Term>;
+  /** The first `PREFIX_LENGTH` characters of each key, mapped to the length of the longest key that starts with them. */
+  maxKeyLengthByPrefix: Map<string, number>;
+  /** Long medical words by their first and by their second `PREFIX_LENGTH` characters; one misread leaves either intact. */
+  longWordsByFragment: Map<string, Term[]>;
+  clinicalSuffixes: Set<string>;
+}
+
+export const PREFIX_LENGTH = 4;
+export const MIN_FUZZY_LENGTH = 2 * PREFIX_LENGTH;
+
+/** When two languages list the same word, the later kind wins. */
+const KINDS_BY_PRECEDENCE: TermKind[] = ['neutral', 'ordinary', 'weak', 'ambiguous', 'clinical'];
+
+function splitTermList(list: string): string[] {
+  return mergeConfusableCharacters(foldText(list)).replace(/['-]/g, '_').trim().split(/,\s*/).filter(Boolean);
+}
+
+/** Expands "a/b c" to "a_c" and "b_c". */
+function expandAlternatives(entry: string): string[] {
+  if (!entry.includes(' ')) return entry.split('/');
+  return entry
+    .split(/\s+/)
+    .map((word) => word.split('/'))
+    .reduce((phrases, alternatives) => phrases.flatMap((phrase) => alternatives.map((word) => `${phrase}_${word}`)));
+}
+
+function parseTerm(phrase: string, kind: TermKind): Term {
+  const isStem = phrase.endsWith('*');
+  const words = (isStem ? phrase.slice(0, -1) : phrase).split('_');
+  return { key: words.join(''), kind, wordCount: words.length, isStem };
+}
+
+function addTerm(index: TermIndex, term: Term): void {
+  const { key, kind } = term;
+  const prefix = key.slice(0, PREFIX_LENGTH);
+  index.termsByKey.set(key, term);
+  index.maxKeyLengthByPrefix.set(prefix, Math.max(key.length, index.maxKeyLengthByPrefix.get(prefix) ?? 0));
+
+  if (term.wordCount > 1 || key.length < MIN_FUZZY_LENGTH || (kind !== 'clinical' && kind !== 'ambiguous')) return;
+  for (const fragment of [prefix, key.slice(PREFIX_LENGTH, MIN_FUZZY_LENGTH)]) {
+    const terms = index.longWordsByFragment.get(fragment);
+    if (terms) terms.push(term);
+    else index.longWordsByFragment.set(fragment, [term]);
+  }
+}
+
+function buildTermIndex(): TermIndex {
+  const suffixes = splitTermList(CLINICAL_SUFFIXES);
+  const index: TermIndex = {
+    termsByKey: new Map(),
+    maxKeyLengthByPrefix: new Map(),
+    longWordsByFragment: new Map(),
+    clinicalSuffixes: new Set(suffixes.flatMap((suffix) => ['', 'e', 'a', 'o'].map((ending) => suffix + ending))),
+  };
+  for (const kind of KINDS_BY_PRECEDENCE) {
+    for (const lists of [INTERNATIONAL_TERMS, ENGLISH_TERMS, FRENCH_TERMS, SPANISH_TERMS]) {
+      for (const phrase of splitTermList(lists[kind]).flatMap(expandAlternatives)) {
+        addTerm(index, parseTerm(phrase, kind));
+      }
+    }
+  }
+  return index;
+}
+
+let cachedIndex: TermIndex | undefined;
+
+/** The terms of all languages. Built on first use, to keep it off the start-up path. */
+export function getTermIndex(): TermIndex {
+  cachedIndex ??= buildTermIndex();
+  return cachedIndex;
+}

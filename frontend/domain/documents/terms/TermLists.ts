@@ -1,0 +1,15 @@
+/**
+ * - `clinical`: occurs almost only in medical documents. One is enough to block.
+ * - `ambiguous`: usually medical, but other trades borrow it ("clinic", "prescription").
+ * - `weak`: frequent in medical documents and common elsewhere ("treatment", "tablet").
+ * - `ordinary`: names a subject that medical documents are not about ("gearbox", "tenancy").
+ * - `neutral`: frequent words, which show that the text is in a supported language, and plainly non-medical phrases. The
+ *   longest match wins, so "délai de prescription" hides "prescription".
+ */
+export type TermKind = 'clinical' | 'ambiguous' | 'weak' | 'ordinary' | 'neutral';
+
+/**
+ * Comma-separated terms of each kind. Case and accents are ignored, and the last word also matches its plural.
+ * `a/b c` is "a c" or "b c", `_` joins the words of one alternative, `#` is any number and a final `*` is any ending.
+ */
+export type TermLists = Record<TermKind, string>;
