@@ -1,6 +1,5 @@
-export type ThemeFamily = 'green' | 'pink' | 'blue' | 'lavender' | 'peach';
-export type ThemeMode = 'light' | 'dark';
-export type ThemeId = `${ThemeFamily}-${ThemeMode}`;
+import type { CategoryColor } from '../domain/records/category';
+import type { ThemeId, ThemeMode } from '../domain/records/settings';
 
 export interface Palette {
   background: string;
@@ -232,7 +231,7 @@ export const PALETTES: Record<ThemeId, Palette> = {
   },
 };
 
-export const CATEGORY_PALETTE = {
+export const CATEGORY_PALETTE: Record<CategoryColor, Record<ThemeMode, string>> = {
   teal: { light: '#0B6E75', dark: '#7ED4DA' },
   amber: { light: '#8A5A00', dark: '#F2C063' },
   indigo: { light: '#3D5FB0', dark: '#A9C1FF' },
@@ -241,6 +240,4 @@ export const CATEGORY_PALETTE = {
   magenta: { light: '#A8336B', dark: '#FFA9CC' },
   green: { light: '#2F6F2A', dark: '#9CD894' },
   slate: { light: '#52606D', dark: '#BCC8D4' },
-} satisfies Record<string, Record<ThemeMode, string>>;
-
-export type CategoryColorKey = keyof typeof CATEGORY_PALETTE;
+};

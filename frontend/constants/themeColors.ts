@@ -1,11 +1,6 @@
-import {
-  CATEGORY_PALETTE,
-  PALETTES,
-  type CategoryColorKey,
-  type Palette,
-  type ThemeId,
-  type ThemeMode,
-} from './palettes';
+import type { CategoryColor } from '../domain/records/category';
+import { splitThemeId, type ThemeFamily, type ThemeId, type ThemeMode } from '../domain/records/settings';
+import { CATEGORY_PALETTE, PALETTES, type Palette } from './palettes';
 
 /** A palette with the roles that derive from it. */
 export interface ThemeColors extends Palette {
@@ -52,14 +47,10 @@ export function applyOpacity(color: string, opacity: number): string {
   );
 }
 
-export function getThemeMode(themeId: ThemeId): ThemeMode {
-  return themeId.endsWith('-dark') ? 'dark' : 'light';
-}
-
-function getHeroOverlay(themeId: ThemeId): string {
-  if (themeId.startsWith('green')) return applyOpacity('#FFFFFF', 0.1);
+function getHeroOverlay(family: ThemeFamily): string {
+  if (family === 'green') return applyOpacity('#FFFFFF', 0.1);
   // Lightening the pink gradient would take its white text below 4.5:1.
-  if (themeId.startsWith('pink')) return applyOpacity('#000000', 0.18);
+  if (family === 'pink') return applyOpacity('#000000', 0.18);
   return applyOpacity('#FFFFFF', 0.42);
 }
 
@@ -71,14 +62,14 @@ function getActionGradient(palette: Palette, mode: ThemeMode): [string, string] 
 
 export function createThemeColors(themeId: ThemeId): ThemeColors {
   const palette = PALETTES[themeId];
-  const mode = getThemeMode(themeId);
-  const inversePalette = PALETTES[themeId.replace(mode, mode === 'dark' ? 'light' : 'dark') as ThemeId];
+  const { family, mode } = splitThemeId(themeId);
+  const inversePalette = PALETTES[`${family}-${mode === 'dark' ? 'light' : 'dark'}`];
   const [actionStart, actionEnd] = getActionGradient(palette, mode);
   return {
     ...palette,
     actionStart,
     actionEnd,
-    heroOverlay: getHeroOverlay(themeId),
+    heroOverlay: getHeroOverlay(family),
     heroLine: applyOpacity(palette.onHero, 0.14),
     inverseSurface: inversePalette.surfaceVariant,
     inverseOnSurface: inversePalette.onSurface,
@@ -89,7 +80,7 @@ export function createThemeColors(themeId: ThemeId): ThemeColors {
 }
 
 /** Returns a category's icon colour and the translucent tint of the tile behind it. */
-export function getCategoryColors(colorKey: CategoryColorKey, mode: ThemeMode): ColorPair {
-  const foreground = CATEGORY_PALETTE[colorKey][mode];
+export function getCategoryColors(color: CategoryColor, mode: ThemeMode): ColorPair {
+  const foreground = CATEGORY_PALETTE[color][mode];
   return { foreground, background: applyOpacity(foreground, mode === 'dark' ? 0.15 : 0.11) };
 }

@@ -7,8 +7,8 @@ import { PaperProvider } from 'react-native-paper';
 import { Icon } from '../components/Icon';
 import type { IconName } from '../constants/icons';
 import { createNavigationTheme, createPaperTheme } from '../constants/libraryThemes';
-import type { ThemeId } from '../constants/palettes';
-import { createThemeColors, getThemeMode } from '../constants/themeColors';
+import { createThemeColors } from '../constants/themeColors';
+import { splitThemeId, type ThemeId } from '../domain/records/settings';
 import { AppThemeContext, type AppTheme } from '../hooks/useAppTheme';
 
 const LARGE_TEXT_SCALE = 1.3;
@@ -27,7 +27,7 @@ interface Props {
 export function ThemeProvider({ themeId, textScale = 1, children }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const isLargeText = fontScale * textScale >= LARGE_TEXT_SCALE;
-  const mode = getThemeMode(themeId);
+  const { mode } = splitThemeId(themeId);
   const isDark = mode === 'dark';
   const colors = useMemo(() => createThemeColors(themeId), [themeId]);
   const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);

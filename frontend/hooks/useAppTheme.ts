@@ -1,8 +1,8 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { createContext, use } from 'react';
 
-import type { ThemeId, ThemeMode } from '../constants/palettes';
 import type { ThemeColors } from '../constants/themeColors';
+import type { ThemeId, ThemeMode } from '../domain/records/settings';
 
 export interface AppTheme {
   themeId: ThemeId;

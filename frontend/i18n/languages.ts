@@ -1,10 +1,10 @@
-import type { Language } from '../domain/records/settings';
+import { LANGUAGES, type Language } from '../domain/records/settings';
 
 /** Each language's name in that language, as language pickers show it. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français', es: 'Español' };
 
 function isLanguage(languageCode: string): languageCode is Language {
-  return Object.keys(LANGUAGE_NAMES).includes(languageCode);
+  return LANGUAGES.some((language) => language === languageCode);
 }
 
 /** Returns the first supported language of `languageCodes`, or English when there is none. */

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type TextProps } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { ColorRole } from '../constants/themeColors';
+import type { FontWeight, TextVariant } from '../constants/tokens';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useTypeStyle } from '../hooks/useTypeStyle';
+
+interface Props extends Omit<TextProps, 'maxFontSizeMultiplier'> {
+  variant?: TextVariant;
+  color?: ColorRole;
+  /** Overrides the variant's weight. */
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  struck?: boolean;
+  /** Overrides the variant's upper bound on the system font scale. */
+  maxScale?: number;
+  children: ReactNode;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  weight,
+  align = 'left',
+  struck,
+  maxScale,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const type = useTypeStyle(variant, weight, maxScale);
+  return (
+    <Text
+      {...textProps}
+      maxFontSizeMultiplier={type.maxFontSizeMultiplier}
+      style={[type.style, styles.text, { color: colors[color], textAlign: align }, struck && styles.struck, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { applyOpacity } from '../constants/themeColors';
+import type { FontWeight, TextVariant } from '../constants/tokens';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useTypeStyle } from '../hooks/useTypeStyle';
+
+interface Props extends TextInputProps {
+  'aria-label': string;
+  variant?: TextVariant;
+  weight?: FontWeight;
+  ref?: Ref<TextInput>;
+}
+
+/** A themed input without a frame, for a container that draws its own and shows the focus. */
+export function BareTextInput({ variant = 'body', weight, style, ...inputProps }: Props): ReactElement {
+  const { colors, mode } = useAppTheme();
+  const type = useTypeStyle(variant, weight);
+  // On iOS a line height shifts a single-line input's text off centre.
+  const { lineHeight, ...fontStyle } = type.style;
+  return (
+    <TextInput
+      keyboardAppearance={mode}
+      placeholderTextColor={colors.onSurfaceVariant}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      selectionColor={applyOpacity(colors.primary, 0.5)}
+      maxFontSizeMultiplier={type.maxFontSizeMultiplier}
+      {...inputProps}
+      style={[
+        styles.input,
+        fontStyle,
+        { color: colors.onSurface, minHeight: lineHeight },
+        inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+});

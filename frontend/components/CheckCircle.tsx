@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { DISABLED_OPACITY, RADIUS, SIZES } from '../constants/tokens';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { CheckMark } from './CheckMark';
+
+interface Props {
+  checked: boolean;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  testID?: string;
+}
+
+/** Completes the item of a row; pass it as the `control` of a `ListRow`. */
+export function CheckCircle({ checked, label, onPress, disabled, testID }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={checked}
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      testID={testID}
+      style={({ pressed }) => [
+        styles.target,
+        pressed && { backgroundColor: colors.successContainer },
+        disabled && styles.disabled,
+      ]}
+    >
+      <CheckMark checked={checked} shape="circle" color="success" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../constants/icons';
+import { SPACING } from '../constants/tokens';
+import { AppText } from './AppText';
+import type { LabeledAction } from './Banner';
+import { Button } from './Button';
+import { IconIllustration } from './IconIllustration';
+
+interface Props {
+  icon: IconName;
+  satellites?: readonly IconName[];
+  title: string;
+  message?: string;
+  action?: LabeledAction & { icon?: IconName };
+  secondaryAction?: LabeledAction;
+  /** A smaller illustration and title, for a part of a screen. */
+  compact?: boolean;
+  tone?: 'primary' | 'error';
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function EmptyState({
+  icon,
+  satellites,
+  title,
+  message,
+  action,
+  secondaryAction,
+  compact,
+  tone,
+  children,
+  testID,
+}: Props): ReactElement {
+  return (
+    <View testID={testID} style={[styles.container, compact && styles.compact]}>
+      <IconIllustration icon={icon} satellites={satellites} size={compact ? 140 : 208} tone={tone} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant={compact ? 'section' : 'headline'} align="center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant={compact ? 'secondary' : 'body'} color="onSurfaceVariant" align="center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} compact={compact} variant={compact ? 'secondary' : 'primary'} />}
+          {secondaryAction && <Button {...secondaryAction} variant="text" />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingVertical: SPACING.xl },
+  compact: { flexGrow: 0, gap: SPACING.md, paddingVertical: SPACING.md },
+  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  actions: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.xs, marginTop: SPACING.xs },
+});

@@ -1,0 +1,72 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../constants/icons';
+import { RADIUS, SIZES, SPACING } from '../constants/tokens';
+import type { CategoryColor } from '../domain/records/category';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { PressableScale } from './PressableScale';
+import { joinLabels } from './RowLabel';
+
+interface Props {
+  title: string;
+  icon: IconName;
+  iconColor?: CategoryColor;
+  detail?: string;
+  badge?: ComponentProps<typeof Badge>;
+  /** Large figure in the top corner, such as a count. */
+  figure?: string;
+  locked?: boolean;
+  accessibilityLabel?: string;
+  onPress: () => void;
+  onLongPress?: () => void;
+  testID?: string;
+}
+
+export function GridTile({
+  title,
+  icon,
+  iconColor,
+  detail,
+  badge,
+  figure,
+  locked,
+  accessibilityLabel,
+  ...pressableProps
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const label = accessibilityLabel ?? joinLabels(title, figure, detail, badge?.label);
+  return (
+    <PressableScale
+      {...pressableProps}
+      aria-label={locked ? t('common.controls.locked', { label }) : label}
+      style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+    >
+      <View style={styles.top}>
+        <IconTile icon={icon} color={iconColor} />
+        {figure ? <AppText variant="figure">{figure}</AppText> : null}
+        {locked && <Icon name="lock" size={18} color="onSurfaceVariant" />}
+      </View>
+      <AppText variant="rowTitle" numberOfLines={2}>
+        {title}
+      </AppText>
+      {detail ? (
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {detail}
+        </AppText>
+      ) : null}
+      {badge && <Badge {...badge} />}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: SPACING.lg, borderRadius: RADIUS.hero, borderWidth: SIZES.border },
+  top: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'flex-start', marginBottom: 14 },
+});

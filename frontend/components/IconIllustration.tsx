@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import type { IconName } from '../constants/icons';
+import { getCategoryColors } from '../constants/themeColors';
+import { RADIUS, SHADOWS } from '../constants/tokens';
+import type { CategoryColor } from '../domain/records/category';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { Gradient } from './Gradient';
+import { Icon } from './Icon';
+
+/** Degrees clockwise from the right, and colour, of each satellite. Every prefix of the list looks balanced. */
+const SATELLITE_SLOTS: readonly { angle: number; color: CategoryColor | 'accent' }[] = [
+  { angle: 228, color: 'teal' },
+  { angle: 26, color: 'accent' },
+  { angle: 317, color: 'amber' },
+  { angle: 160, color: 'indigo' },
+  { angle: 96, color: 'rust' },
+];
+
+interface Props {
+  icon: IconName;
+  /** Up to five icons on the dotted ring. */
+  satellites?: readonly IconName[];
+  /** Width and height. */
+  size?: number;
+  tone?: 'primary' | 'error';
+}
+
+function createDiscStyle(diameter: number): ViewStyle {
+  return {
+    width: diameter,
+    height: diameter,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  };
+}
+
+export function IconIllustration({ icon, satellites = [], size = 200, tone = 'primary' }: Props): ReactElement {
+  const { colors, mode } = useAppTheme();
+  const center = size / 2;
+  const satelliteSize = size * 0.18;
+  const ringRadius = center - satelliteSize / 2;
+  const isError = tone === 'error';
+  const centerStyle = createDiscStyle(size * 0.3);
+  const centerIcon = <Icon name={icon} size={size * 0.16} color={isError ? 'surface' : 'onHero'} />;
+  return (
+    <View aria-hidden style={[createDiscStyle(size), styles.container]}>
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Circle
+          cx={center}
+          cy={center}
+          r={ringRadius}
+          fill="none"
+          stroke={colors[tone]}
+          strokeOpacity={0.3}
+          strokeWidth={1.5}
+          strokeDasharray="3 7"
+          strokeLinecap="round"
+        />
+        <Circle cx={center} cy={center} r={size * 0.285} fill={colors[`${tone}Container`]} />
+      </Svg>
+      {isError ? (
+        <View style={[centerStyle, { backgroundColor: colors.error }]}>{centerIcon}</View>
+      ) : (
+        <Gradient variant="hero" style={centerStyle}>
+          {centerIcon}
+        </Gradient>
+      )}
+      {SATELLITE_SLOTS.map(({ angle, color }, index) => {
+        const satellite = satellites[index];
+        if (!satellite) return null;
+        const radians = (angle * Math.PI) / 180;
+        return (
+          <View
+            key={angle}
+            style={[
+              createDiscStyle(satelliteSize),
+              styles.satellite,
+              {
+                left: ringRadius * (1 + Math.cos(radians)),
+                top: ringRadius * (1 + Math.sin(radians)),
+                backgroundColor:
+                  color === 'accent' ? colors.accent : colors[mode === 'dark' ? 'surfaceVariant' : 'surface'],
+              },
+            ]}
+          >
+            <Icon
+              name={satellite}
+              size={satelliteSize * 0.52}
+              tint={color === 'accent' ? colors.onAccent : getCategoryColors(color, mode).foreground}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'center' },
+  satellite: { position: 'absolute', boxShadow: SHADOWS.raised },
+});

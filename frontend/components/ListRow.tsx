@@ -1,0 +1,119 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import type { IconName } from '../constants/icons';
+import type { Tone } from '../constants/themeColors';
+import { SPACING } from '../constants/tokens';
+import type { CategoryColor } from '../domain/records/category';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { joinLabels } from './RowLabel';
+import { RowPressable } from './RowPressable';
+import { useSwipeAccessibility } from './swipeActions';
+
+type BadgeProps = ComponentProps<typeof Badge>;
+
+interface Props extends Pick<AccessibilityProps, 'accessibilityLabel' | 'accessibilityHint'> {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  iconColor?: CategoryColor;
+  iconTone?: Tone;
+  /** Shown before `detail`. */
+  badge?: BadgeProps;
+  /** Shown at the end of the row. */
+  trailingBadge?: BadgeProps;
+  /** Bold text at the end of the row, such as an amount. */
+  value?: string;
+  struck?: boolean;
+  chevron?: boolean;
+  /** A control beside the pressable area, such as a `CheckCircle` or an `IconButton`. */
+  control?: ReactNode;
+  /** Static content under the detail line, such as a `ProgressBar`. */
+  children?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  iconColor,
+  iconTone,
+  badge,
+  trailingBadge,
+  value,
+  struck,
+  chevron,
+  control,
+  children,
+  accessibilityLabel,
+  ...pressableProps
+}: Props): ReactElement {
+  const { isLargeText } = useAppTheme();
+  const swipeAccessibility = useSwipeAccessibility();
+  const trailingContent = (
+    <>
+      {value ? (
+        <AppText variant="rowTitle" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailingBadge && <Badge {...trailingBadge} />}
+    </>
+  );
+  return (
+    <View style={[styles.row, Boolean(control) && styles.rowWithControl]}>
+      <RowPressable
+        {...pressableProps}
+        {...swipeAccessibility}
+        aria-label={accessibilityLabel ?? joinLabels(title, detail, value, badge?.label, trailingBadge?.label)}
+        style={[styles.content, icon && styles.contentWithIcon, Boolean(control) && styles.contentWithControl]}
+      >
+        {icon && <IconTile icon={icon} color={iconColor} tone={iconTone} />}
+        <View style={styles.texts}>
+          <AppText
+            variant="rowTitle"
+            color={struck ? 'onSurfaceVariant' : 'onSurface'}
+            struck={struck}
+            numberOfLines={isLargeText ? 4 : 2}
+          >
+            {title}
+          </AppText>
+          {badge || detail ? (
+            <View style={styles.details}>
+              {badge && <Badge {...badge} />}
+              {detail ? (
+                <AppText variant="secondary" color="onSurfaceVariant">
+                  {detail}
+                </AppText>
+              ) : null}
+            </View>
+          ) : null}
+          {isLargeText && trailingContent}
+          {children}
+        </View>
+        {!isLargeText && trailingContent}
+        {chevron && <Icon name="chevron-right" size={20} color="onSurfaceVariant" />}
+      </RowPressable>
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowWithControl: { paddingRight: 6 },
+  content: { paddingVertical: 11 },
+  contentWithIcon: { paddingLeft: SPACING.md },
+  contentWithControl: { paddingRight: SPACING.xs },
+  texts: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2 },
+  value: { flexShrink: 0 },
+});
