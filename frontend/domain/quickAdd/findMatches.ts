@@ -1,0 +1,118 @@
+import type { Fields, Requirement } from './fields';
+import type { GrammarInput } from './grammar/combinators';
+import { type RangeKind, type Rule, RULES } from './grammar/rules';
+import type { Token } from './tokenizePhrase';
+
+export interface PhraseMatch {
+  kind: RangeKind;
+  /** Token indexes; `end` is exclusive. */
+  start: number;
+  end: number;
+  fields: Fields;
+}
+
+type Candidate = Omit<PhraseMatch, 'kind'> & Pick<Rule, 'kind'>;
+
+/** How many tokens after a house number can hold the word "street": "10 North Downing Street". */
+const STREET_LOOKAHEAD = 3;
+
+function listCandidates(input: GrammarInput, start: number): Candidate[] {
+  const token = input.tokens[start];
+  if (!token || token.isJoined || (token.type !== 'number' && !input.terms[start])) return [];
+  return RULES.flatMap(({ kind, pattern }) =>
+    pattern(input, start).map(({ end, fields }) => ({ kind, start, end, fields })),
+  )
+    .filter(({ end }) => !input.tokens[end]?.isJoined)
+    .sort((first, second) => second.end - first.end);
+}
+
+function isCapitalized(token: Token | undefined): boolean {
+  return token?.letterCase === 'capitalized';
+}
+
+/** The "A" of "vitamin A" is no article. */
+function isSingleCapital(token: Token | undefined): boolean {
+  return isCapitalized(token) && token?.text.length === 1;
+}
+
+/** True when the neighbouring words make `match` a noun or a quantity: "the 8:15 train", "at 20 %". */
+function isNounOrQuantity({ tokens, terms }: GrammarInput, { start, end, fields }: Candidate): boolean {
+  const followsDeterminer =
+    terms[start - 1]?.determiner && !tokens[start - 1]?.isJoined && !isSingleCapital(tokens[start - 1]);
+  if (followsDeterminer && !fields.isAdverbial) return true;
+  if (tokens[end - 1]?.type !== 'number') return false;
+  const isHouseNumber =
+    fields.requirement === 'clauseEdge' &&
+    tokens[end]?.type === 'word' &&
+    !terms[end]?.clauseStart &&
+    terms.slice(end, end + STREET_LOOKAHEAD).some((term) => term?.street);
+  return isHouseNumber || terms[end]?.measure !== undefined;
+}
+
+/**
+ * Scans the phrase from left to right and takes, at each token, the longest match that its context allows.
+ * `firstIndex` is the token at which the phrase opens, after any "remind me".
+ */
+export function findMatches(input: GrammarInput, firstIndex: number): PhraseMatch[] {
+  const { tokens, terms } = input;
+  const candidatesByIndex: Candidate[][] = [];
+  const matchesAfterMatch = new Map<number, Candidate | undefined>();
+
+  function skipComma(index: number): number {
+    return tokens[index]?.text === ',' ? index + 1 : index;
+  }
+
+  function isFollowedByMatch({ end }: Candidate): boolean {
+    const index = skipComma(end);
+    if (!matchesAfterMatch.has(index)) matchesAfterMatch.set(index, findMatchAt(index, true));
+    const kind = matchesAfterMatch.get(index)?.kind;
+    return kind !== undefined && kind !== 'title';
+  }
+
+  function endsClause(match: Candidate): boolean {
+    const next = tokens[match.end];
+    return !next || next.type === 'symbol' || terms[match.end]?.clauseStart !== undefined || isFollowedByMatch(match);
+  }
+
+  function meetsRequirement(match: Candidate, requirement: Requirement, followsMatch: boolean): boolean {
+    switch (requirement) {
+      case 'none':
+        return true;
+      case 'clauseEnd':
+        return endsClause(match);
+      case 'clauseEdge':
+        return followsMatch || match.start === firstIndex || endsClause(match);
+      case 'adjacentMatch':
+        return followsMatch || isFollowedByMatch(match);
+      case 'previousMatch':
+        return followsMatch;
+      case 'previousMatchAndClauseEnd':
+        return followsMatch && endsClause(match);
+    }
+  }
+
+  /** "Sunday Times", "Friday Night Lights". */
+  function startsProperName(match: Candidate): boolean {
+    const words = tokens.slice(match.start, match.end + 1);
+    return match.end < tokens.length && words.every(isCapitalized) && !isFollowedByMatch(match);
+  }
+
+  function findMatchAt(index: number, followsMatch: boolean): Candidate | undefined {
+    return (candidatesByIndex[index] ??= listCandidates(input, index)).find(
+      (match) =>
+        match.kind === 'title' ||
+        (!isNounOrQuantity(input, match) &&
+          meetsRequirement(match, match.fields.requirement ?? 'none', followsMatch) &&
+          !startsProperName(match)),
+    );
+  }
+
+  const matches: PhraseMatch[] = [];
+  for (let index = 0; index < tokens.length;) {
+    const previous = matches.at(-1);
+    const match = findMatchAt(index, previous !== undefined && skipComma(previous.end) === index);
+    if (match && match.kind !== 'title') matches.push({ ...match, kind: match.kind });
+    index = match?.end ?? index + 1;
+  }
+  return matches;
+}

@@ -1,0 +1,123 @@
+import type { Vocabulary } from './terms';
+
+// prettier-ignore
+export const FRENCH: Vocabulary = {
+  traits: { hasPrenominalModifiers: false, articleIntroducesDate: true, capitalizesMonths: false },
+
+  cardinal: {
+    1: 'un|une', 2: 'deux', 3: 'trois', 4: 'quatre', 5: 'cinq', 6: 'six', 7: 'sept', 8: 'huit', 9: 'neuf', 10: 'dix',
+    11: 'onze', 12: 'douze', 13: 'treize', 14: 'quatorze', 15: 'quinze', 16: 'seize', 17: 'dix-sept', 18: 'dix-huit',
+    19: 'dix-neuf', 20: 'vingt', 30: 'trente', 40: 'quarante', 50: 'cinquante', 60: 'soixante',
+  },
+  ordinal: { 1: 'premier|premiers', 2: 'deuxième|deuxièmes|second', 3: 'troisième|troisièmes', 4: 'quatrième|quatrièmes' },
+  ordinalSuffix: 'er|ers|e|è|ème|èmes|nd',
+  quantifier: {},
+
+  minuteUnit: 'minute|minutes|min|mins|mn',
+  hourUnit: 'heure|heures|h|hr|hrs',
+  fixedDuration: {
+    15: "un quart d'heure|1/4 d'heure|1/4 h",
+    30: 'une demi-heure|une demie-heure|1 demi-heure|demi-heure|1/2 heure|1/2 h|une 1/2 heure',
+    45: "trois quarts d'heure|3 quarts d'heure|3/4 d'heure",
+  },
+  dayUnit: { 1: 'jour|jours|j|jr|jrs' },
+  weekUnit: { 1: 'semaine|semaines|sem', 2: 'quinzaine' },
+  monthUnit: { 1: 'mois', 3: 'trimestre|trimestres', 6: 'semestre|semestres' },
+  yearUnit: { 1: 'an|ans|année|années' },
+
+  relativeDay: {
+    0: "aujourd'hui|aujourdhui|auj|ajd|aujd",
+    1: 'demain|dem|dmn|2main|2m1',
+    2: 'après-demain|aprèsdemain',
+  },
+  weekday: { 1: 'lundi', 2: 'mardi', 3: 'mercredi', 4: 'jeudi', 5: 'vendredi', 6: 'samedi', 7: 'dimanche' },
+  weekdayPlural: {
+    1: 'lundis', 2: 'mardis', 3: 'mercredis', 4: 'jeudis', 5: 'vendredis', 6: 'samedis', 7: 'dimanches',
+  },
+  weekdayAbbreviation: { 1: 'lun', 3: 'merc|mercr', 5: 'ven|vend|vendr' },
+  weekdayHomonym: { 2: 'mar', 3: 'mer', 4: 'jeu', 6: 'sam', 7: 'dim' },
+  weekend: 'week-end|weekend|we|fin de semaine',
+  month: {
+    1: 'janvier', 2: 'février', 3: 'mars', 4: 'avril', 5: 'mai', 6: 'juin', 7: 'juillet', 8: 'août', 9: 'septembre',
+    10: 'octobre', 11: 'novembre', 12: 'décembre',
+  },
+  monthAbbreviation: {
+    1: 'jan|janv', 2: 'fév|févr', 3: 'mar', 4: 'avr', 7: 'juil|juill', 9: 'sep|sept', 10: 'oct', 11: 'nov', 12: 'déc',
+  },
+  monthPosition: { 1: 'début|en début|au début', 15: 'mi|la mi|à la mi', [-1]: 'fin|en fin|la fin|à la fin' },
+  holiday: { 101: "jour de l'an|nouvel an", 214: 'saint-valentin', 1101: 'toussaint', 1225: 'noël' },
+  article: 'le|la|l',
+  dayArticle: 'le',
+  datePreposition: "avant|dès|d'ici|d'ici à|au plus tard",
+  topicPreposition: 'pour',
+  monthPreposition: 'en|au mois de|au mois d',
+  this: 'ce|cet|cette',
+  next: 'prochains|prochaines|prochain|prochaine|proch|pro|qui vient',
+  last: 'dernier|derniers',
+  past: 'dernier|passé',
+  in: "dans|ds|d'ici|d'ici à|dans environ|sous",
+  fromNow: '',
+  countedFrom: '',
+  weekdayDelay: { 7: 'en huit|en 8', 14: 'en quinze|en 15' },
+
+  hourPreposition: '',
+  at: '@',
+  atAfterDate: 'à|vers',
+  timePreposition: 'à|vers|pour|avant|dès|de|à partir de|aux alentours de|autour de|vers les|sur les coups de',
+  hourSuffix: 'heure|heures',
+  exactHourSuffix: 'h|hr|hrs',
+  timeSuffix: 'pile|précises|pétantes|environ',
+  meridiem: { 0: 'am|du mat', 12: 'pm' },
+  namedHour: { 0: 'minuit', 12: 'midi' },
+  hourFraction: { 15: 'quart|le quart|un quart', 30: 'demi|demie', 45: 'trois quarts' },
+  minutesBeforeHour: {},
+  minutesAfterHour: { 1: 'et', [-1]: 'moins' },
+  dayPart: {
+    9: 'matin|matins|mat', 12: 'midi|midis', 15: 'après-midi|après-midis|aprèm|aprèms|aprèm-midi',
+    19: 'soir|soirs', 21: 'nuit|nuits',
+  },
+  dayPartAdverbial: { 9: 'en matinée|dans la matinée', 19: 'en soirée|dans la soirée' },
+  dayPartToday: { 19: 'à soir' },
+  dayPartRecurring: { 9: 'les matins', 19: 'les soirs' },
+  dayPartPreposition: "le|l|la|au|en|dans la|dans l|pendant la",
+  dayPartConnector: "du|de la|de l|le|l|la|en",
+
+  every: 'chaque|chq|tous les|toutes les|tout les|toute les|ts les|tt les|ttes les|tts les|à chaque|à tous les|aux',
+  other: '',
+  alternate: 'en alternance',
+  outOf: 'sur|/',
+  daily: { 1: 'quotidiennement|tlj|au quotidien' },
+  weekly: { 1: 'hebdomadairement' },
+  monthly: { 1: 'mensuellement', 3: 'trimestriellement', 6: 'semestriellement|deux fois par an|2 fois par an' },
+  yearly: { 1: 'annuellement' },
+  habitualArticle: 'le|les',
+  workday: 'jour ouvré|jour ouvrable|jour de semaine|jour de la semaine|jours de la semaine',
+  workdays: 'en semaine|jours ouvrés|jours ouvrables|jours de semaine|de semaine',
+  weekends: 'week-ends|weekends|fins de semaine',
+  except: 'sauf|excepté|hors|à part',
+  frequency: {},
+  frequencyUnit: 'fois|x',
+  per: 'par|/|tous les|toutes les|chaque',
+
+  starting: 'à partir de|à partir du|à partir d|à compter de|à compter du|à compter d|en commençant|depuis|à dater du',
+  until: "jusqu'à|jusqu'au|jusqu'en|jusque|jusquau|jusqua|fin le|se terminant",
+  during: 'pendant|pdt|durant|pour|sur|pendant les|pour les',
+  inclusive: 'inclus|compris',
+  rangeStart: 'du|de|entre',
+  rangeEnd: "au|à|jusqu'à|jusqu'au",
+
+  and: 'et|&|+|puis|et puis',
+  of: 'de|du|d',
+  determiner: 'un|une|le|la|l|des|du|de|mon|ma|mes|ton|son|sa|notre|votre|à|avec|chez',
+  clauseStart: 'avec|pour|chez|à|au|aux|en|dans|sur|par|et|ou|mais|si|puis|avant|après|sans|stp|svp|salle|rappelle',
+  measure: '%|€|$|euros|euro|kg|kilo|kilos|g|mg|ml|l|litre|litres|km|degrés|personnes|comprimé|comprimés|cachet',
+  numberLabel: 'page|pages|chapitre|taille|pointure|épisode|version|note|numéro|tome',
+  street: 'rue|avenue|av|boulevard|bd|place du|allée|impasse|quai|square|cours du|pont du',
+  idiom:
+    'mardi gras|vendredi saint|jeudi saint|lundi de pâques|lundi de pentecôte|mercredi des cendres|' +
+    'journal du dimanche|midi libre|black friday|24/7|7/7|7j/7|24h/24',
+  request:
+    'rappelle-moi|rappelles-moi|rappel-moi|rappelez-moi|rappeler-moi|me rappeler|fais-moi penser|fait-moi penser|' +
+    'peux-tu me rappeler',
+  requestParticle: 'de|d|que|qu|à',
+};
