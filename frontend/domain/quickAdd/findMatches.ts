@@ -20,7 +20,7 @@ function listCandidates(input: GrammarInput, start: number): Candidate[] {
   const token = input.tokens[start];
   if (!token || token.isJoined || (token.type !== 'number' && !input.terms[start])) return [];
   return RULES.flatMap(({ kind, pattern }) =>
-    pattern(input, start).map(({ end, fields }) => ({ kind, start, end, fields })),
+    pattern.match(input, start).map(({ end, fields }) => ({ kind, start, end, fields })),
   )
     .filter(({ end }) => !input.tokens[end]?.isJoined)
     .sort((first, second) => second.end - first.end);

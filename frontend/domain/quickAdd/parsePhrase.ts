@@ -40,8 +40,9 @@ export interface ParsedPhrase extends PhraseSchedule {
 /** Token indexes; `end` is exclusive. */
 type TokenRange = Pick<PhraseMatch, 'start' | 'end'>;
 
+type Terms = GrammarInput['terms'];
+
 interface Reading {
-  terms: GrammarInput['terms'];
   matches: PhraseMatch[];
   /** The tokens of "remind me to". */
   requestRanges: TokenRange[];
@@ -74,47 +75,51 @@ function findRequestRanges({ tokens, terms }: GrammarInput, matches: PhraseMatch
     : [{ start, end }];
 }
 
-function readPhrase(tokens: Token[], vocabulary: Vocabulary, { locale, now }: PhraseOptions): Reading {
-  const terms = findTerms(tokens, vocabulary);
-  const isMonthFirst = /^en[-_]US\b/i.test(locale);
+function readPhrase(tokens: Token[], terms: Terms, { traits }: Vocabulary, { locale, now }: PhraseOptions): Reading {
   const input: GrammarInput = {
     tokens,
     terms,
-    traits: vocabulary.traits,
+    tokenClasses: tokens.map(({ type }, index) => [type, ...Object.keys(terms[index] ?? {})].join(' ')),
+    traits,
     today: now.slice(0, 10),
-    isMonthFirst,
+    isMonthFirst: /^en[-_]US\b/i.test(locale),
     cache: new Map(),
   };
   const matches = findMatches(input, findLongestEnd(terms[0]?.request) ?? 0);
-  return { terms, matches, requestRanges: findRequestRanges(input, matches) };
+  return { matches, requestRanges: findRequestRanges(input, matches) };
 }
 
 function countReadTokens({ matches, requestRanges }: Reading): number {
   return [...matches, ...requestRanges].reduce((sum, { start, end }) => sum + end - start, 0);
 }
 
-/**
- * Another language must account for a word that the preferred one lacks ("à" is not the English "a"), and one
- * abbreviation is no evidence: "pagar SAT" has no Saturday.
- */
-function isEvidenceOfLanguage(reading: Reading, preferred: Reading, tokens: Token[]): boolean {
-  const isSingleToken = countReadTokens(reading) === 1;
+/** One abbreviation is no evidence of another language: "pagar SAT" has no Saturday. */
+function containsForeignWord(reading: Reading, foreignWords: Token[], tokens: Token[]): boolean {
+  const minLength = countReadTokens(reading) === 1 ? MAX_ABBREVIATION_LENGTH + 1 : 1;
   return [...reading.matches, ...reading.requestRanges].some(({ start, end }) =>
-    tokens.slice(start, end).some(({ type, text, hasAccent }, offset) => {
-      const isForeignWord = type === 'word' && (hasAccent || !preferred.terms[start + offset]);
-      return isForeignWord && !(isSingleToken && text.length <= MAX_ABBREVIATION_LENGTH);
-    }),
+    tokens.slice(start, end).some((token) => foreignWords.includes(token) && token.text.length >= minLength),
   );
 }
 
+/** Another language wins when it reads more tokens, including a word that the preferred language lacks. */
 function chooseReading(tokens: Token[], options: PhraseOptions): Reading {
   const preferredVocabulary = VOCABULARIES[options.language];
-  const preferred = readPhrase(tokens, preferredVocabulary, options);
-  return Object.values(VOCABULARIES)
-    .filter((vocabulary) => vocabulary !== preferredVocabulary)
-    .map((vocabulary) => readPhrase(tokens, vocabulary, options))
-    .filter((reading) => isEvidenceOfLanguage(reading, preferred, tokens))
-    .reduce((best, reading) => (countReadTokens(reading) > countReadTokens(best) ? reading : best), preferred);
+  const preferredTerms = findTerms(tokens, preferredVocabulary);
+  let best = readPhrase(tokens, preferredTerms, preferredVocabulary, options);
+  for (const vocabulary of Object.values(VOCABULARIES)) {
+    if (vocabulary === preferredVocabulary) continue;
+    const terms = findTerms(tokens, vocabulary);
+    // Folding makes "à" look like the English "a".
+    const foreignWords = tokens.filter(
+      ({ type, hasAccent }, index) => type === 'word' && terms[index] && (hasAccent || !preferredTerms[index]),
+    );
+    if (foreignWords.length === 0) continue;
+    const reading = readPhrase(tokens, terms, vocabulary, options);
+    if (countReadTokens(reading) > countReadTokens(best) && containsForeignWord(reading, foreignWords, tokens)) {
+      best = reading;
+    }
+  }
+  return best;
 }
 
 /**

@@ -3,6 +3,7 @@ import {
   assign,
   capture,
   either,
+  type Element,
   literal,
   memoize,
   optional,
@@ -33,7 +34,7 @@ const DAILY: Fields = { period: { unit: 'day', count: 1 } };
 const MONTHLY: Fields = { period: { unit: 'month', count: 1 } };
 const YEARLY: Fields = { period: { unit: 'year', count: 1 } };
 
-function buildPeriod(...elements: Parameters<typeof sequence>): Pattern {
+function buildPeriod(...elements: Element[]): Pattern {
   return transform(multiplySpan(sequence(...elements)), ({ span, ...fields }) => ({ ...fields, period: span }));
 }
 

@@ -25,10 +25,11 @@ const dateRange = transform(
     sequence(
       'rangeStart',
       nestDate('start', boundDate),
-      either('rangeEnd', 'until', 'and'),
+      either('rangeEnd', 'and'),
       nestDate('end', boundDate),
       'inclusive?',
     ),
+    sequence('rangeStart', 'dayArticle?', nestDate('start', day), 'until', nestDate('end', boundDate), 'inclusive?'),
     sequence(nestDate('start', either(calendarDate, day)), literal('-', '–'), nestDate('end', calendarDate)),
   ),
   (fields) => {
