@@ -12,7 +12,7 @@ class DocumentTextField(serializers.CharField):
     """Replaces NUL, which PDF extraction yields for unmapped glyphs and CharField would reject."""
 
     def to_internal_value(self, data: str) -> str:
-        return super().to_internal_value(data).replace("\x00", " ")
+        return super().to_internal_value(data).replace("\x00", " ").strip()
 
 
 class UsageSerializer(serializers.Serializer[Any]):
