@@ -3,9 +3,8 @@ import { StyleSheet, type TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { ColorRole } from '../constants/themeColors';
-import type { FontWeight, TextVariant } from '../constants/tokens';
+import { getTypeProps, type FontWeight, type TextVariant } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
-import { useTypeStyle } from '../hooks/useTypeStyle';
 
 interface Props extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   variant?: TextVariant;
@@ -30,11 +29,11 @@ export function AppText({
   ...textProps
 }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const type = useTypeStyle(variant, weight, maxScale);
+  const type = getTypeProps(variant, weight);
   return (
     <Text
       {...textProps}
-      maxFontSizeMultiplier={type.maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxScale ?? type.maxFontSizeMultiplier}
       style={[type.style, styles.text, { color: colors[color], textAlign: align }, struck && styles.struck, style]}
     />
   );

@@ -2,9 +2,8 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { applyOpacity } from '../constants/themeColors';
-import type { FontWeight, TextVariant } from '../constants/tokens';
+import { getTypeProps, type FontWeight, type TextVariant } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
-import { useTypeStyle } from '../hooks/useTypeStyle';
 
 interface Props extends TextInputProps {
   'aria-label': string;
@@ -16,7 +15,7 @@ interface Props extends TextInputProps {
 /** A themed input without a frame, for a container that draws its own and shows the focus. */
 export function BareTextInput({ variant = 'body', weight, style, ...inputProps }: Props): ReactElement {
   const { colors, mode } = useAppTheme();
-  const type = useTypeStyle(variant, weight);
+  const type = getTypeProps(variant, weight);
   // On iOS a line height shifts a single-line input's text off centre.
   const { lineHeight, ...fontStyle } = type.style;
   return (

@@ -48,14 +48,14 @@ export function GridTile({
       aria-label={locked ? t('common.controls.locked', { label }) : label}
       style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
     >
-      <View style={styles.top}>
-        <IconTile icon={icon} color={iconColor} />
+      <IconTile icon={icon} color={iconColor} />
+      <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.corner}>
         {figure ? <AppText variant="figure">{figure}</AppText> : null}
         {locked && <Icon name="lock" size={18} color="onSurfaceVariant" />}
       </View>
-      <AppText variant="rowTitle" numberOfLines={2}>
-        {title}
-      </AppText>
       {detail ? (
         <AppText variant="secondary" color="onSurfaceVariant">
           {detail}
@@ -68,5 +68,6 @@ export function GridTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: SPACING.lg, borderRadius: RADIUS.hero, borderWidth: SIZES.border },
-  top: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'flex-start', marginBottom: 14 },
+  title: { marginTop: 14 },
+  corner: { position: 'absolute', top: SPACING.lg, right: SPACING.lg, flexDirection: 'row', gap: SPACING.sm },
 });

@@ -73,7 +73,7 @@ export function ListRow({
       <RowPressable
         {...pressableProps}
         {...swipeAccessibility}
-        aria-label={accessibilityLabel ?? joinLabels(title, detail, value, badge?.label, trailingBadge?.label)}
+        aria-label={accessibilityLabel ?? joinLabels(title, detail, badge?.label, value, trailingBadge?.label)}
         style={[styles.content, icon && styles.contentWithIcon, Boolean(control) && styles.contentWithControl]}
       >
         {icon && <IconTile icon={icon} color={iconColor} tone={iconTone} />}
@@ -88,12 +88,12 @@ export function ListRow({
           </AppText>
           {badge || detail ? (
             <View style={styles.details}>
-              {badge && <Badge {...badge} />}
               {detail ? (
                 <AppText variant="secondary" color="onSurfaceVariant">
                   {detail}
                 </AppText>
               ) : null}
+              {badge && <Badge {...badge} />}
             </View>
           ) : null}
           {isLargeText && trailingContent}
@@ -114,6 +114,14 @@ const styles = StyleSheet.create({
   contentWithIcon: { paddingLeft: SPACING.md },
   contentWithControl: { paddingRight: SPACING.xs },
   texts: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2 },
+  // Reversed so that the badge is drawn first while the reading order stays title, detail, state.
+  details: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
   value: { flexShrink: 0 },
 });

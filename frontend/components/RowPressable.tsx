@@ -27,8 +27,16 @@ export function RowPressable({
 }: Props): ReactElement {
   const contentStyle = [styles.content, disabled && styles.disabled, style];
   if (!onPress) {
+    // An accessible view hides the controls inside it, so only a labelled row is read as one element.
+    const isLabeled = accessibilityProps['aria-label'] !== undefined;
     return (
-      <View {...accessibilityProps} accessible role="group" testID={testID} style={[styles.container, contentStyle]}>
+      <View
+        {...accessibilityProps}
+        accessible={isLabeled}
+        role={isLabeled ? 'group' : undefined}
+        testID={testID}
+        style={[styles.container, contentStyle]}
+      >
         {children}
       </View>
     );
@@ -54,6 +62,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

@@ -1,3 +1,5 @@
+import type { TextStyle } from 'react-native';
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
 /** Horizontal padding of every screen and sheet. */
@@ -27,7 +29,7 @@ export const FONTS = {
 
 export type FontWeight = keyof typeof FONTS;
 
-export interface TypeStyle {
+interface TypeStyle {
   size: number;
   lineHeight: number;
   weight: FontWeight;
@@ -55,3 +57,24 @@ export const TYPE_SCALE = {
 } satisfies Record<string, TypeStyle>;
 
 export type TextVariant = keyof typeof TYPE_SCALE;
+
+interface TypeProps {
+  style: TextStyle;
+  maxFontSizeMultiplier: number | undefined;
+}
+
+/** Returns the props that set a `Text` or `TextInput` in `variant`. `weight` overrides the variant's. */
+export function getTypeProps(variant: TextVariant, weight?: FontWeight): TypeProps {
+  const typeStyle: TypeStyle = TYPE_SCALE[variant];
+  return {
+    maxFontSizeMultiplier: typeStyle.maxScale,
+    style: {
+      fontFamily: FONTS[weight ?? typeStyle.weight],
+      fontSize: typeStyle.size,
+      lineHeight: typeStyle.lineHeight,
+      letterSpacing: typeStyle.letterSpacing ?? 0,
+      textTransform: typeStyle.isUppercase ? 'uppercase' : 'none',
+      fontVariant: ['tabular-nums'],
+    },
+  };
+}

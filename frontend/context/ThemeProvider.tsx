@@ -19,21 +19,19 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 
 interface Props {
   themeId: ThemeId;
-  /** Multiplies text sizes on top of the system font scale. */
-  textScale?: number;
   children: ReactNode;
 }
 
-export function ThemeProvider({ themeId, textScale = 1, children }: Props): ReactElement {
+export function ThemeProvider({ themeId, children }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const isLargeText = fontScale * textScale >= LARGE_TEXT_SCALE;
+  const isLargeText = fontScale >= LARGE_TEXT_SCALE;
   const { mode } = splitThemeId(themeId);
   const isDark = mode === 'dark';
   const colors = useMemo(() => createThemeColors(themeId), [themeId]);
   const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);
   const theme = useMemo<AppTheme>(
-    () => ({ themeId, mode, colors, navigationTheme: createNavigationTheme(colors, isDark), textScale, isLargeText }),
-    [themeId, mode, colors, isDark, textScale, isLargeText],
+    () => ({ themeId, mode, colors, navigationTheme: createNavigationTheme(colors, isDark), isLargeText }),
+    [themeId, mode, colors, isDark, isLargeText],
   );
 
   useEffect(() => {

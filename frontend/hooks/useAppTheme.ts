@@ -10,8 +10,6 @@ export interface AppTheme {
   colors: ThemeColors;
   /** The `theme` prop of `NavigationContainer`. */
   navigationTheme: NavigationTheme;
-  /** The multiplier that `AppText` applies on top of the system font scale. */
-  textScale: number;
   /** True when text is enlarged enough that side-by-side content should stack. */
   isLargeText: boolean;
 }
