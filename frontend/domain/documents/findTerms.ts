@@ -1,4 +1,11 @@
-import { getTermIndex, MIN_FUZZY_LENGTH, PREFIX_LENGTH, type Term, type TermIndex } from './termIndex';
+import {
+  getTermIndex,
+  MIN_FUZZY_LENGTH,
+  PREFIX_LENGTH,
+  type PrefixGroup,
+  type Term,
+  type TermIndex,
+} from './termIndex';
 import type { TermKind } from './terms/TermLists';
 
 export interface TermMatch {
@@ -16,28 +23,19 @@ const MIN_SUFFIX_LENGTH = 4;
 const MAX_SUFFIX_LENGTH = 11;
 const MIN_LENGTH_BEFORE_SUFFIX = 2;
 
-function isPluralOf(text: string, key: string): boolean {
-  const ending = text.slice(key.length);
-  return key.length >= MIN_PLURAL_LENGTH && (ending === 's' || ending === 'es');
+function findSingular(index: TermIndex, text: string): Term | undefined {
+  if (text.length <= MIN_PLURAL_LENGTH || !text.endsWith('s')) return undefined;
+  const term = index.termsByKey.get(text.slice(0, -1));
+  if (term || text.length <= MIN_PLURAL_LENGTH + 1 || !text.endsWith('es')) return term;
+  return index.termsByKey.get(text.slice(0, -2));
 }
 
-/** The longest term that `joinedText`, made of `tokenCount` tokens, spells by reaching into its last token. */
-function findTermEndingInLastToken(
-  index: TermIndex,
-  joinedText: string,
-  lastTokenOffset: number,
-  tokenCount: number,
-  maxKeyLength: number,
-): Term | undefined {
-  for (let length = Math.min(joinedText.length, maxKeyLength); length > lastTokenOffset; length -= 1) {
-    const term = index.termsByKey.get(joinedText.slice(0, length));
-    if (!term) continue;
-    const isEndingValid = term.isStem || length === joinedText.length || isPluralOf(joinedText, term.key);
-    const isSpacingValid =
-      tokenCount === term.wordCount || length >= (term.isStem ? MIN_SPLIT_STEM_LENGTH : MIN_SPLIT_WORD_LENGTH);
-    if (isEndingValid && isSpacingValid) return term;
-  }
-  return undefined;
+function findStem(group: PrefixGroup | undefined, text: string): Term | undefined {
+  return group?.stems.find((stem) => text.startsWith(stem.key));
+}
+
+function isSpacingValid({ key, isStem, wordCount }: Term, tokenCount: number): boolean {
+  return tokenCount === wordCount || key.length >= (isStem ? MIN_SPLIT_STEM_LENGTH : MIN_SPLIT_WORD_LENGTH);
 }
 
 /** Tokens are joined before the lookup, so words that OCR split or merged still match. */
@@ -47,13 +45,14 @@ function findLongestTerm(index: TermIndex, tokens: string[], tokenIndex: number)
   for (let tokenCount = 1; tokenIndex + tokenCount <= tokens.length; tokenCount += 1) {
     const lastTokenOffset = joinedText.length;
     joinedText += tokens[tokenIndex + tokenCount - 1];
-    const maxKeyLength =
-      joinedText.length < PREFIX_LENGTH
-        ? PREFIX_LENGTH
-        : (index.maxKeyLengthByPrefix.get(joinedText.slice(0, PREFIX_LENGTH)) ?? 0);
-    const term = findTermEndingInLastToken(index, joinedText, lastTokenOffset, tokenCount, maxKeyLength);
-    if (term) match = { key: term.key, kind: term.kind, tokenIndex, tokenCount };
-    if (joinedText.length >= maxKeyLength) break;
+    const group = index.groupsByPrefix.get(joinedText.slice(0, PREFIX_LENGTH));
+    if (!group && joinedText.length >= PREFIX_LENGTH) break;
+
+    const term = index.termsByKey.get(joinedText) ?? findSingular(index, joinedText) ?? findStem(group, joinedText);
+    if (term && term.key.length > lastTokenOffset && isSpacingValid(term, tokenCount)) {
+      match = { key: term.key, kind: term.kind, tokenIndex, tokenCount };
+    }
+    if (joinedText.length >= Math.max(PREFIX_LENGTH, group?.maxKeyLength ?? 0)) break;
   }
   return match;
 }

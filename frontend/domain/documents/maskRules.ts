@@ -10,35 +10,45 @@ interface MaskRule {
 // Every quantifier in this file is bounded, which keeps matching linear in the length of the text.
 const raw = String.raw;
 
-/** A value does not start inside a longer word, code or number. */
-const VALUE_START = raw`(?<![a-z\d]|\d[.,/-]|[a-z\d][_/-](?=\d))`;
+/** A value does not start inside a longer word, code or number, but may follow another one after a slash. */
+const VALUE_START = raw`(?<![a-z\d])(?:(?<!\d[.,/-]|[a-z][_/-](?=\d))|(?<=[\d .]{9}/))`;
 /** A value does not end inside a word, a date, a time or an amount. */
-const VALUE_END = raw`(?![a-z\d]|[.,/:-]\d| ?(?:[€$£%](?! ?\d)|(?:eur|euros?|usd|gbp|chf|mxn|fcfa)\b))`;
+const VALUE_END = raw`(?![a-z\d]|[.,:-]\d|/(?![\d .]{9})\d| ?(?:[€$£%](?! ?\d)|(?:eur|euros?|usd|gbp|chf|mxn|fcfa)\b))`;
 /** What stands between a label and its value: "no.", "n.º", "number", "is", punctuation. */
 const LABEL_GAP = raw`(?:[\s.:#()°º-]|n[o°º]|n\.|nr|num\.|number|num[eé]ro|is|est|es|us|on|at|au|al|le|el){0,10}`;
 
 const compileShapes = (shapes: string[]): RegExp =>
-  new RegExp(raw`(?=[(+\d]|\b[a-z])${VALUE_START}(?:${shapes.join('|')})${VALUE_END}`, 'gi');
+  new RegExp(raw`(?=[(+\d]|\b[a-z]{1,4}[ -]?\d)${VALUE_START}(?:${shapes.join('|')})${VALUE_END}`, 'gi');
 
 const compileLabelled = (labels: string, value: string): RegExp =>
   new RegExp(raw`\b(?:${labels})${LABEL_GAP}(${value})${VALUE_END}`, 'gi');
 
 const countDigits = (value: string): number => value.replace(/\D/g, '').length;
 
-const REFERENCE_LABEL = new RegExp(
-  raw`\b(?:invoice|inv|bill|receipt|order|quote|ref|r[eé]f[eé]rence|contract|policy|serial|tracking|booking|meter|` +
-    raw`facture|commande|devis|contrat|police|dossier|s[eé]rie|compteur|sire[nt]|rcs|` +
-    raw`factura|recibo|pedido|presupuesto|referencia|contrato|p[oó]liza|expediente|folio|contador|` +
-    raw`(?:customer|account) (?:no|number|id)|(?:n[°º]|n\.º|num[eé]ro|n[uú]mero) (?:de )?cliente?)` +
-    raw`(?:[ .:#°º]|n[o°º]?|number|num[eé]ro|n[uú]m(?:ero)?|id){0,8}\n?$`,
+const REFERENCE_WORDS =
+  raw`invoice|inv|bill|receipt|order|quote|ref|r[eé]f[eé]rence|contract|policy|serial|tracking|booking|meter|` +
+  raw`facture|commande|devis|contrat|police|dossier|s[eé]rie|compteur|` +
+  raw`factura|recibo|pedido|presupuesto|referencia|contrato|p[oó]liza|expediente|folio|contador`;
+const NUMBER_WORDS = raw`(?:#|\bn\.?[°º]|\b(?:no|number|num[eé]ro|n[uú]m(?:ero)?|id)\b)`;
+/** "Invoice:" before a value. */
+const REFERENCE_LABEL = new RegExp(raw`\b(?:${REFERENCE_WORDS})[\s.:]{0,4}$`, 'i');
+/** "Invoice of 3 May no.", "Customer ID" or "N° de facture" before a value. */
+const REFERENCE_NUMBER_LABEL = new RegExp(
+  raw`(?:\b(?:(?:${REFERENCE_WORDS})\b[^\n:]{0,24}|(?:customer|account) )${NUMBER_WORDS}|` +
+    raw`${NUMBER_WORDS}\.? ?(?:de )?(?:${REFERENCE_WORDS}|cliente?)|\b(?:sire[nt]|rcs)\b[a-z ]{0,16})[\s.:]{0,4}$`,
   'i',
 );
 const DATE =
   /(?:^|\D)(?:[0-3]?\d([./-])[0-3]?\d\1(?:19|20)\d\d|(?:19|20)\d\d([./-])[01]\d\2[0-3]\d)(?!\d)|^[0-3]\d([./-])[01]\d\3\d\d /;
 
+/** A value with spaces needs the explicit label: "Questions about your bill: 020 7946 0958" is no invoice number. */
+function isReference(value: string, precedingText: string): boolean {
+  return REFERENCE_NUMBER_LABEL.test(precedingText) || (!value.includes(' ') && REFERENCE_LABEL.test(precedingText));
+}
+
 /** For values recognised by shape alone: an invoice number or a date can have the same shape. */
 function isNotReferenceOrDate(value: string, precedingText: string): boolean {
-  return !REFERENCE_LABEL.test(precedingText) && !/[€$£] ?$/.test(precedingText) && !DATE.test(value);
+  return !isReference(value, precedingText) && !/[€$£] ?$/.test(precedingText) && !DATE.test(value);
 }
 
 function hasValidLuhnChecksum(value: string): boolean {
@@ -90,15 +100,19 @@ const NATIONAL_ID_SHAPES = [
 const NATIONAL_ID_LABELS =
   raw`ssn|sin(?= ?[:#]| \d{3}[ -]\d{3}[ -])|social (?:security|insurance)|national (?:insurance|id|identity)|nino|ni(?= n)|` +
   raw`pps|ppsn|tfn|tax (?:file|id)|utr|ird|itin|passport|id(?:entity)? card|id(?= n)|driv(?:ing|er['’]?s) licen[cs]e|` +
-  raw`s[eé]curit[eé] sociale|s[eé]cu|ss|nir|nas|assurance sociale|niss|registre national|avs|cni|cin|fiscal|` +
+  raw`s[eé]curit[eé] sociale|s[eé]cu|ss|nir|nas|assurance sociale|niss|registre national|avs|cni|cin|n(?:um[eé]ro|°) fiscal|` +
   raw`(?:carte|pi[eè]ce) (?:nationale )?d['’]identit[eé]|passeport|titre de s[eé]jour|permis de conduire|` +
   raw`d\.?n\.?i|n\.?i\.?[ef]|curp|rfc|ru[tn]|cui[lt]?|dui|dpi|nss|nuss|naf|c\.c|c\.i|cc(?= ?[:n])|pasaporte|seguridad social|` +
   raw`(?:c[eé]dula|documento|carn[eé]t?)(?: nacional)? de (?:identidad|ciudadan[ií]a)|c[eé]dula`;
 /** Either one run of letters and digits, or groups of digits with an optional prefix and check letter. */
 const NATIONAL_ID_VALUE = raw`(?=[a-z]{0,5}\d{1,8}[a-z])[a-z\d]{7,18}|(?:[a-z]{1,2}[ -]?)?\d(?:[ ./-]?\d){5,14}(?:-?[a-z]| [a-d])?`;
 
+const INTERNATIONAL_PREFIX = raw`\(?(?:\+ ?|00(?=[1-9]\d{0,2}[ )]))`;
+const createDigitsPattern = (count: string): string => raw`(?:\)? ?\(0\))?(?:[ .()-]{0,2}\d){${count}}`;
+
 const PHONE_SHAPES = [
-  raw`\(?(?:\+ ?|00(?=[1-9]\d{0,2}[ )]))[1-9]\d{0,2}\)?[ .-]?(?:\(\d{1,4}\)[ .-]?)?\d(?:[ .-]?\d){6,10}`, // International
+  // International. Where the country's numbers have one length, a following day of the month stays out of the match.
+  raw`${INTERNATIONAL_PREFIX}(?:(?:33|34|41|51|56|61)${createDigitsPattern('9')}|(?:1|44|52|57|58)${createDigitsPattern('10')}|[2-9]\d{0,2}${createDigitsPattern('7,11')})`,
   raw`0[1-9](?:(?: \d\d){4}|(?:\.\d\d){4}|(?:-\d\d){4}|\d{8,9})`, // France; unspaced United Kingdom
   raw`0 ?8\d\d(?: \d{3} \d{3}|(?: \d\d){3})`, // France: special rates
   raw`0[1-9]\d{0,2}[ /]\d{2,3}[ .]\d\d[ .]\d\d`, // Belgium, Switzerland
@@ -118,7 +132,8 @@ export const MASK_RULES: readonly MaskRule[] = [
   {
     kind: 'email',
     pattern: new RegExp(
-      raw`(?<!${EMAIL_CHARACTER}\.?)(?:${EMAIL_CHARACTER}|\.){1,64} ?@ ?(?:[a-zà-öø-ÿ\d-]{1,63}\.){1,5}[a-z][a-z01]{1,23}`,
+      raw`(?<!${EMAIL_CHARACTER}\.?)(?:${EMAIL_CHARACTER}{1,64}\.){0,6}${EMAIL_CHARACTER}{1,64} ?@ ?` +
+        raw`(?:[a-zà-öø-ÿ\d-]{1,63}\.){1,5}[a-z][a-z01]{1,23}`,
       'gi',
     ),
   },
@@ -127,7 +142,7 @@ export const MASK_RULES: readonly MaskRule[] = [
     pattern: new RegExp(raw`(?:\b|(?<=iban))(?=[a-z]{2} ?[\dOIl]{2})(?:${IBAN_SHAPES.join('|')})(?![a-z\d])`, 'gi'),
     // A VAT number starts like an IBAN, and the words after it can add up to an IBAN's length.
     isValid: (value, precedingText) =>
-      !/[a-z]{5}/i.test(value.replace(/x/gi, '0')) && countDigits(value) >= 6 && !REFERENCE_LABEL.test(precedingText),
+      !/[a-z]{5}/i.test(value.replace(/x/gi, '0')) && countDigits(value) >= 6 && !isReference(value, precedingText),
   },
   {
     // An IBAN of which OCR lost a character, and domestic account numbers.
@@ -144,6 +159,7 @@ export const MASK_RULES: readonly MaskRule[] = [
       raw`\d\d[ -]?\d\d[ -]?\d\d(?:[\s,;]{1,3}(?:account|acc|a/c)${LABEL_GAP}\d{8})?`,
     ),
   },
+  { kind: 'iban', pattern: compileLabelled('account', raw`\d{8}(?=[\s,;]{1,3}sort code)`) },
   { kind: 'iban', pattern: compileShapes([raw`\d{4}[ -]\d{4}[ -]\d\d[ -]\d{10}`, raw`\d{5} \d{5} [a-z\d]{11} \d\d`]) },
   {
     kind: 'card',
@@ -157,7 +173,7 @@ export const MASK_RULES: readonly MaskRule[] = [
     pattern: compileShapes([raw`[2-6]\d{3}(?:[ .-]\d{4}){3}`, raw`3\d{3}[ -]\d{6}[ -]\d{4,5}`, raw`[2-6]\d{14,15}`]),
     // The printed grouping of a Visa or Mastercard number is evidence enough, since one misread digit breaks the checksum.
     isValid: (value, precedingText) =>
-      (hasValidLuhnChecksum(value) || /^[45]\d{3}\D/.test(value)) && !REFERENCE_LABEL.test(precedingText),
+      (hasValidLuhnChecksum(value) || /^[45]\d{3}\D/.test(value)) && !isReference(value, precedingText),
   },
   { kind: 'nationalId', pattern: compileShapes(NATIONAL_ID_SHAPES), isValid: isNotReferenceOrDate },
   {

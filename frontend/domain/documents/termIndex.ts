@@ -15,10 +15,16 @@ export interface Term {
   isStem: boolean;
 }
 
+/** What is known of the terms whose keys share their first `PREFIX_LENGTH` characters. */
+export interface PrefixGroup {
+  maxKeyLength: number;
+  /** Longest first. */
+  stems: Term[];
+}
+
 export interface TermIndex {
   termsByKey: Map<string, Term>;
-  /** The first `PREFIX_LENGTH` characters of each key, mapped to the length of the longest key that starts with them. */
-  maxKeyLengthByPrefix: Map<string, number>;
+  groupsByPrefix: Map<string, PrefixGroup>;
   /** Long medical words by their first and by their second `PREFIX_LENGTH` characters; one misread leaves either intact. */
   longWordsByFragment: Map<string, Term[]>;
   clinicalSuffixes: Set<string>;
@@ -45,7 +51,9 @@ function expandAlternatives(entry: string): string[] {
 
 function parseTerm(phrase: string, kind: TermKind): Term {
   const isStem = phrase.endsWith('*');
-  const words = (isStem ? phrase.slice(0, -1) : phrase).split('_');
+  const text = isStem ? phrase.slice(0, -1) : phrase;
+  if (!text.includes('_')) return { key: text, kind, wordCount: 1, isStem };
+  const words = text.split('_');
   return { key: words.join(''), kind, wordCount: words.length, isStem };
 }
 
@@ -53,7 +61,11 @@ function addTerm(index: TermIndex, term: Term): void {
   const { key, kind } = term;
   const prefix = key.slice(0, PREFIX_LENGTH);
   index.termsByKey.set(key, term);
-  index.maxKeyLengthByPrefix.set(prefix, Math.max(key.length, index.maxKeyLengthByPrefix.get(prefix) ?? 0));
+
+  const group = index.groupsByPrefix.get(prefix) ?? { maxKeyLength: 0, stems: [] };
+  index.groupsByPrefix.set(prefix, group);
+  group.maxKeyLength = Math.max(group.maxKeyLength, key.length);
+  if (term.isStem) group.stems = [term, ...group.stems].sort((first, second) => second.key.length - first.key.length);
 
   if (term.wordCount > 1 || key.length < MIN_FUZZY_LENGTH || (kind !== 'clinical' && kind !== 'ambiguous')) return;
   for (const fragment of [prefix, key.slice(PREFIX_LENGTH, MIN_FUZZY_LENGTH)]) {
@@ -67,7 +79,7 @@ function buildTermIndex(): TermIndex {
   const suffixes = splitTermList(CLINICAL_SUFFIXES);
   const index: TermIndex = {
     termsByKey: new Map(),
-    maxKeyLengthByPrefix: new Map(),
+    groupsByPrefix: new Map(),
     longWordsByFragment: new Map(),
     clinicalSuffixes: new Set(suffixes.flatMap((suffix) => ['', 'e', 'a', 'o'].map((ending) => suffix + ending))),
   };

@@ -1,5 +1,6 @@
 import type { MaskPlaceholders } from '../../domain/documents/maskPersonalData';
 import { prepareDocumentText, type PreparedDocument } from '../../domain/documents/prepareDocumentText';
+import { getTermIndex } from '../../domain/documents/termIndex';
 import type { PickFailureReason, PickResult } from './DocumentPicker';
 import type { ExtractionFailureReason, ExtractionOptions, TextExtractor } from './TextExtractor';
 
@@ -20,7 +21,10 @@ export async function readPickedDocument(
 ): Promise<DocumentOutcome> {
   if (pickResult.status !== 'picked') return pickResult;
   try {
-    const result = await textExtractor.extractText(pickResult.document, extractionOptions);
+    const extraction = textExtractor.extractText(pickResult.document, extractionOptions);
+    // The extraction runs off the JavaScript thread, so building the check's index now adds no wait.
+    getTermIndex();
+    const result = await extraction;
     return result.status === 'extracted' ? prepareDocumentText(result.text, placeholders) : result;
   } finally {
     pickResult.document.dispose();

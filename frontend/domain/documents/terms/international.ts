@@ -14,7 +14,8 @@ export const CLINICAL_SUFFIXES = `
   opatia, cemia, cemie, caemia, inemi, ralgi, balgi, calgi, yalgi, mialgi, salgi, plegi, plasia, plasie, openi, ocyte,
   ocytes, ocitos, ocytosis, ocitosis, orrhag, orragi, orrhea, orrhoea, orrhee, orrea, cardia, cardie, pnea, pnoea, pnee,
   sarcom, carcinom, blastom, sclerosis, sclerose, ogrel, sugrel, buterol, meterol, moterol, nterol, atadin, apentin,
-  lastin, bastin, idemi, terolemi, docain, zocain, locain, itis, tasona, xaparin, zaparin, teparin, eparin,
+  lastin, bastin, idemi, terolemi, docain, zocain, locain, itis, tasona, xaparin, zaparin, teparin, eparin, itiasis,
+  ithiasis, ithiase, idiasis, mycosis, micosis, fibrosis, aturia, inuri, ectasi,
 `;
 
 /** Drugs, analytes, units and Greek or Latin stems that the three languages share. */
@@ -66,7 +67,11 @@ export const INTERNATIONAL_TERMS: TermLists = {
     uterus, uterin*, utero, ovarian, ovarien*, foetal, fetal, prenatal*, antenatal*, postpartum, gestation*, gestacion*,
     amniocent*, gingiv*, premolar*, premolaire, anamnes*, auscult*, postoperat*, preoperat*, post/pre operat*,
     palliati*, paliativ*, hiv, vih, hpv, vph, icd #, covid # positi*, aspirin, aspirine, aspirina, poliomy*, poliomi*,
-    thrombo*, cefal*, serolog*, alcoholism*, alcoolisme,
+    thrombo*, cefal*, serolog*, alcoholism*, alcoolisme, occlusal*, oclusal, mesial*, distal, maxillar*, maxillaire,
+    maxilar, mandibul*, parenchym*, parenquim*, supraespinos*, supraspinat*, hypoecho*, hipoeco*, bi-rads, ventricul*,
+    aort*, carotid*, sinusal, epidural, peridural*, neonat*, colonic, colorect*, rectal*, vagin*, testic*, mammar*,
+    mammaire, mamari*, ferropen*, hemorroid*, haemorrhoid*, hemorrhoid*, varices, rosacea, obesi*, cirrho*, cirrosis,
+    sepsis, emphysem*, enfisem*, helicobacter, crohn, lupus, fibrom*,
   `,
   ambiguous: `
     # mg/mcg/ug/ui/iu, mmol, cholesterol, colesterol, urine, covid, sars cov, cancer, anemi*, anaemi*, autism*,
@@ -74,7 +79,7 @@ export const INTERNATIONAL_TERMS: TermLists = {
     nutritionist, nutritionniste, nutricionista, cervical*, lumbar, lombaire, vascula*, cerebral*, abdominal*,
     arteriel*, arterial*, cardiac*, cardiaq*, syndrom*, sindrom*, sutur*, ulcer*, hernie, tumor, tumour, tumeur,
     prothes*, prosthe*, protesi*, patholog*, patolog*, psycholog*, psicolog*, pharmac*, farmac*, insomni*, bmi, imc,
-    renal, renale, urinary, urinaire, urinari*, hernia, trauma*,
+    renal, renale, urinary, urinaire, urinari*, hernia, trauma*, celiac*, coeliac*, acne,
   `,
   weak: `
     dr, diagnos*, virus, viral*, bacteri*, glucos*, vitamin*, sodium, sodio, potassium, potasio, calcium, calcio, urea,
@@ -85,7 +90,9 @@ export const INTERNATIONAL_TERMS: TermLists = {
     kwh, diesel, wifi, wi-fi, bluetooth, usb, hdmi, ssd, ram, pc, iphone, ipad, android, samsung, macbook, smartphone,
     router, modem, software, antivirus, malware, firmware, windows, obd, turbo, airbag, led, pvc, netflix, spotify,
     streaming, hotel, camping, pizza, yoga, pilates, spa, sauna, tennis, golf, piano, festival, nitrat*, termit*, radon,
-    sim, imei, toner, martens, pepper, oetker, ford, renault, peugeot, citroen, toyota, # km/gb/go/tb/mbps/kw,
+    sim, imei, toner, martens, pepper, oetker, ford, renault, peugeot, citroen, toyota, # km/gb/go/tb/mbps/kw, espresso,
+    nespresso, rugby, judo, karate, basket*, hockey, cricket, badminton, padel, marathon, ski, surf, aquarium, acuario,
+    bitcoin, playstation, xbox, nintendo, # kg, sql, ssl, vpn, vps, dns, cpu, gpu,
   `,
   neutral: `
     mg/ug l/kg/m3/km/kwh, # mg/ug l/kg/m3/km/kwh, total, subtotal, iban, eur, euro, usd, gbp, www, com, tel, email,

@@ -71,6 +71,7 @@ export async function extractPdfText(
   data: Uint8Array | string,
   options: PdfExtractionOptions,
 ): Promise<ExtractionResult> {
+  if (data.length === 0) return { status: 'failed', reason: 'corrupt' };
   // No font, CMap or WebAssembly URL is given, so pdf.js fetches nothing. JPEG 2000 images, which have no built-in
   // decoder, render blank.
   const loadingTask = getDocument({
