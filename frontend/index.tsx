@@ -1,0 +1,4 @@
+import { createNativeServices } from './services/createNativeServices';
+import { startNativeApp } from './startNativeApp';
+
+startNativeApp(createNativeServices());
