@@ -51,6 +51,9 @@ export interface ReminderChange {
   removedRowIds?: string[];
 }
 
+/** Returns null when it does not apply to `reminder`. */
+export type ReminderRule = (reminder: Reminder, context: OccurrenceContext) => ReminderChange | null;
+
 export function isFinished({ status }: Occurrence): boolean {
   return status === 'done' || status === 'skipped' || status === 'missed';
 }

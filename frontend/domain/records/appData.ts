@@ -55,3 +55,8 @@ export function createEmptyData(language: Language): AppData {
     reminders: {},
   };
 }
+
+/** Tells whether `data` holds anything besides settings and categories. */
+export function hasUserRecords({ reminders, expenses, shoppingLists, trips, procedures }: AppData): boolean {
+  return [Object.keys(reminders), expenses, shoppingLists, trips, procedures].some((records) => records.length > 0);
+}

@@ -1,4 +1,5 @@
 import ai from './en/ai.json';
+import app from './en/app.json';
 import backup from './en/backup.json';
 import briefing from './en/briefing.json';
 import calendar from './en/calendar.json';
@@ -27,6 +28,7 @@ import trips from './en/trips.json';
 
 export const en = {
   ai,
+  app,
   backup,
   briefing,
   calendar,

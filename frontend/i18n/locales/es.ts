@@ -1,4 +1,5 @@
 import ai from './es/ai.json';
+import app from './es/app.json';
 import backup from './es/backup.json';
 import briefing from './es/briefing.json';
 import calendar from './es/calendar.json';
@@ -27,6 +28,7 @@ import trips from './es/trips.json';
 
 export const es = {
   ai,
+  app,
   backup,
   briefing,
   calendar,

@@ -1,4 +1,5 @@
 import ai from './fr/ai.json';
+import app from './fr/app.json';
 import backup from './fr/backup.json';
 import briefing from './fr/briefing.json';
 import calendar from './fr/calendar.json';
@@ -27,6 +28,7 @@ import trips from './fr/trips.json';
 
 export const fr = {
   ai,
+  app,
   backup,
   briefing,
   calendar,

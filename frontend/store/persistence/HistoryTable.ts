@@ -1,0 +1,111 @@
+import { z } from 'zod';
+
+import { getOrCreate } from '../../domain/getOrCreate';
+import { addRowToIndex, removeRowFromIndex } from '../../domain/history/historyIndex';
+import type { HistoryIndex, HistoryReader } from '../../domain/history/HistoryReader';
+import { getRowId, parseOccurrenceId } from '../../domain/occurrences/occurrenceIds';
+import { historyRowSchema, type HistoryRow } from '../../domain/records/historyRow';
+import { getHistoryIndexKey, getPartitionKey } from './storageKeys';
+import { parseStoredValue, type StorageEntries } from './storedValues';
+
+export const partitionSchema = z.array(historyRowSchema);
+
+const indexSchema = z.record(
+  z.string(),
+  z.strictObject({ days: z.array(z.number()), done: z.number(), skipped: z.number(), missed: z.number() }),
+);
+
+type Partition = ReadonlyMap<string, HistoryRow>;
+
+/** The partitions and indexes that a change replaces, by date and by reminder ID. */
+export interface HistoryUpdate {
+  partitions: Map<string, Map<string, HistoryRow>>;
+  indexes: Map<string, HistoryIndex>;
+}
+
+const EMPTY_PARTITION: Partition = new Map();
+
+/** History as one partition a date and one index a reminder, each read on first use. */
+export class HistoryTable {
+  private readonly partitions = new Map<string, Partition>();
+  private readonly indexes = new Map<string, HistoryIndex>();
+
+  constructor(
+    private readonly generation: string,
+    private readonly read: (key: string) => string | null,
+  ) {}
+
+  /** Returns a new object each time, so that a changed History is a changed reference in the app's state. */
+  createReader(): HistoryReader {
+    return {
+      getRow: (occurrenceId) => this.getPartition(parseOccurrenceId(occurrenceId).date).get(occurrenceId),
+      listRows: (date) => [...this.getPartition(date).values()],
+      getIndex: (reminderId) => this.getIndex(reminderId),
+    };
+  }
+
+  /** Adds removals and saves to `update`. The table is unchanged until `applyUpdate`. */
+  prepareUpdate(
+    savedRows: HistoryRow[],
+    removedRowIds: string[],
+    update: HistoryUpdate = { partitions: new Map(), indexes: new Map() },
+  ): HistoryUpdate {
+    const editPartition = (date: string): Map<string, HistoryRow> =>
+      getOrCreate(update.partitions, date, () => new Map(this.getPartition(date)));
+    const editIndex = (reminderId: string): HistoryIndex =>
+      getOrCreate(update.indexes, reminderId, () => ({ ...this.getIndex(reminderId) }));
+    const removeRow = (partition: Map<string, HistoryRow>, rowId: string): void => {
+      const row = partition.get(rowId);
+      if (!row) return;
+      partition.delete(rowId);
+      const isLastRowOfDay = ![...partition.values()].some(({ reminderId }) => reminderId === row.reminderId);
+      removeRowFromIndex(editIndex(row.reminderId), row, isLastRowOfDay);
+    };
+
+    for (const rowId of removedRowIds) removeRow(editPartition(parseOccurrenceId(rowId).date), rowId);
+    for (const row of savedRows) {
+      const partition = editPartition(row.date);
+      const rowId = getRowId(row);
+      removeRow(partition, rowId);
+      partition.set(rowId, row);
+      addRowToIndex(editIndex(row.reminderId), row);
+    }
+    return update;
+  }
+
+  serializeUpdate({ partitions, indexes }: HistoryUpdate): StorageEntries {
+    const entries: StorageEntries = new Map();
+    for (const [date, partition] of partitions) {
+      const text = partition.size > 0 ? JSON.stringify([...partition.values()]) : null;
+      entries.set(getPartitionKey(this.generation, date), text);
+    }
+    for (const [reminderId, index] of indexes) {
+      const text = Object.keys(index).length > 0 ? JSON.stringify(index) : null;
+      entries.set(getHistoryIndexKey(this.generation, reminderId), text);
+    }
+    return entries;
+  }
+
+  /** Call it once the entries of `update` are stored. */
+  applyUpdate({ partitions, indexes }: HistoryUpdate): void {
+    for (const [date, partition] of partitions) this.partitions.set(date, partition);
+    for (const [reminderId, index] of indexes) this.indexes.set(reminderId, index);
+  }
+
+  private getPartition(date: string): Partition {
+    return getOrCreate(this.partitions, date, () => {
+      const key = getPartitionKey(this.generation, date);
+      const text = this.read(key);
+      if (text === null) return EMPTY_PARTITION;
+      return new Map(parseStoredValue(key, text, partitionSchema).map((row) => [getRowId(row), row]));
+    });
+  }
+
+  private getIndex(reminderId: string): HistoryIndex {
+    return getOrCreate(this.indexes, reminderId, () => {
+      const key = getHistoryIndexKey(this.generation, reminderId);
+      const text = this.read(key);
+      return text === null ? {} : parseStoredValue(key, text, indexSchema);
+    });
+  }
+}

@@ -1,0 +1,62 @@
+import type { ReminderDraft } from '../domain/records/reminder';
+import { addLink, type ReminderLink } from '../domain/reminders/reminderLinks';
+import { createReminder, editReminder } from '../domain/reminders/saveReminder';
+import { endSeries, pauseSeries, resumeSeries } from '../domain/reminders/suspendSeries';
+import { listRemindersAwaitingZoneAnswer, moveToTimeZone } from '../domain/reminders/timeZoneChange';
+import type { AppStore } from './AppStore';
+import { commitRule } from './clockActions';
+import { commit } from './commit';
+import { toRule } from './reminderChanges';
+
+/** Returns the new reminder's ID, or null when the write failed. */
+export function addReminder(store: AppStore, draft: ReminderDraft, link?: ReminderLink): string | null {
+  const id = store.services.device.createUuid();
+  const isStored = commit(store, (state) => ({
+    data: {
+      reminders: { ...state.data.reminders, [id]: createReminder(id, draft, state) },
+      ...(link && addLink(state.data, link, id)),
+    },
+  }));
+  return isStored ? id : null;
+}
+
+export function updateReminder(store: AppStore, reminderId: string, draft: ReminderDraft): boolean {
+  return commitRule(
+    store,
+    [reminderId],
+    toRule((reminder, context) => editReminder(reminder, draft, context)),
+  );
+}
+
+/** `untilDate` is the first day with occurrences again; without it the pause lasts until `resumeReminder`. */
+export function pauseReminder(store: AppStore, reminderId: string, untilDate?: string): boolean {
+  return commitRule(
+    store,
+    [reminderId],
+    toRule((reminder, context) => pauseSeries(reminder, untilDate, context)),
+  );
+}
+
+export function endReminder(store: AppStore, reminderId: string): boolean {
+  return commitRule(store, [reminderId], toRule(endSeries));
+}
+
+/** Resumes a paused or ended series. */
+export function resumeReminder(store: AppStore, reminderId: string): boolean {
+  return commitRule(store, [reminderId], toRule(resumeSeries));
+}
+
+/** Answers the time zone prompt for every health reminder that it lists. */
+export function answerTimeZonePrompt(store: AppStore, answer: 'followDevice' | 'keepInstants'): boolean {
+  const state = store.getState();
+  const reminderIds = listRemindersAwaitingZoneAnswer(state.data.reminders, state).map(({ id }) => id);
+  return commitRule(
+    store,
+    reminderIds,
+    toRule((reminder, context) =>
+      answer === 'followDevice'
+        ? moveToTimeZone(reminder, context.timeZone, context)
+        : { ...reminder, declinedTimeZone: context.timeZone },
+    ),
+  );
+}
