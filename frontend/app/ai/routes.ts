@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../navigation/ScreenDefinition';
+
+export type AiParamList = {
+  Scan: undefined;
+};
+
+export const AI_SCREENS = {} as ScreenDefinitions<AiParamList>;

@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../navigation/ScreenDefinition';
+
+export type ExpenseParamList = {
+  Expenses: undefined;
+};
+
+export const EXPENSE_SCREENS = {} as ScreenDefinitions<ExpenseParamList>;

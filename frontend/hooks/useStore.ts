@@ -1,0 +1,31 @@
+import { use } from 'react';
+import { useStore as useZustandStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { ServicesContext, StoreContext } from '../context/StoreContext';
+import type { OccurrenceContext } from '../domain/occurrences/Occurrence';
+import type { Services } from '../services/Services';
+import type { AppState, AppStore } from '../store/AppStore';
+
+/** Returns the store to pass to actions. It does not subscribe to the state. */
+export function useStore(): AppStore {
+  const store = use(StoreContext);
+  if (!store) throw new Error('useStore needs a StoreContext');
+  return store;
+}
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesContext');
+  return services;
+}
+
+/** `selector` must return a part of the state or a primitive. Derive new objects with `useMemo`. */
+export function useAppState<T>(selector: (state: AppState) => T): T {
+  return useZustandStore(useStore(), selector);
+}
+
+/** Keeps its identity until History, the clock or the zone changes. */
+export function useOccurrenceContext(): OccurrenceContext {
+  return useAppState(useShallow(({ history, now, timeZone }) => ({ history, now, timeZone })));
+}
