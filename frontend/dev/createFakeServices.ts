@@ -36,7 +36,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
     device,
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
-    files: createFakeFiles(),
+    files: createFakeFiles(device.getNow),
     billing: createFakeBilling({ device, backing }),
   };
 }

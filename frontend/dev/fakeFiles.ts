@@ -18,7 +18,7 @@ export interface FakeFilesState {
   sharedFiles: SharedFile[];
   sharedTexts: string[];
   /** The picked files that were neither disposed of nor cleared. */
-  temporaryFiles: QueuedFile[];
+  temporaryFiles: (QueuedFile & { pickedAt: number })[];
   sharingFails: boolean;
 }
 
@@ -28,7 +28,7 @@ export interface FakeFiles extends Files, Observable<FakeFilesState> {
   setSharingFails(sharingFails: boolean): void;
 }
 
-export function createFakeFiles(): FakeFiles {
+export function createFakeFiles(getNow: () => number = Date.now): FakeFiles {
   const { getState, subscribe, update } = createObservableState<FakeFilesState>({
     queuedPicks: [],
     sharedFiles: [],
@@ -48,7 +48,7 @@ export function createFakeFiles(): FakeFiles {
       if (pick instanceof Error) throw pick;
       if (!pick) return null;
 
-      const copy = { ...pick };
+      const copy = { ...pick, pickedAt: getNow() };
       update({ temporaryFiles: [...getState().temporaryFiles, copy] });
       return {
         name: copy.name,
@@ -70,7 +70,11 @@ export function createFakeFiles(): FakeFiles {
       assertSharingWorks();
       update({ sharedTexts: [...getState().sharedTexts, text] });
     },
-    clearTemporaryFiles: () => update({ temporaryFiles: [] }),
+    clearTemporaryFiles(minimumAgeMs = -Infinity) {
+      update({
+        temporaryFiles: getState().temporaryFiles.filter(({ pickedAt }) => getNow() - pickedAt < minimumAgeMs),
+      });
+    },
     getState,
     subscribe,
     queuePick: (pick) => update({ queuedPicks: [...getState().queuedPicks, pick] }),

@@ -19,6 +19,6 @@ export interface Files {
   /** Opens the system share sheet. Also resolves when the user cancels. */
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
-  /** Deletes the temporary copies that pickers and shares left behind. */
-  clearTemporaryFiles(): void;
+  /** Deletes the temporary copies that pickers and shares left behind: all, or those at least `minimumAgeMs` old. */
+  clearTemporaryFiles(minimumAgeMs?: number): void;
 }

@@ -35,8 +35,13 @@ export function createNativeFiles(): Files {
     async shareText(text) {
       await Share.share({ message: text });
     },
-    clearTemporaryFiles() {
-      TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
+    clearTemporaryFiles(minimumAgeMs) {
+      const isRecent = (entry: File | Directory): boolean =>
+        minimumAgeMs !== undefined && entry instanceof File && Date.now() - (entry.lastModified ?? 0) < minimumAgeMs;
+      TEMPORARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
+        .flatMap((directory) => (directory.exists ? directory.list() : []))
+        .filter((entry) => !isRecent(entry))
+        .forEach((entry) => entry.delete());
     },
   };
 }
