@@ -1,7 +1,7 @@
 // Draws the icons and splash images, and renders them to PNG in this directory: `npx tsx assets/renderAssets.ts`.
 import path from 'node:path';
 
-import { chromium } from 'playwright-core';
+import { launchBrowser } from '../e2e/support/browser';
 
 // Colours of the green palette. Every drawing is centred on the origin.
 const HERO_START = '#26735A';
@@ -79,7 +79,7 @@ const IMAGES = [
 ];
 
 async function renderAssets(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  const browser = await launchBrowser();
   try {
     const page = await browser.newPage({ viewport: { width: 1100, height: 1100 } });
     for (const { name, sizePx, extent, drawing } of IMAGES) {
