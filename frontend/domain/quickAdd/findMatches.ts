@@ -15,10 +15,23 @@ type Candidate = Omit<PhraseMatch, 'kind'> & Pick<Rule, 'kind'>;
 
 /** How many tokens after a house number can hold the word "street": "10 North Downing Street". */
 const STREET_LOOKAHEAD = 3;
+const UNIT_TERMS = ['minuteUnit', 'dayUnit', 'weekUnit', 'monthUnit', 'yearUnit'] as const;
+
+function isPlainWord({ tokens, terms }: GrammarInput, index: number): boolean {
+  return tokens[index]?.type !== 'number' && !terms[index];
+}
+
+/** Rules out most of a title without running the grammar, including the "the" of "the boiler". */
+function canStartMatch(input: GrammarInput, index: number): boolean {
+  if (isPlainWord(input, index) || input.tokens[index]?.isJoined) return false;
+  const terms = input.terms[index] ?? {};
+  const isFunctionWord = Boolean(terms.article ?? terms.of ?? terms.determiner ?? terms.clauseStart);
+  const isSingleWord = Object.values(terms).every((matches) => matches.every(({ end }) => end === index + 1));
+  return !(isFunctionWord && isSingleWord && isPlainWord(input, index + 1));
+}
 
 function listCandidates(input: GrammarInput, start: number): Candidate[] {
-  const token = input.tokens[start];
-  if (!token || token.isJoined || (token.type !== 'number' && !input.terms[start])) return [];
+  if (!canStartMatch(input, start)) return [];
   return RULES.flatMap(({ kind, pattern }) =>
     pattern.match(input, start).map(({ end, fields }) => ({ kind, start, end, fields })),
   )
@@ -28,6 +41,16 @@ function listCandidates(input: GrammarInput, start: number): Candidate[] {
 
 function isCapitalized(token: Token | undefined): boolean {
   return token?.letterCase === 'capitalized';
+}
+
+/** True when a unit has a capital in a phrase that is not in title case: "read Around the World in 80 Days". */
+function hasCapitalizedUnit({ tokens, terms }: GrammarInput, { start, end }: Candidate): boolean {
+  const isCapitalizedUnit = (token: Token, offset: number): boolean =>
+    isCapitalized(token) && UNIT_TERMS.some((term) => terms[start + offset]?.[term]);
+  return (
+    tokens.slice(start, end).some(isCapitalizedUnit) &&
+    tokens.slice(1).some(({ type, letterCase }) => type === 'word' && letterCase === 'lower')
+  );
 }
 
 /** The "A" of "vitamin A" is no article. */
@@ -94,7 +117,9 @@ export function findMatches(input: GrammarInput, firstIndex: number): PhraseMatc
   /** "Sunday Times", "Friday Night Lights". */
   function startsProperName(match: Candidate): boolean {
     const words = tokens.slice(match.start, match.end + 1);
-    return match.end < tokens.length && words.every(isCapitalized) && !isFollowedByMatch(match);
+    const hasPreposition = match.fields.isAdverbial && match.end - match.start > 1;
+    if (match.fields.date?.month === undefined && hasCapitalizedUnit(input, match)) return true;
+    return !hasPreposition && match.end < tokens.length && words.every(isCapitalized) && !isFollowedByMatch(match);
   }
 
   function findMatchAt(index: number, followsMatch: boolean): Candidate | undefined {

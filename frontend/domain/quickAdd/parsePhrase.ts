@@ -89,14 +89,18 @@ function readPhrase(tokens: Token[], terms: Terms, { traits }: Vocabulary, { loc
   return { matches, requestRanges: findRequestRanges(input, matches) };
 }
 
-function countReadTokens({ matches, requestRanges }: Reading): number {
-  return [...matches, ...requestRanges].reduce((sum, { start, end }) => sum + end - start, 0);
+function listReadRanges({ matches, requestRanges }: Reading): TokenRange[] {
+  return [...matches, ...requestRanges];
+}
+
+function countReadTokens(reading: Reading): number {
+  return listReadRanges(reading).reduce((sum, { start, end }) => sum + end - start, 0);
 }
 
 /** One abbreviation is no evidence of another language: "pagar SAT" has no Saturday. */
 function containsForeignWord(reading: Reading, foreignWords: Token[], tokens: Token[]): boolean {
   const minLength = countReadTokens(reading) === 1 ? MAX_ABBREVIATION_LENGTH + 1 : 1;
-  return [...reading.matches, ...reading.requestRanges].some(({ start, end }) =>
+  return listReadRanges(reading).some(({ start, end }) =>
     tokens.slice(start, end).some((token) => foreignWords.includes(token) && token.text.length >= minLength),
   );
 }
@@ -106,13 +110,18 @@ function chooseReading(tokens: Token[], options: PhraseOptions): Reading {
   const preferredVocabulary = VOCABULARIES[options.language];
   const preferredTerms = findTerms(tokens, preferredVocabulary);
   let best = readPhrase(tokens, preferredTerms, preferredVocabulary, options);
+  const readRanges = listReadRanges(best);
+  // Folding makes "à" look like the English "a", so an accented word counts as unknown.
+  const isUnexplained = tokens.map(
+    ({ type, hasAccent }, index) =>
+      type === 'word' &&
+      (hasAccent || !preferredTerms[index]) &&
+      !readRanges.some(({ start, end }) => start <= index && index < end),
+  );
   for (const vocabulary of Object.values(VOCABULARIES)) {
     if (vocabulary === preferredVocabulary) continue;
     const terms = findTerms(tokens, vocabulary);
-    // Folding makes "à" look like the English "a".
-    const foreignWords = tokens.filter(
-      ({ type, hasAccent }, index) => type === 'word' && terms[index] && (hasAccent || !preferredTerms[index]),
-    );
+    const foreignWords = tokens.filter((_, index) => terms[index] && isUnexplained[index]);
     if (foreignWords.length === 0) continue;
     const reading = readPhrase(tokens, terms, vocabulary, options);
     if (countReadTokens(reading) > countReadTokens(best) && containsForeignWord(reading, foreignWords, tokens)) {

@@ -4,7 +4,7 @@ import { readPhraseCases } from './phraseCases';
 
 const samples = readPhraseCases('quickAddSamples.jsonl');
 
-describe.each(['quickAddSamples.jsonl', 'quickAddEdgeCases.jsonl'])('%s', (fileName) => {
+describe.each(['quickAddSamples.jsonl', 'quickAddPhrases.jsonl', 'quickAddEdgeCases.jsonl'])('%s', (fileName) => {
   test.each(readPhraseCases(fileName))('$locale: $text', ({ text, expected, ...options }) => {
     expect(parsePhrase(text, options)).toStrictEqual({ ...expected, ranges: expect.any(Array) });
   });
@@ -20,6 +20,7 @@ describe.each(['en', 'fr', 'es'] as const)('with the interface in %s', (language
 
 test.each([
   ['uppercase', (text: string) => text.toUpperCase()],
+  ['title case', (text: string) => text.replace(/(^|[ '’])./g, (initial) => initial.toUpperCase())],
   ['lowercase without accents', foldText],
   ['decomposed accents', (text: string) => text.normalize('NFD')],
 ])('reads every dated sample in %s', (_, convertText) => {

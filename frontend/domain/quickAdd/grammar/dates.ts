@@ -18,15 +18,15 @@ import {
   termValue,
   transform,
 } from './combinators';
-import { calendarSpan, calendarUnit, digits, number, ordinal } from './quantities';
+import { calendarSpan, calendarUnit, digits, number, numberWord, ordinal } from './quantities';
 
 const LEAP_YEAR = 2000;
 const FRIDAY = 5;
 const SATURDAY = 6;
 
-export const comma = optional(literal(','));
+const comma = optional(literal(','));
 const dot = optional(literal('.'));
-export const lowercase = lookahead((token) => token.letterCase === 'lower');
+const notFirstName = lookahead((token, { terms }, index) => token.letterCase === 'lower' || !terms[index]?.firstName);
 const notAcronym = lookahead((token) => token.letterCase !== 'upper');
 
 const notName = lookahead((token, { traits }) => traits.capitalizesMonths || token.letterCase === 'lower');
@@ -47,7 +47,7 @@ export const anyWeekday = memoize(
   either(fullWeekday, termValue('weekdayPlural', 'weekday'), weekdayAbbreviation, weekdayHomonym),
 );
 export const shortWeekday = memoize(
-  either(sequence(notAcronym, weekdayAbbreviation), sequence(lowercase, weekdayHomonym)),
+  either(sequence(notAcronym, weekdayAbbreviation), sequence(notFirstName, weekdayHomonym)),
 );
 const weekday = memoize(either(fullWeekday, shortWeekday));
 
@@ -91,9 +91,13 @@ export const numericDate = memoize(
 );
 
 const dateSeparator = optional(either('of', literal('-', '/')));
+const yearSuffix = optional(either(year, 'next'));
 const namedMonthDate = transform(
   either(
-    sequence(day, dateSeparator, month, optional(either(year, 'next'))),
+    sequence(either(ordinalDay, digitDay), dateSeparator, month, yearSuffix),
+    sequence(day, 'of', month, yearSuffix),
+    // "Un Mars" is a quantity.
+    sequence(capture('day', numberWord, 2, 31), notName, month, yearSuffix),
     sequence(month, 'article?', day, year),
     requiring('clauseEdge', notName, month, either(day, sequence('article', ordinalDay))),
   ),
@@ -167,8 +171,8 @@ const weekdayDate = memoize(
   either(
     requireIfModifier('clauseEdge', fullWeekday),
     requiring('clauseEnd', notAcronym, weekdayAbbreviation),
-    requiring('adjacentMatch', lowercase, weekdayHomonym),
-    assign(sequence(articleIntroducesDate, 'article', either(fullWeekday, weekdayAbbreviation, weekend)), {
+    requiring('adjacentMatch', notFirstName, weekdayHomonym),
+    assign(sequence(articleIntroducesDate, 'dayArticle', either(fullWeekday, weekdayAbbreviation, weekend)), {
       isAdverbial: true,
     }),
     assign(sequence('this', weekday), { canBeToday: true, isAdverbial: true }),
@@ -276,10 +280,11 @@ export const datePhrase = nestDate(
     requiring('none', preposition, either(fullWeekday, namedMonthDate)),
     sequence(preposition, either(date, dayWithArticle)),
     requiring('clauseEdge', preposition, either(ordinalDay, numericDate, holiday, weekdayAbbreviation)),
+    requiring('clauseEnd', articleIntroducesDate, preposition, digitDay),
     requiring('previousMatchAndClauseEnd', either(ordinalDay, sequence(preposition, digitDay))),
     assign(
       either(
-        sequence('topicPreposition', either(relativeDay, nextUnit, weekdayDate, absoluteDate)),
+        sequence('topicPreposition', notName, either(relativeDay, nextUnit, weekdayDate, absoluteDate)),
         sequence('of', either(relativeDay, namedMonthDate, requiring('adjacentMatch', notName, fullWeekday))),
         sequence('of', weekdayPrefix, calendarDate),
         requiring('clauseEnd', 'monthPreposition', notName, fullMonth, optional(year)),

@@ -18,7 +18,6 @@ import {
   termValue,
   transform,
 } from './combinators';
-import { lowercase } from './dates';
 import { minuteSpan, number, numberWord } from './quantities';
 
 /** Above the limit of daily times, so that an overlong list is read whole and then refused. */
@@ -63,7 +62,10 @@ const markedClock = memoize(
   either(
     colonClock,
     sequence(either(colonClock, dotClock), either('hourSuffix', 'exactHourSuffix')),
-    sequence(hourWithSuffix, optional(either(sequence(joined, digitMinute, 'minuteUnit?'), minutesAfterHour))),
+    sequence(
+      hourWithSuffix,
+      optional(either(assign(sequence(joined, digitMinute, 'minuteUnit?'), { isExact: true }), minutesAfterHour)),
+    ),
     requiring('clauseEnd', hourWithSuffix, minute),
     sequence(namedHour, optional(either(minutesAfterHour, requiring('clauseEnd', minute)))),
   ),
@@ -138,7 +140,7 @@ function nestTime(pattern: Pattern): Pattern {
 }
 
 const introducedDayPart = assign(
-  either(sequence('dayPartPreposition', lowercase, dayPart), termValue('dayPartAdverbial', 'dayPart')),
+  either(sequence('dayPartPreposition', dayPart), termValue('dayPartAdverbial', 'dayPart')),
   { isAdverbial: true },
 );
 const clockAfterDayPart = optional(either(introducedClock, explicitClock));

@@ -40,6 +40,7 @@ export const ENGLISH: Vocabulary = {
   },
   weekdayAbbreviation: { 1: 'mon', 2: 'tue|tues', 3: 'wed|weds', 4: 'thu|thur|thurs', 5: 'fri', 6: 'sat', 7: 'sun' },
   weekdayHomonym: {},
+  firstName: '',
   weekend: 'weekend|week end|wknd',
   month: {
     1: 'january', 2: 'february', 3: 'march', 4: 'april', 5: 'may', 6: 'june', 7: 'july', 8: 'august', 9: 'september',
@@ -65,12 +66,12 @@ export const ENGLISH: Vocabulary = {
   last: 'last|final',
   past: 'last',
   in: 'in|in about|in around|within',
-  fromNow: "from now|from today|time|' time|s time|later",
+  fromNow: "from now|from today|time|' time|s time",
   countedFrom: 'on|from',
   weekdayDelay: { 7: 'week|after next' },
 
   hourPreposition: '',
-  at: 'at|@|by|around|at around|at about|before',
+  at: 'at|@|by|around|at around|at about|before|starting at',
   atAfterDate: 'about',
   timePreposition: 'for|about|from',
   hourSuffix: "o'clock|oclock|ish",
@@ -119,7 +120,7 @@ export const ENGLISH: Vocabulary = {
 
   and: 'and|&|+|and then|then|and again',
   of: 'of',
-  determiner: 'the|a|an|my|our|your|their|some',
+  determiner: 'the|a|an|my|our|your|their|some|mr|mrs|ms|dr',
   clauseStart:
     'to|with|w|for|at|in|on|about|re|and|or|but|if|so|then|before|after|because|from|by|via|near|outside|please|pls|' +
     'the|a|my|i|we|room|remind|not|don',

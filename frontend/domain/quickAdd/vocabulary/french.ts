@@ -36,6 +36,7 @@ export const FRENCH: Vocabulary = {
   },
   weekdayAbbreviation: { 1: 'lun', 3: 'merc|mercr', 5: 'ven|vend|vendr' },
   weekdayHomonym: { 2: 'mar', 3: 'mer', 4: 'jeu', 6: 'sam', 7: 'dim' },
+  firstName: 'sam',
   weekend: 'week-end|weekend|we|fin de semaine',
   month: {
     1: 'janvier', 2: 'février', 3: 'mars', 4: 'avril', 5: 'mai', 6: 'juin', 7: 'juillet', 8: 'août', 9: 'septembre',
@@ -115,7 +116,7 @@ export const FRENCH: Vocabulary = {
   street: 'rue|avenue|av|boulevard|bd|place du|allée|impasse|quai|square|cours du|pont du',
   idiom:
     'mardi gras|vendredi saint|jeudi saint|lundi de pâques|lundi de pentecôte|mercredi des cendres|' +
-    'journal du dimanche|midi libre|black friday|24/7|7/7|7j/7|24h/24',
+    'journal du dimanche|midi libre|dans le midi|black friday|24/7|7/7|7j/7|24h/24',
   request:
     'rappelle-moi|rappelles-moi|rappel-moi|rappelez-moi|rappeler-moi|me rappeler|fais-moi penser|fait-moi penser|' +
     'peux-tu me rappeler',

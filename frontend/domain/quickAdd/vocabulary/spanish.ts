@@ -33,6 +33,7 @@ export const SPANISH: Vocabulary = {
   weekdayPlural: { 6: 'sábados', 7: 'domingos' },
   weekdayAbbreviation: { 1: 'lun', 2: 'mart', 3: 'mié|miér|miérc', 4: 'jue|juev', 5: 'vie|vier', 6: 'sáb', 7: 'dom' },
   weekdayHomonym: { 2: 'mar' },
+  firstName: 'mar',
   weekend: 'fin de semana|finde',
   month: {
     1: 'enero', 2: 'febrero', 3: 'marzo', 4: 'abril', 5: 'mayo', 6: 'junio', 7: 'julio', 8: 'agosto',
@@ -63,9 +64,9 @@ export const SPANISH: Vocabulary = {
   weekdayDelay: { 7: 'en ocho|en 8' },
 
   hourPreposition:
-    'a las|a la|alas|sobre las|sobre la|hacia las|hacia la|para las|para la|a eso de las|a eso de la|antes de las|' +
+    'a las|a la|alas|sobre las|sobre la|hacia las|hacia la|a eso de las|a eso de la|antes de las|' +
     'antes de la|como a las|como a la|a partir de las|desde las',
-  at: '@|las',
+  at: '@|las|para las|para la',
   atAfterDate: 'a|tipo',
   timePreposition: 'a|al|de las|para el|antes del|antes de|a la',
   hourSuffix: 'h|hs|hr|hrs|en punto',
@@ -125,7 +126,7 @@ export const SPANISH: Vocabulary = {
 
   and: 'y|e|&|+|y luego',
   of: 'de|del',
-  determiner: 'un|una|la|al|de|del|mi|mis|tu|su|nuestro|a|con|don|san|santo|tío|señor|sr',
+  determiner: 'un|una|la|al|de|del|mi|mis|tu|su|nuestro|a|con|para|don|san|santo|tío|señor|sr',
   clauseStart: 'con|para|en|a|al|por|sin|y|o|pero|si|que|antes|después|porfa|sala|recuérdame',
   measure: '%|€|$|euros|pesos|kg|kilo|kilos|g|mg|ml|litro|litros|km|grados|personas|pastilla|pastillas|taza',
   numberLabel: 'página|páginas|capítulo|talla|episodio|versión|nota|número|tomo',

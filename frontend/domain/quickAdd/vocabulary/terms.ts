@@ -41,6 +41,8 @@ export interface Vocabulary {
   weekdayAbbreviation: ExpressionsByValue;
   /** Abbreviations that are also common words or names: "mer", "Sam". */
   weekdayHomonym: ExpressionsByValue;
+  /** The homonyms that are a name when they have a capital. */
+  firstName: Expressions;
   weekend: Expressions;
   month: ExpressionsByValue;
   monthAbbreviation: ExpressionsByValue;
