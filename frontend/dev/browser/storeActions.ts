@@ -1,0 +1,20 @@
+import * as commitActions from '../../store/commit';
+import * as deletionActions from '../../store/deletionActions';
+import * as exportActions from '../../store/exportActions';
+import * as notificationActions from '../../store/notificationActions';
+import * as occurrenceActions from '../../store/occurrenceActions';
+import * as reminderActions from '../../store/reminderActions';
+import * as restoreActions from '../../store/restoreActions';
+import * as settingsActions from '../../store/settingsActions';
+
+/** The store actions that a browser test can call in the page. */
+export const storeActions = {
+  ...commitActions,
+  ...deletionActions,
+  ...exportActions,
+  ...notificationActions,
+  ...occurrenceActions,
+  ...reminderActions,
+  ...restoreActions,
+  ...settingsActions,
+};
