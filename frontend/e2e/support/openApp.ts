@@ -1,0 +1,115 @@
+import type { TFunction } from 'i18next';
+import type { JSHandle, Page } from 'playwright-core';
+import type { RootStackParamList } from '../../app/navigation/routes';
+import { formatLaunchPath, type LaunchOptions } from '../../dev/browser/launchOptions';
+import type { RunningApp } from '../../dev/browser/RunningApp';
+import { getTranslator } from '../../i18n/getTranslator';
+import { SCENARIO_DEFAULTS, type ScenarioOptions } from '../../dev/scenarioOptions';
+import { getEnvironment } from './environment';
+import { waitUntilSettled } from './waitUntilSettled';
+
+const ACTION_TIMEOUT_MS = 15_000;
+const LAUNCH_TIMEOUT_MS = 180_000;
+
+export interface OpenAppOptions extends ScenarioOptions, Pick<LaunchOptions, 'fontScale' | 'usesBrowserServices'> {
+  /** In dp. Defaults to 390. */
+  width?: number;
+  /** In dp. Defaults to 844, or to 640 on a phone narrower than 360. */
+  height?: number;
+  /** Device pixels for each dp. Defaults to 1. */
+  pixelRatio?: number;
+  reducesMotion?: boolean;
+}
+
+export interface AppDriver {
+  page: Page;
+  /** Translates into the language that the app was opened in. */
+  t: TFunction;
+  /** Runs a function in the page. It has no closure: pass values in the second argument, which must be serializable. */
+  evaluate: JSHandle<RunningApp>['evaluate'];
+  navigate<Name extends keyof RootStackParamList>(name: Name, params?: RootStackParamList[Name]): Promise<void>;
+  /** Reloads the page. Storage, alerts and the clock are kept. */
+  restart(): Promise<void>;
+  waitUntilSettled(): Promise<void>;
+  /** The distinct `console.error` messages, such as React's warnings. */
+  consoleErrors: Set<string>;
+  /** Rejects when the page threw an uncaught error. */
+  close(): Promise<void>;
+}
+
+async function createPage(options: OpenAppOptions): Promise<Page> {
+  const { browser, server } = await getEnvironment();
+  const { width = 390, height = width < 360 ? 640 : 844, pixelRatio = 1 } = options;
+  const page = await browser.newPage({
+    baseURL: server.origin,
+    viewport: { width, height },
+    deviceScaleFactor: pixelRatio,
+    timezoneId: options.timeZone ?? SCENARIO_DEFAULTS.timeZone,
+    colorScheme: options.themeId?.endsWith('dark') ? 'dark' : 'light',
+    reducedMotion: options.reducesMotion ? 'reduce' : 'no-preference',
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.setDefaultNavigationTimeout(LAUNCH_TIMEOUT_MS);
+  // Accepts Metro's hot-reload sockets without connecting them, so that an edit does not reload the page.
+  await page.routeWebSocket(/./, () => undefined);
+  // tsx wraps named functions in a `__name` helper, which the functions passed to `evaluate` then expect in the page.
+  await page.addInitScript('globalThis.__name = (target) => target;');
+  return page;
+}
+
+/** Removes the bundle's long URL from each stack frame. */
+function formatPageError({ stack, message }: Error): string {
+  return (stack || message).replace(/http:\S+?(?=:\d+:\d+\)?$)/gm, 'bundle');
+}
+
+/** Opens the dev entry, on the fakes, in a new browser profile. */
+export async function openApp(options: OpenAppOptions = {}): Promise<AppDriver> {
+  const { width, height, pixelRatio, reducesMotion, fontScale, usesBrowserServices, ...scenario } = options;
+  const page = await createPage(options);
+  const pageErrors: string[] = [];
+  const consoleErrors = new Set<string>();
+  page.on('pageerror', (error) => pageErrors.push(formatPageError(error)));
+  page.on('console', (message) => message.type() === 'error' && consoleErrors.add(message.text()));
+
+  async function close(): Promise<void> {
+    await page.close();
+    if (pageErrors.length > 0) throw new Error(`Uncaught in the page: ${pageErrors.join('\n')}`);
+  }
+
+  async function launch(): Promise<JSHandle<RunningApp>> {
+    await page.goto(formatLaunchPath({ scenario, fontScale, usesBrowserServices, hasSafeAreaInsets: true }));
+    // A development bundle shows console errors in a toast, which would cover the tab bar.
+    await page.addStyleTag({ content: '#error-toast { display: none; }' });
+    return page.evaluateHandle(async (timeoutMs) => {
+      const app = await window.runningApp;
+      if (!app) throw new Error('The bundle did not start the app');
+      await new Promise((resolve, reject) => {
+        app.ready.then(resolve);
+        setTimeout(() => reject(new Error(`App did not call onReady within ${timeoutMs} ms`)), timeoutMs);
+      });
+      return app;
+    }, 2 * ACTION_TIMEOUT_MS);
+  }
+
+  let handle = await launch().catch(async (error) => {
+    await close();
+    throw error;
+  });
+
+  return {
+    page,
+    t: getTranslator(options.language ?? SCENARIO_DEFAULTS.language),
+    evaluate: ((...call: Parameters<AppDriver['evaluate']>) => handle.evaluate(...call)) as AppDriver['evaluate'],
+    async navigate(name, params) {
+      const action = { type: 'NAVIGATE', payload: { name, params: params as object | undefined } };
+      await handle.evaluate(({ navigation }, pageAction) => navigation.dispatch(pageAction), action);
+      await waitUntilSettled(page);
+    },
+    async restart() {
+      handle = await launch();
+    },
+    waitUntilSettled: () => waitUntilSettled(page),
+    consoleErrors,
+    close,
+  };
+}
