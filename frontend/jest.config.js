@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const CORE_TESTS = '**/__tests__/{domain,store,i18n,constants}/**/*.test.ts';
 const ALL_TESTS = '**/__tests__/**/*.test.{ts,tsx}';
 // Android repeats only the tests that reach platform code: acceptance checks, native adapters and the entries.
@@ -17,18 +15,12 @@ const UNTRANSPILED_PACKAGES = [
   'color',
 ];
 
-// Jest 29 resolves chrono-node's locales, which its export map names by pattern, only through their CommonJS paths.
-const moduleNameMapper = {
-  '^chrono-node/(\\w+)$': path.join(path.dirname(require.resolve('chrono-node')), 'locales/$1'),
-};
-
 function createPlatformProject(displayName, testMatch) {
   return {
     displayName,
     preset: `jest-expo/${displayName}`,
     testMatch,
     moduleNameMapper: {
-      ...moduleNameMapper,
       // Metro takes this source too. The worklets plugin does not recognize the gesture callbacks of the CommonJS build.
       '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
     },
@@ -49,7 +41,6 @@ module.exports = {
       displayName: 'core',
       testEnvironment: 'node',
       testMatch: [CORE_TESTS],
-      moduleNameMapper,
       transform: {
         '\\.ts$': [
           'babel-jest',
