@@ -59,7 +59,7 @@ export interface ScheduleFields {
  * - `clauseEdge`: as `clauseEnd`, or it opens the phrase or follows another match.
  * - `adjacentMatch`: another match precedes or follows it.
  * - `previousMatch`: another match precedes it.
- * - `previousMatchAndClauseEnd`: both `previousMatch` and `clauseEnd`.
+ * - `previousMatchAndClauseEnd`: both `previousMatch`, with no comma between, and `clauseEnd`.
  */
 export type Requirement =
   'none' | 'clauseEnd' | 'clauseEdge' | 'adjacentMatch' | 'previousMatch' | 'previousMatchAndClauseEnd';

@@ -110,7 +110,8 @@ export function findMatches(input: GrammarInput, firstIndex: number): PhraseMatc
       case 'previousMatch':
         return followsMatch;
       case 'previousMatchAndClauseEnd':
-        return followsMatch && endsClause(match);
+        // After a comma, a bare number continues a list of days: "every 2, 15".
+        return followsMatch && tokens[match.start - 1]?.text !== ',' && endsClause(match);
     }
   }
 
