@@ -52,7 +52,7 @@ export function Banner({
           style={[styles.texts, onDismiss && styles.dismissibleTexts]}
         >
           {title ? (
-            <AppText variant="rowTitle" color={foreground}>
+            <AppText variant="rowTitle" color={foreground} maxScale={1.75}>
               {title}
             </AppText>
           ) : null}

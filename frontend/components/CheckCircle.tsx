@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { DISABLED_OPACITY, RADIUS, SIZES } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { CheckMark } from './CheckMark';
+import { usePressUnlessSwiped } from './swipeActions';
 
 interface Props {
   checked: boolean;
@@ -17,13 +18,14 @@ interface Props {
 /** Completes the item of a row; pass it as the `control` of a `ListRow`. */
 export function CheckCircle({ checked, label, onPress, disabled, testID }: Props): ReactElement {
   const { colors } = useAppTheme();
+  const handlePress = usePressUnlessSwiped(onPress);
   return (
     <Pressable
       role="checkbox"
       aria-checked={checked}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={handlePress}
       testID={testID}
       style={({ pressed }) => [
         styles.target,

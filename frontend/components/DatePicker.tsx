@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider as PaperThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
 
-import { GUTTER, SPACING } from '../constants/tokens';
+import { FONTS, GUTTER, SPACING } from '../constants/tokens';
 import { addDays, joinDate, splitDate } from '../domain/time/dates';
 import { useFormat } from '../hooks/useFormat';
 import type { LabeledAction } from './Banner';
@@ -39,6 +40,20 @@ function fromLocalDate(date: Date): string {
   return joinDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
 }
 
+/** The calendar sets its days in `bodySmall`, and its month in `titleSmall` at 70% of `onSurfaceVariant`. */
+function createCalendarTheme(theme: MD3Theme): MD3Theme {
+  const { colors, fonts } = theme;
+  return {
+    ...theme,
+    colors: { ...colors, onSurfaceVariant: colors.onSurface },
+    fonts: {
+      ...fonts,
+      bodySmall: { ...fonts.titleMedium, fontSize: 15 },
+      titleSmall: { ...fonts.titleMedium, fontFamily: FONTS.bold },
+    },
+  };
+}
+
 export function DatePicker({
   visible,
   title,
@@ -52,6 +67,8 @@ export function DatePicker({
   const { t } = useTranslation();
   const { today, firstWeekday } = useFormat();
   const locale = usePickerLocale();
+  const paperTheme = useTheme();
+  const calendarTheme = useMemo(() => createCalendarTheme(paperTheme), [paperTheme]);
 
   function clampDate(date: string): string {
     if (minDate && date < minDate) return minDate;
@@ -92,19 +109,21 @@ export function DatePicker({
         </ChipRow>
       )}
       <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={locale}
-          date={toLocalDate(shownDate)}
-          startWeekOnMonday={firstWeekday === 1}
-          startYear={Math.min(shownYear, currentYear - SELECTABLE_YEAR_SPAN)}
-          endYear={Math.max(shownYear, currentYear + SELECTABLE_YEAR_SPAN)}
-          validRange={{
-            startDate: minDate ? toLocalDate(minDate) : undefined,
-            endDate: maxDate ? toLocalDate(maxDate) : undefined,
-          }}
-          onChange={({ date }) => date && selectDate(fromLocalDate(date))}
-        />
+        <PaperThemeProvider theme={calendarTheme}>
+          <Calendar
+            mode="single"
+            locale={locale}
+            date={toLocalDate(shownDate)}
+            startWeekOnMonday={firstWeekday === 1}
+            startYear={Math.min(shownYear, currentYear - SELECTABLE_YEAR_SPAN)}
+            endYear={Math.max(shownYear, currentYear + SELECTABLE_YEAR_SPAN)}
+            validRange={{
+              startDate: minDate ? toLocalDate(minDate) : undefined,
+              endDate: maxDate ? toLocalDate(maxDate) : undefined,
+            }}
+            onChange={({ date }) => date && selectDate(fromLocalDate(date))}
+          />
+        </PaperThemeProvider>
       </View>
     </BottomSheet>
   );

@@ -14,6 +14,9 @@ import { joinLabels } from './RowLabel';
 import { RowPressable } from './RowPressable';
 import { useSwipeAccessibility } from './swipeActions';
 
+/** Leaves more width to enlarged text. */
+const COMPACT_TILE_SIZE = 32;
+
 type BadgeProps = ComponentProps<typeof Badge>;
 
 interface Props extends Pick<AccessibilityProps, 'accessibilityLabel' | 'accessibilityHint'> {
@@ -22,6 +25,8 @@ interface Props extends Pick<AccessibilityProps, 'accessibilityLabel' | 'accessi
   icon?: IconName;
   iconColor?: CategoryColor;
   iconTone?: Tone;
+  /** Static content in place of the icon tile. */
+  leading?: ReactNode;
   /** Shown before `detail`. */
   badge?: BadgeProps;
   /** Shown at the end of the row. */
@@ -46,6 +51,7 @@ export function ListRow({
   icon,
   iconColor,
   iconTone,
+  leading,
   badge,
   trailingBadge,
   value,
@@ -74,9 +80,16 @@ export function ListRow({
         {...pressableProps}
         {...swipeAccessibility}
         aria-label={accessibilityLabel ?? joinLabels(title, detail, badge?.label, value, trailingBadge?.label)}
-        style={[styles.content, icon && styles.contentWithIcon, Boolean(control) && styles.contentWithControl]}
+        style={[
+          styles.content,
+          Boolean(icon ?? leading) && styles.contentWithIcon,
+          Boolean(control) && styles.contentWithControl,
+        ]}
       >
-        {icon && <IconTile icon={icon} color={iconColor} tone={iconTone} />}
+        {icon && (
+          <IconTile icon={icon} color={iconColor} tone={iconTone} size={isLargeText ? COMPACT_TILE_SIZE : undefined} />
+        )}
+        {leading}
         <View style={styles.texts}>
           <AppText
             variant="rowTitle"

@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewSty
 import { TouchableRipple } from 'react-native-paper';
 
 import { DISABLED_OPACITY, SIZES, SPACING } from '../constants/tokens';
+import { usePressUnlessSwiped } from './swipeActions';
 
 interface Props extends AccessibilityProps {
   onPress?: () => void;
@@ -25,6 +26,7 @@ export function RowPressable({
   children,
   ...accessibilityProps
 }: Props): ReactElement {
+  const handlePress = usePressUnlessSwiped(onPress);
   const contentStyle = [styles.content, disabled && styles.disabled, style];
   if (!onPress) {
     // An accessible view hides the controls inside it, so only a labelled row is read as one element.
@@ -46,7 +48,7 @@ export function RowPressable({
       {...accessibilityProps}
       role={role}
       disabled={disabled}
-      onPress={onPress}
+      onPress={handlePress}
       onLongPress={onLongPress}
       testID={testID}
       style={styles.container}

@@ -36,7 +36,8 @@ export function SearchField({ label, style, ...inputProps }: Props): ReactElemen
         placeholder={label}
         autoCorrect={false}
         autoCapitalize="none"
-        enterKeyHint="search"
+        inputMode="search"
+        returnKeyType="search"
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -84,7 +84,7 @@ export function SheetPanel({
           aria-label={t('common.controls.closeSheet')}
           disabled={!dismissible}
           onPress={onClose}
-          style={styles.fill}
+          style={styles.backdrop}
         />
       </Animated.View>
       <KeyboardAvoidingView
@@ -141,6 +141,7 @@ export function SheetPanel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  backdrop: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   inert: { pointerEvents: 'none' },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {

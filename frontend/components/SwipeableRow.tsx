@@ -7,7 +7,7 @@ import { SPACING } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { SwipeActionsContext, type SwipeAction } from './swipeActions';
+import { RowSwipedContext, SwipeActionsContext, type SwipeAction } from './swipeActions';
 
 const ACTION_WIDTH = 84;
 
@@ -68,7 +68,9 @@ export function SwipeableRow({ actions, itemKey, children }: Props): ReactElemen
         </View>
       )}
     >
-      <SwipeActionsContext value={actions}>{children}</SwipeActionsContext>
+      <RowSwipedContext value={isRevealed}>
+        <SwipeActionsContext value={actions}>{children}</SwipeActionsContext>
+      </RowSwipedContext>
     </Swipeable>
   );
 }

@@ -13,6 +13,7 @@ import { ChipRow } from './ChipRow';
 import { IconButton } from './IconButton';
 import { usePickerLocale } from './usePickerLocale';
 
+const NOON = '12:00';
 const DEFAULT_TIME = '09:00';
 const DEFAULT_PRESETS = ['08:00', '09:00', '12:00', '18:00', '20:00', '22:00'];
 
@@ -30,6 +31,13 @@ interface Props {
 interface Draft {
   time: string;
   focused: 'hours' | 'minutes';
+}
+
+interface DialChange {
+  /** 0 to 24. */
+  hours: number;
+  minutes: number;
+  focused?: Draft['focused'];
 }
 
 export function TimePicker({
@@ -55,6 +63,16 @@ export function TimePicker({
   function selectTime(time: string): void {
     onClose();
     onSelect(time);
+  }
+
+  function updateDraft({ hours, minutes, focused }: DialChange): void {
+    // The library reads a typed 12 as noon even when AM is selected, so a typed hour keeps the current half of the day.
+    // Only its AM/PM switch reports `focused` in keyboard mode.
+    const keepsHalfDay = isTyping && !uses24HourClock && !focused;
+    setDraft((current) => {
+      const hour = keepsHalfDay ? (hours % 12) + (current.time >= NOON ? 12 : 0) : hours % 24;
+      return { time: fromMinuteOfDay(hour * 60 + minutes), focused: focused ?? current.focused };
+    });
   }
 
   const minuteOfDay = toMinuteOfDay(draft.time);
@@ -97,13 +115,7 @@ export function TimePicker({
           hours={Math.floor(minuteOfDay / 60)}
           minutes={minuteOfDay % 60}
           onFocusInput={(focused) => setDraft((current) => ({ ...current, focused }))}
-          // The dial reports midnight as hour 24.
-          onChange={({ hours, minutes, focused }) =>
-            setDraft((current) => ({
-              time: fromMinuteOfDay((hours % 24) * 60 + minutes),
-              focused: focused ?? current.focused,
-            }))
-          }
+          onChange={updateDraft}
         />
       </View>
     </BottomSheet>

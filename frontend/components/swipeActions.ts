@@ -24,3 +24,14 @@ export function useSwipeAccessibility(): Pick<AccessibilityProps, 'accessibility
     onAccessibilityAction: (event) => actions.find(({ name }) => name === event.nativeEvent.actionName)?.onPress(),
   };
 }
+
+/** True from the start of a swipe until the row has closed again. */
+export const RowSwipedContext = createContext(false);
+
+/** Returns a handler that skips `onPress` while the enclosing row is swiped, so that releasing a swipe presses nothing. */
+export function usePressUnlessSwiped(onPress: (() => void) | undefined): () => void {
+  const isSwiped = use(RowSwipedContext);
+  return () => {
+    if (!isSwiped) onPress?.();
+  };
+}

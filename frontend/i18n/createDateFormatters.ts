@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { getOrCreate } from '../domain/getOrCreate';
 import { addDays, countDaysBetween, DAY_MS, joinDate, splitDate, toDayNumber } from '../domain/time/dates';
-import { getOrCreate } from './getOrCreate';
 
 type NameWidth = 'long' | 'short' | 'narrow';
 

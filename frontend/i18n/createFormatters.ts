@@ -1,8 +1,8 @@
+import { getOrCreate } from '../domain/getOrCreate';
 import { getCurrencyDigits } from '../domain/money/currencies';
 import type { Language } from '../domain/records/settings';
 import type { DeviceLocale } from '../services/device/Device';
 import { capitalizeFirst, createDateFormatters, type DateFormatters } from './createDateFormatters';
-import { getOrCreate } from './getOrCreate';
 import { getTranslator } from './getTranslator';
 
 export type DurationUnit = 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';

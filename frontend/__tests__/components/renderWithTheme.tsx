@@ -6,6 +6,7 @@ import { ToastHost } from '../../components/ToastHost';
 import { FormatProvider } from '../../context/FormatProvider';
 import { ThemeProvider } from '../../context/ThemeProvider';
 import { createI18n } from '../../i18n/createI18n';
+import type { DeviceLocale } from '../../services/device/Device';
 
 const i18n = createI18n('en');
 const DEVICE_LOCALE = {
@@ -16,11 +17,11 @@ const DEVICE_LOCALE = {
   firstWeekday: 1,
 };
 
-function Providers({ children }: { children: ReactNode }) {
+function Providers({ deviceLocale, children }: { deviceLocale: DeviceLocale; children: ReactNode }) {
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider themeId="green-light">
-        <FormatProvider language="en" deviceLocale={DEVICE_LOCALE} today="2027-03-10">
+        <FormatProvider language="en" deviceLocale={deviceLocale} today="2027-03-10">
           {children}
           <ToastHost />
         </FormatProvider>
@@ -30,6 +31,7 @@ function Providers({ children }: { children: ReactNode }) {
 }
 
 /** Renders a component that needs no store, in English on 10 March 2027. */
-export function renderWithTheme(element: ReactElement) {
-  return render(element, { wrapper: Providers });
+export function renderWithTheme(element: ReactElement, localeOverrides: Partial<DeviceLocale> = {}) {
+  const deviceLocale = { ...DEVICE_LOCALE, ...localeOverrides };
+  return render(element, { wrapper: ({ children }) => <Providers deviceLocale={deviceLocale}>{children}</Providers> });
 }

@@ -94,3 +94,18 @@ test('a typed time is selected on confirmation', () => {
 
   expect(onSelect).toHaveBeenCalledWith('09:45');
 });
+
+test.each([
+  ['09:15', '00:15'],
+  ['21:15', '12:15'],
+])('typing hour 12 over %s on a 12-hour clock gives %s', (value, expected) => {
+  renderWithTheme(<TimePicker visible value={value} onSelect={onSelect} onClose={onClose} />, {
+    uses24HourClock: false,
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Type the time' }));
+  fireEvent.changeText(screen.getByDisplayValue('09'), '12');
+  fireEvent.press(screen.getByRole('button', { name: /^Set / }));
+
+  expect(onSelect).toHaveBeenCalledWith(expected);
+});
