@@ -30,7 +30,7 @@ export function ProgressBar({ progress, label, variant = 'default', style }: Pro
       aria-valuenow={percentage}
       style={[
         styles.track,
-        { height: isHero ? 10 : 6, backgroundColor: isHero ? colors.heroOverlay : colors.outlineVariant },
+        { height: isHero ? 10 : 6, backgroundColor: isHero ? colors.heroTrack : colors.outlineVariant },
         style,
       ]}
     >

@@ -9,6 +9,8 @@ export interface ThemeColors extends Palette {
   actionEnd: string;
   /** Translucent fill of a control on the hero gradient; its content is `onHero`. */
   heroOverlay: string;
+  /** Translucent track of a progress bar on the hero gradient; its fill is `accent`. */
+  heroTrack: string;
   /** Translucent decorative lines on the hero gradient. */
   heroLine: string;
   /** Toast background, text and action. */
@@ -54,10 +56,13 @@ function getHeroOverlay(family: ThemeFamily): string {
   return applyOpacity('#FFFFFF', 0.42);
 }
 
+function hasDarkHero(palette: Palette): boolean {
+  return palette.onHero === '#FFFFFF';
+}
+
 function getActionGradient(palette: Palette, mode: ThemeMode): [string, string] {
   if (mode === 'dark') return [palette.primary, palette.primary];
-  const hasDarkHero = palette.onHero === palette.onPrimary;
-  return hasDarkHero ? [palette.heroStart, palette.heroEnd] : [palette.primary, palette.onPrimaryContainer];
+  return hasDarkHero(palette) ? [palette.heroStart, palette.heroEnd] : [palette.primary, palette.onPrimaryContainer];
 }
 
 export function createThemeColors(themeId: ThemeId): ThemeColors {
@@ -70,6 +75,7 @@ export function createThemeColors(themeId: ThemeId): ThemeColors {
     actionStart,
     actionEnd,
     heroOverlay: getHeroOverlay(family),
+    heroTrack: hasDarkHero(palette) ? applyOpacity('#000000', 0.25) : getHeroOverlay(family),
     heroLine: applyOpacity(palette.onHero, 0.14),
     inverseSurface: inversePalette.surfaceVariant,
     inverseOnSurface: inversePalette.onSurface,

@@ -37,7 +37,8 @@ const GRAPHIC_STACKS: Stack[] = [
   ...combine(['outline'], ['background', 'surface']),
   ...combine(['surface'], ['primary', 'success']),
   ['primary', 'outlineVariant'],
-  ['accent', 'heroOverlay', 'heroEnd'],
+  ['accent', 'heroTrack', 'heroStart'],
+  ['accent', 'heroTrack', 'heroEnd'],
 ];
 
 function parseColor(color: string) {
