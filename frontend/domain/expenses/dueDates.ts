@@ -1,0 +1,46 @@
+import { EXPENSE_PERIODS, type Expense, type ExpensePeriod } from '../records/expense';
+import type { DateRule } from '../records/schedule';
+import { listScheduleDates } from '../recurrence/listScheduleDates';
+import { addDays, maxDate, type DateRange } from '../time/dates';
+
+type Repetition = Pick<DateRule, 'recurrence' | 'interval'>;
+type DueDateSource = Pick<Expense, 'period' | 'firstDueDate'>;
+
+const REPETITIONS: Record<ExpensePeriod, Repetition> = {
+  weekly: { recurrence: 'weekly', interval: 1 },
+  monthly: { recurrence: 'monthly', interval: 1 },
+  quarterly: { recurrence: 'monthly', interval: 3 },
+  yearly: { recurrence: 'yearly', interval: 1 },
+};
+
+const MAX_PERIOD_DAYS: Record<ExpensePeriod, number> = { weekly: 7, monthly: 31, quarterly: 92, yearly: 366 };
+
+export function toDateRule({ period, firstDueDate }: DueDateSource): DateRule {
+  const { recurrence, interval } = REPETITIONS[period];
+  return { startDate: firstDueDate, recurrence, interval };
+}
+
+export function listDueDates(expense: DueDateSource, range: DateRange): string[] {
+  return listScheduleDates(toDateRule(expense), range);
+}
+
+/** Returns the first due date on or after `today`. */
+export function getNextDueDate(expense: DueDateSource, today: string): string {
+  const fromDate = maxDate(today, expense.firstDueDate);
+  return listDueDates(expense, { fromDate, toDate: addDays(fromDate, MAX_PERIOD_DAYS[expense.period]) })[0]!;
+}
+
+/** Returns the period that repeats as `rule` does, or undefined when none does, as for a one-off reminder. */
+export function findExpensePeriod(rule: Repetition & Pick<DateRule, 'weekdays'>): ExpensePeriod | undefined {
+  if (rule.recurrence === 'monthly' && rule.interval === 12) return 'yearly';
+  if (rule.recurrence === 'weekly' && (rule.weekdays?.length ?? 1) > 1) return undefined;
+  return EXPENSE_PERIODS.find(
+    (period) => REPETITIONS[period].recurrence === rule.recurrence && REPETITIONS[period].interval === rule.interval,
+  );
+}
+
+/** Returns the first date of `rule`, which a weekday or a monthly rule can put after its start date. */
+export function getFirstRuleDate(rule: DateRule): string {
+  const range = { fromDate: rule.startDate, toDate: addDays(rule.startDate, MAX_PERIOD_DAYS.yearly) };
+  return listScheduleDates(rule, range)[0] ?? rule.startDate;
+}
