@@ -5,6 +5,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
+export const BLANK_PAGE_PATH = '/blank';
+
 const DEV_DIRECTORY = path.join(__dirname, '../../dev');
 const CONTENT_TYPES: Record<string, string> = {
   '.html': 'text/html; charset=utf-8',
@@ -58,6 +60,9 @@ export async function startAppServer(): Promise<AppServer> {
   const devServerUrl = process.env.AVISO_APP_URL;
   const readResource = devServerUrl ? createCachingProxy(devServerUrl) : exportWebBuild();
   const server = createServer((request, response) => {
+    if (request.url === BLANK_PAGE_PATH) return void response.writeHead(200, { 'content-type': 'text/html' }).end();
+    // The origin lasts for one run. A cached bundle also lets Chromium reuse its compiled code.
+    response.setHeader('cache-control', 'max-age=86400');
     readResource(new URL(request.url ?? '/', 'http://localhost')).then(
       ({ status, contentType, body }) => response.writeHead(status, { 'content-type': contentType }).end(body),
       (error) => {

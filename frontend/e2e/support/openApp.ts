@@ -5,21 +5,13 @@ import { formatLaunchPath, type LaunchOptions } from '../../dev/browser/launchOp
 import type { RunningApp } from '../../dev/browser/RunningApp';
 import { getTranslator } from '../../i18n/getTranslator';
 import { SCENARIO_DEFAULTS, type ScenarioOptions } from '../../dev/scenarioOptions';
-import { getEnvironment } from './environment';
+import { acquirePage, type PageOptions } from './acquirePage';
 import { waitUntilSettled } from './waitUntilSettled';
 
-const ACTION_TIMEOUT_MS = 15_000;
-const LAUNCH_TIMEOUT_MS = 180_000;
+const READY_TIMEOUT_MS = 60_000;
 
-export interface OpenAppOptions extends ScenarioOptions, Pick<LaunchOptions, 'fontScale' | 'usesBrowserServices'> {
-  /** In dp. Defaults to 390. */
-  width?: number;
-  /** In dp. Defaults to 844, or to 640 on a phone narrower than 360. */
-  height?: number;
-  /** Device pixels for each dp. Defaults to 1. */
-  pixelRatio?: number;
-  reducesMotion?: boolean;
-}
+export interface OpenAppOptions
+  extends ScenarioOptions, PageOptions, Pick<LaunchOptions, 'fontScale' | 'usesBrowserServices'> {}
 
 export interface AppDriver {
   page: Page;
@@ -37,42 +29,22 @@ export interface AppDriver {
   close(): Promise<void>;
 }
 
-async function createPage(options: OpenAppOptions): Promise<Page> {
-  const { browser, server } = await getEnvironment();
-  const { width = 390, height = width < 360 ? 640 : 844, pixelRatio = 1 } = options;
-  const page = await browser.newPage({
-    baseURL: server.origin,
-    viewport: { width, height },
-    deviceScaleFactor: pixelRatio,
-    timezoneId: options.timeZone ?? SCENARIO_DEFAULTS.timeZone,
-    colorScheme: options.themeId?.endsWith('dark') ? 'dark' : 'light',
-    reducedMotion: options.reducesMotion ? 'reduce' : 'no-preference',
-  });
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  page.setDefaultNavigationTimeout(LAUNCH_TIMEOUT_MS);
-  // Accepts Metro's hot-reload sockets without connecting them, so that an edit does not reload the page.
-  await page.routeWebSocket(/./, () => undefined);
-  // tsx wraps named functions in a `__name` helper, which the functions passed to `evaluate` then expect in the page.
-  await page.addInitScript('globalThis.__name = (target) => target;');
-  return page;
-}
-
 /** Removes the bundle's long URL from each stack frame. */
 function formatPageError({ stack, message }: Error): string {
   return (stack || message).replace(/http:\S+?(?=:\d+:\d+\)?$)/gm, 'bundle');
 }
 
-/** Opens the dev entry, on the fakes, in a new browser profile. */
+/** Opens the dev entry, on the fakes, with empty storage. */
 export async function openApp(options: OpenAppOptions = {}): Promise<AppDriver> {
   const { width, height, pixelRatio, reducesMotion, fontScale, usesBrowserServices, ...scenario } = options;
-  const page = await createPage(options);
+  const { page, releasePage } = await acquirePage(options);
   const pageErrors: string[] = [];
   const consoleErrors = new Set<string>();
   page.on('pageerror', (error) => pageErrors.push(formatPageError(error)));
   page.on('console', (message) => message.type() === 'error' && consoleErrors.add(message.text()));
 
   async function close(): Promise<void> {
-    await page.close();
+    await releasePage();
     if (pageErrors.length > 0) throw new Error(`Uncaught in the page: ${pageErrors.join('\n')}`);
   }
 
@@ -88,7 +60,7 @@ export async function openApp(options: OpenAppOptions = {}): Promise<AppDriver> 
         setTimeout(() => reject(new Error(`App did not call onReady within ${timeoutMs} ms`)), timeoutMs);
       });
       return app;
-    }, 2 * ACTION_TIMEOUT_MS);
+    }, READY_TIMEOUT_MS);
   }
 
   let handle = await launch().catch(async (error) => {
