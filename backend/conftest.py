@@ -1,5 +1,6 @@
 import socket
 from datetime import UTC, datetime
+from unittest.mock import patch
 
 import pytest
 from django.core.cache import cache
@@ -8,6 +9,13 @@ from rest_framework.test import APIClient
 from dev.fake_model_server import Behavior, FakeModelServer
 from dev.sample_accounts import create_premium_token
 from tests.helpers import EMAIL, SUBSCRIPTION_ID
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _disable_post_migrate():
+    """The flush after each test would recreate Django's unused permission and content type rows, which is slow."""
+    with patch("django.core.management.commands.flush.emit_post_migrate_signal"):
+        yield
 
 
 @pytest.fixture(autouse=True)

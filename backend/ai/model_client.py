@@ -18,6 +18,7 @@ MAX_RESPONSE_BYTES = 256_000
 
 # Threads start on demand. The bound only has to exceed the number of request threads in the process.
 _executor = ThreadPoolExecutor(max_workers=256, thread_name_prefix="model-call")
+_http_client = httpx.Client(limits=httpx.Limits(max_connections=None, max_keepalive_connections=20))
 
 
 class ModelError(Exception):
@@ -73,16 +74,11 @@ def _build_json_schema(reply_type: type[ModelReply]) -> dict[str, object]:
     return {"name": reply_type.__name__, "strict": True, "schema": reply_type.model_json_schema()}
 
 
-@cache
-def _get_http_client() -> httpx.Client:
-    return httpx.Client(limits=httpx.Limits(max_connections=None, max_keepalive_connections=20))
-
-
 def _post_completion(request_body: Mapping[str, object], timeout: float) -> bytes:
     deadline = time.monotonic() + timeout
     url = f"{settings.AI_BASE_URL.rstrip('/')}/chat/completions"
     headers = {"Authorization": f"Bearer {settings.AI_API_KEY}"}
-    with _get_http_client().stream("POST", url, json=request_body, headers=headers, timeout=timeout) as response:
+    with _http_client.stream("POST", url, json=request_body, headers=headers, timeout=timeout) as response:
         if response.status_code != httpx.codes.OK:
             raise ModelError(f"HTTP status {response.status_code}")
         response_body = bytearray()

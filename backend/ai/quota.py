@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 
 from django.conf import settings
-from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
 
@@ -46,8 +45,10 @@ def get_reset_time(period_start: date) -> datetime:
 
 def get_usage(user: User) -> Usage:
     period_start = get_period_start()
-    row = MonthlyUsage.objects.filter(subscription=user.subscription_id, period_start=period_start).first()
-    return Usage(period_start, row.count if row else 0, settings.AI_MONTHLY_QUOTA, get_reset_time(period_start))
+    rows = MonthlyUsage.objects.filter(subscription=user.subscription_id, period_start=period_start)
+    return Usage(
+        period_start, sum(rows.values_list("count", flat=True)), settings.AI_MONTHLY_QUOTA, get_reset_time(period_start)
+    )
 
 
 def reserve_quota(user: User) -> Reservation:
@@ -68,9 +69,8 @@ def refund_quota(reservation: Reservation) -> None:
     )
 
 
-@transaction.atomic
 def count_daily_attempt(user: User) -> None:
-    """Count a model call against both daily limits, or against neither if one is reached.
+    """Count a model call against the user's daily limit, then against the global one.
 
     Attempts are never refunded: the provider bills failed calls too, and the monthly quota does not bound them.
     """
@@ -98,5 +98,9 @@ def delete_old_usage() -> None:
 
 def _increment_below_limit(model: type[Counter], limit: int, **key: object) -> bool:
     """Increment the counter with this `key` unless it has reached `limit`. One conditional UPDATE makes it atomic."""
-    row, _ = model._default_manager.get_or_create(defaults=None, **key)
-    return model._default_manager.filter(pk=row.pk, count__lt=limit).update(count=F("count") + 1) == 1
+    below_limit = model._default_manager.filter(**key, count__lt=limit)
+    if below_limit.update(count=F("count") + 1):
+        return True
+    # The counter is at its limit, or this is the first call of the period.
+    model._default_manager.get_or_create(defaults=None, **key)
+    return below_limit.update(count=F("count") + 1) == 1
