@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '../../constants/icons';
+import { EmptyState } from '../EmptyState';
+import { PermissionBanner } from '../notifications/PermissionBanner';
+import { ExportSuggestion } from './ExportSuggestion';
+
+const SATELLITES: IconName[] = ['pill', 'receipt-text', 'calendar', 'home'];
+
+export function RadarEmptyState(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <PermissionBanner />
+      <ExportSuggestion />
+      <EmptyState
+        icon="radar"
+        satellites={SATELLITES}
+        title={t('radar.empty.title')}
+        message={t('radar.empty.message')}
+        action={{ label: t('radar.empty.create'), icon: 'plus', onPress: () => navigation.navigate('Editor') }}
+        secondaryAction={{ label: t('radar.empty.import'), onPress: () => navigation.navigate('Import') }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/tokens';
+import type { Occurrence } from '../../domain/occurrences/Occurrence';
+import { buildRadar } from '../../domain/radar/buildRadar';
+import { getHeroView } from '../../domain/radar/getHeroView';
+import { useFormat } from '../../hooks/useFormat';
+import { useAppState, useOccurrenceContext } from '../../hooks/useStore';
+import { GroupedRow } from '../GroupedRow';
+import { AlertFailureBanner } from '../notifications/AlertFailureBanner';
+import { PermissionBanner } from '../notifications/PermissionBanner';
+import { MissedSheet } from '../occurrences/MissedSheet';
+import { OccurrenceRow } from '../occurrences/OccurrenceRow';
+import { ScreenList } from '../ScreenList';
+import { SectionHeader } from '../SectionHeader';
+import { ExportSuggestion } from './ExportSuggestion';
+import { MissedRow } from './MissedRow';
+import { RadarHero } from './RadarHero';
+import { listRadarItems, type RadarItem } from './radarItems';
+import { TimeZonePrompt } from './TimeZonePrompt';
+
+export function RadarList(): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const reminders = useAppState((state) => state.data.reminders);
+  const context = useOccurrenceContext();
+  const [missedReminderId, setMissedReminderId] = useState<string | null>(null);
+  const listRef = useRef<FlashListRef<RadarItem>>(null);
+  useScrollToTop(listRef);
+
+  const { items, heroView } = useMemo(() => {
+    const radar = buildRadar(reminders, context);
+    return { items: listRadarItems(radar, reminders), heroView: getHeroView(radar, reminders, context) };
+  }, [reminders, context]);
+
+  function describeProgress(occurrences: Occurrence[]): string {
+    const count = occurrences.filter(({ status }) => status === 'done').length;
+    return t('radar.progress', { count, total: occurrences.length });
+  }
+
+  function renderItem({ item }: { item: RadarItem }): ReactElement {
+    if (item.type === 'header') {
+      const { group, occurrences } = item;
+      const detail = group === 'today' ? describeProgress(occurrences) : formatNumber(occurrences.length);
+      return <SectionHeader title={t(`radar.groups.${group}`)} detail={detail} />;
+    }
+    return (
+      <GroupedRow position={item.position}>
+        {item.type === 'missed' ? (
+          <MissedRow occurrence={item.occurrence} missedCount={item.missedCount} onResolve={setMissedReminderId} />
+        ) : (
+          <OccurrenceRow occurrence={item.occurrence} showsDate={item.showsDate} />
+        )}
+      </GroupedRow>
+    );
+  }
+
+  return (
+    <>
+      <ScreenList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <PermissionBanner />
+            <AlertFailureBanner />
+            <TimeZonePrompt />
+            <RadarHero view={heroView} />
+            <ExportSuggestion />
+          </View>
+        }
+      />
+      <MissedSheet reminderId={missedReminderId} onClose={() => setMissedReminderId(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});

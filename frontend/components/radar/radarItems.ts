@@ -1,0 +1,33 @@
+import type { Occurrence } from '../../domain/occurrences/Occurrence';
+import type { Radar } from '../../domain/radar/buildRadar';
+import type { RemindersById } from '../../domain/records/reminder';
+import { getRowPosition, type RowPosition } from '../GroupedRow';
+
+const RADAR_GROUPS = ['overdue', 'today', 'upcoming'] as const;
+type RadarGroup = (typeof RADAR_GROUPS)[number];
+
+export type RadarItem =
+  | { type: 'header'; key: string; group: RadarGroup; occurrences: Occurrence[] }
+  | { type: 'occurrence'; key: string; occurrence: Occurrence; position: RowPosition; showsDate: boolean }
+  /** Stands for several missed occurrences of a reminder, of which `occurrence` is the oldest. */
+  | { type: 'missed'; key: string; occurrence: Occurrence; position: RowPosition; missedCount: number };
+
+export function listRadarItems(radar: Radar, reminders: RemindersById): RadarItem[] {
+  const items: RadarItem[] = [];
+  for (const group of RADAR_GROUPS) {
+    const occurrences = radar[group];
+    if (occurrences.length > 0) items.push({ type: 'header', key: group, group, occurrences });
+    occurrences.forEach((occurrence, index) => {
+      const key = occurrence.id;
+      const position = getRowPosition(index, occurrences.length);
+      const isOldestMissed = group === 'overdue' && occurrence.status === 'missed';
+      const missedCount = isOldestMissed ? reminders[occurrence.reminderId]!.unresolvedMissedIds.length : 0;
+      items.push(
+        missedCount > 1
+          ? { type: 'missed', key, occurrence, position, missedCount }
+          : { type: 'occurrence', key, occurrence, position, showsDate: group !== 'today' },
+      );
+    });
+  }
+  return items;
+}
