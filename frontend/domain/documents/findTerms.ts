@@ -16,7 +16,7 @@ export interface TermMatch {
 }
 
 /** Shorter terms do not match across a stray space, or "the rapid" would contain the stem "therapi". */
-const MIN_SPLIT_WORD_LENGTH = 6;
+const MIN_SPLIT_WORD_LENGTH = 7;
 const MIN_SPLIT_STEM_LENGTH = 9;
 const MIN_PLURAL_LENGTH = 4;
 const MIN_SUFFIX_LENGTH = 4;

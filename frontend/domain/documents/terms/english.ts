@@ -105,7 +105,8 @@ export const ENGLISH_TERMS: TermLists = {
     vulnerability, cyber*, beef, pork, lamb, veal, salmon, tuna, sausage, bacon, potato, potatoes, tomato, tomatoes,
     onion, carrot, lettuce, artichoke, banana, apple, oranges, lemon, rice, pasta, flour, yoghurt, yogurt, cereal,
     biscuit, honey, maple syrup, voucher, loyalty, cashier, checkout, overdue item/book, borrower, author, paperback,
-    hardback, film, dvd, album, exhibition, gallery, call-out, callout, combustion, flue, thermostat,
+    hardback, film, dvd, album, exhibition, gallery, call-out, callout, combustion, flue, thermostat, timetable,
+    classroom, invigilator, driving test/lesson, theory test, visa application, identity card,
   `,
   neutral: `
     hospital/infirmary/clinic/surgery/doctor/doctors road/rd/street/lane/avenue/ave/drive/way/close/hill/square,
@@ -126,6 +127,8 @@ export const ENGLISH_TERMS: TermLists = {
     soccer/football/baseball/basketball/skills/coaching/sports_skills/writing/tax/debt/cv/guitar/plant/shoe/car/tyre/computer clinic,
     plant/bike/tree/doll/teddy/book/shoe/watch/phone/computer hospital, plant/tree/dent/tyre/tire/roof/damp/mac doctor,
     system/server/disk/battery/credit/financial/soil/lawn/tree/plant health, artichoke/palm hearts,
-    calf/calves/beef/pork liver, sql/fuel/resin/foam injection, data/disk/vehicle/roadside/debt recovery,
+    calf/calves/beef/pork liver, sql/fuel/resin/foam injection, data/disk/vehicle/roadside/debt recovery, inclusive,
+    hailstone, crunches,
+    next_to/opposite/near/behind/above the medical_centre/health_centre/hospital/surgery/pharmacy/clinic, transferring,
   `,
 };

@@ -92,7 +92,7 @@ export const FRENCH_TERMS: TermLists = {
     serveur, sauvegarde, pare-feu, base de données, boeuf, porc, agneau, veau, saumon, thon, jambon, saucisse,
     pommes de terre, tomate, oignon, carotte, salade, artichaut, banane, pomme, citron, riz, pâtes, farine, céréales,
     biscuit, miel, supérette, hypermarché, fidélité, bon d'achat, emprunt, auteur, film, dvd, album, galerie,
-    combustion, thermostat, brûleur,
+    combustion, thermostat, brûleur, épreuve, baccalauréat, concours, auto-école, carte d'identité, préfecture,
   `,
   neutral: `
     rue/avenue/av/boulevard/bd/place/allée/impasse/chemin/quai/route du_docteur/du_dr/docteur/de_l'hôpital/de_la_clinique,
@@ -113,6 +113,7 @@ export const FRENCH_TERMS: TermLists = {
     globale, dégressif, dégressive, concession, prévenir, médiation, méditation, revitalis*, carnet de santé du,
     bilan de santé financier/du/de_votre, reines,
     radiographie de_vos_dépenses/de_vos_finances/du_marché/de_votre_budget, foie de veau/volaille/morue/génisse,
-    orange sanguine, sirop d'érable/de_menthe/de_fraise, coeur/coeurs de_palmier/d'artichaut/de_boeuf,
+    orange sanguine, sirop d'érable/de_menthe/de_fraise, coeur/coeurs de_palmier/d'artichaut/de_boeuf, électromoteur,
+    physicien, en_face/à_côté/près/au-dessus de_la_pharmacie/de_l'hôpital/de_la_clinique/du_centre_médical,
   `,
 };

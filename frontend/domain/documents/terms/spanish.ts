@@ -10,7 +10,7 @@ export const SPANISH_TERMS: TermLists = {
     medicina general/interna/familiar/nuclear, facultativo responsable, atención primaria/especializada, enfermer*,
     matrona, dentista, higienista, logoped*, fisio, fonoaudi*, nutriólog*, centro de salud/especialidades/vacunación,
     centro médico/sanitario/dental/hospitalario, consultas/consulta externa*, policlínic*, sanatorio,
-    historia/historial/juicio/análisis/informe/datos/laboratorio/bioquímica clínic*, nhc, cipa, nuhsa, cie #,
+    historia/historial/juicio/análisis/informe/datos/laboratorio/bioquímica clínic*, nhc, cipa, nuhsa,
     nombre/datos del paciente, estimado/estimada paciente, informe de alta/urgencias, alta hospitalaria,
     ingreso hospitalario, hospitalizad*, motivo de ingreso/consulta, exploración física, quirófano,
     intervención quirúrgica, antecedentes personales/familiares/médicos, parte de baja/confirmación,
@@ -33,7 +33,7 @@ export const SPANISH_TERMS: TermLists = {
     graduación de la vista, esfera cilindro,
     tableta/tabletas/cápsula/cápsulas/pastilla/sobre/gotas al_día/diaria/por_la_noche/cada_#_horas, padecimiento,
     gastos médicos mayores, honorarios médicos, nódulo, raspado y alisado, consulta de especialista/medicina,
-    precisa/requiere/recomienda reposo, servicio de salud, muela, cólico,
+    precisa/requiere/recomienda reposo, servicio de salud, muela, cólico, código cie,
   `,
   ambiguous: `
     receta, prescripción, médico, médica, medicina, doctor, doctora, dra, paciente, hospital, hospitalari*, clínica,
@@ -80,7 +80,8 @@ export const SPANISH_TERMS: TermLists = {
     panadería, floristería, mudanza, zapater*, servidor, copia de seguridad, base de datos, ternera, cerdo, cordero,
     salmón, atún, jamón, chorizo, patata, tomate, cebolla, zanahoria, lechuga, alcachofa, plátano, manzana, naranja,
     limón, yogur, cereales, galleta, miel, súper, hipermercado, cajero, ejemplar, autor, película, dvd, álbum, galería,
-    combustión, termostato, quemador,
+    combustión, termostato, quemador, autoescuela, examen de conducir, asignatura, oposiciones, empadronamiento,
+    renovación del dni, comisaría,
   `,
   neutral: `
     calle/c/avenida/avda/av/plaza/paseo/camino/ronda doctor/del_doctor/dr/del_dr/doctora/dra/del_hospital/hospital,
@@ -100,5 +101,6 @@ export const SPANISH_TERMS: TermLists = {
     jueves, viernes, sábado, domingo, entrada, dolores, mediación, dedicación, meditación, numeración, topografía,
     rentista, concesión, restante, vehicular, dos, radiografía de_sus/de_tus/de gastos/finanzas/mercado,
     hígado de ternera/pollo/cerdo/bacalao, corazones de alcachofa/palmito, naranja sanguina, jarabe de arce/agave,
+    percusión, junto/frente al hospital/centro_de_salud/ambulatorio, volante de empadronamiento,
   `,
 };
