@@ -1,4 +1,9 @@
 // Replaces the UI libraries' native parts with the mocks that they ship.
+import { Dimensions } from 'react-native';
+
+// React Native's mock reports a 750 dp window with 200% text.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 
