@@ -1,4 +1,4 @@
-// Draws the icons and splash images, and renders them to PNG in this directory: `npx tsx assets/renderAssets.ts`.
+// Draws the icons and splash images, and renders them to PNG in assets/: `npx tsx scripts/renderAssets.ts`.
 import path from 'node:path';
 
 import { launchBrowser } from '../e2e/support/browser';
@@ -85,7 +85,9 @@ async function renderAssets(): Promise<void> {
     for (const { name, sizePx, extent, drawing } of IMAGES) {
       const viewBox = `${-extent / 2} ${-extent / 2} ${extent} ${extent}`;
       await page.setContent(`<svg width="${sizePx}" height="${sizePx}" viewBox="${viewBox}">${drawing}</svg>`);
-      await page.locator('svg').screenshot({ path: path.join(__dirname, `${name}.png`), omitBackground: true });
+      await page
+        .locator('svg')
+        .screenshot({ path: path.join(__dirname, '../assets', `${name}.png`), omitBackground: true });
     }
   } finally {
     await browser.close();
