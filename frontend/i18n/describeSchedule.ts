@@ -72,3 +72,8 @@ export function describeSchedule(schedule: Schedule, t: TFunction, format: Forma
   if (schedule.recurrence === 'none' || schedule.endDate === undefined) return sentence;
   return t('schedule.until', { schedule: sentence, date: format.formatMediumDate(schedule.endDate) });
 }
+
+/** "New York" for `America/New_York`. Hermes has no localized names of time zones. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

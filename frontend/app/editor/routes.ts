@@ -1,7 +1,8 @@
 import type { Money } from '../../domain/records/fields';
 import type { ReminderDraft } from '../../domain/records/reminder';
 import type { ReminderLink } from '../../domain/reminders/reminderLinks';
-import type { ScreenDefinitions } from '../navigation/ScreenDefinition';
+import { SLIDE_UP_OPTIONS, type ScreenDefinitions } from '../navigation/ScreenDefinition';
+import { EditorScreen } from './EditorScreen';
 
 export type EditorParamList = {
   Editor:
@@ -17,4 +18,6 @@ export type EditorParamList = {
     | undefined;
 };
 
-export const EDITOR_SCREENS = {} as ScreenDefinitions<EditorParamList>;
+export const EDITOR_SCREENS: ScreenDefinitions<EditorParamList> = {
+  Editor: { component: EditorScreen, options: SLIDE_UP_OPTIONS },
+};

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { resolveIconName } from '../../constants/icons';
+import { useAppState } from '../../hooks/useStore';
+import { IconTile } from '../IconTile';
+import { OptionRow } from '../OptionRow';
+import { RowGroup } from '../RowGroup';
+import { SheetRow } from './SheetRow';
+import { useEditorField } from './useEditorForm';
+
+const TILE_SIZE = 32;
+
+interface OptionsProps {
+  selectedId: string | null;
+  onSelect: (categoryId: string | null) => void;
+}
+
+function CategoryOptions({ selectedId, onSelect }: OptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const categories = useAppState((state) => state.data.categories);
+  return (
+    <>
+      <RowGroup>
+        {categories.map(({ id, name, icon, color }) => (
+          <OptionRow
+            key={id}
+            label={name}
+            leading={<IconTile icon={resolveIconName(icon)} color={color} size={TILE_SIZE} />}
+            selected={id === selectedId}
+            onPress={() => onSelect(id)}
+          />
+        ))}
+        <OptionRow
+          label={t('editor.category.none')}
+          leading={<IconTile icon="shape-outline" tone="neutral" size={TILE_SIZE} />}
+          selected={selectedId === null}
+          onPress={() => onSelect(null)}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+export function CategoryRow(): ReactElement {
+  const { t } = useTranslation();
+  const { value: categoryId, onChange } = useEditorField('categoryId').field;
+  const category = useAppState(({ data }) => data.categories.find(({ id }) => id === categoryId));
+  return (
+    <SheetRow
+      isSingleChoice
+      label={t('editor.fields.category')}
+      icon={category ? resolveIconName(category.icon) : 'shape'}
+      value={category?.name}
+      placeholder={t('editor.category.none')}
+      renderContent={(closeSheet) => (
+        <CategoryOptions
+          selectedId={categoryId}
+          onSelect={(id) => {
+            onChange(id);
+            closeSheet();
+          }}
+        />
+      )}
+    />
+  );
+}
