@@ -41,7 +41,7 @@ export function describeTimeUntil(occurrence: Occurrence, now: number, t: TFunct
   return t(minuteCount > 0 ? 'occurrences.relative.future' : 'occurrences.relative.past', { duration });
 }
 
-/** "until 16:25". Returns undefined unless `occurrence` is snoozed. */
+/** "alert at 16:25". Returns undefined unless `occurrence` is snoozed. */
 export function describeSnooze(
   { snoozedUntil }: Occurrence,
   timeZone: string,

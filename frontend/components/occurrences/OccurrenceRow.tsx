@@ -29,6 +29,15 @@ function OccurrenceRowContent({ occurrence, showsDate }: Props): ReactElement {
   const { id, title, status, localDate, localTime, doseLabel } = occurrence;
   const isResolved = isFinished(occurrence) && status !== 'missed';
   const dueText = showsDate ? describeDateTime(localDate, localTime, format) : format.formatTime(localTime);
+  // A dated row keeps to one line: an amount takes the place of the time, and a dose waits for its day.
+  const isOtherDay = showsDate && localDate !== format.today;
+  const detail = joinDetails(
+    isOtherDay && priceText ? format.formatRelativeDay(localDate) : dueText,
+    snoozeText,
+    !(isOtherDay && status === 'upcoming') && doseLabel,
+    deadlineText,
+    priceText,
+  );
 
   const snoozeAction: SwipeAction = {
     name: 'snooze',
@@ -56,7 +65,7 @@ function OccurrenceRowContent({ occurrence, showsDate }: Props): ReactElement {
       <ListRow
         testID="occurrence-row"
         title={title}
-        detail={joinDetails(dueText, snoozeText, doseLabel, deadlineText, priceText)}
+        detail={detail}
         icon={icon}
         iconColor={color}
         badge={getStatusBadge(occurrence, format.today, t)}

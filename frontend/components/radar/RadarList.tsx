@@ -19,13 +19,14 @@ import { ScreenList } from '../ScreenList';
 import { SectionHeader } from '../SectionHeader';
 import { ExportSuggestion } from './ExportSuggestion';
 import { MissedRow } from './MissedRow';
+import { QuietWeek } from './QuietWeek';
 import { RadarHero } from './RadarHero';
 import { listRadarItems, type RadarItem } from './radarItems';
 import { TimeZonePrompt } from './TimeZonePrompt';
 
 export function RadarList(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatNumber, today } = useFormat();
   const reminders = useAppState((state) => state.data.reminders);
   const context = useOccurrenceContext();
   const [missedReminderId, setMissedReminderId] = useState<string | null>(null);
@@ -34,8 +35,8 @@ export function RadarList(): ReactElement {
 
   const { items, heroView } = useMemo(() => {
     const radar = buildRadar(reminders, context);
-    return { items: listRadarItems(radar, reminders), heroView: getHeroView(radar, reminders, context) };
-  }, [reminders, context]);
+    return { items: listRadarItems(radar, reminders, today), heroView: getHeroView(radar, reminders, context) };
+  }, [reminders, context, today]);
 
   function describeProgress(occurrences: Occurrence[]): string {
     const count = occurrences.filter(({ status }) => status === 'done').length;
@@ -67,6 +68,7 @@ export function RadarList(): ReactElement {
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={renderItem}
+        ListEmptyComponent={<QuietWeek />}
         ListHeaderComponent={
           <View style={styles.header}>
             <PermissionBanner />

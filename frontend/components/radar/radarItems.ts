@@ -12,7 +12,7 @@ export type RadarItem =
   /** Stands for several missed occurrences of a reminder, of which `occurrence` is the oldest. */
   | { type: 'missed'; key: string; occurrence: Occurrence; position: RowPosition; missedCount: number };
 
-export function listRadarItems(radar: Radar, reminders: RemindersById): RadarItem[] {
+export function listRadarItems(radar: Radar, reminders: RemindersById, today: string): RadarItem[] {
   const items: RadarItem[] = [];
   for (const group of RADAR_GROUPS) {
     const occurrences = radar[group];
@@ -25,7 +25,7 @@ export function listRadarItems(radar: Radar, reminders: RemindersById): RadarIte
       items.push(
         missedCount > 1
           ? { type: 'missed', key, occurrence, position, missedCount }
-          : { type: 'occurrence', key, occurrence, position, showsDate: group !== 'today' },
+          : { type: 'occurrence', key, occurrence, position, showsDate: occurrence.localDate !== today },
       );
     });
   }

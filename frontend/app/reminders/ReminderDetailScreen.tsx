@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ReminderDetailView } from '../../components/reminders/ReminderDetailView';
+import { StackScreen } from '../../components/StackScreen';
+import type { Reminder } from '../../domain/records/reminder';
+import { useAppState, useStore } from '../../hooks/useStore';
+import { deleteReminders } from '../../store/deletionActions';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function ReminderDetailScreen({ navigation, route }: RootScreenProps<'ReminderDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { reminderId, occurrenceId } = route.params;
+  // A reminder that is deleted here stays visible while the screen slides out.
+  const [deletedReminder, setDeletedReminder] = useState<Reminder>();
+  const reminder = useAppState(({ data }) => data.reminders[reminderId]) ?? deletedReminder;
+
+  function deleteReminder(): void {
+    if (!deleteReminders(store, [reminderId])) return;
+    setDeletedReminder(reminder);
+    navigation.goBack();
+  }
+
+  if (!reminder) {
+    return (
+      <StackScreen onBack={navigation.goBack}>
+        <EmptyState
+          icon="delete-outline"
+          title={t('detail.deleted.title')}
+          message={t('detail.deleted.message')}
+          action={{ label: t('common.actions.back'), onPress: navigation.goBack }}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <ReminderDetailView
+      reminder={reminder}
+      selectedId={occurrenceId}
+      onSelect={(selectedId) => navigation.setParams({ occurrenceId: selectedId })}
+      onDelete={deleteReminder}
+    />
+  );
+}
