@@ -7,7 +7,8 @@ function inspectTextNodes(): string[] {
   function findCause(textBox: DOMRect, textElement: Element): string | undefined {
     let scrollsVertically = false;
     for (let element: Element | null = textElement; element; element = element.parentElement) {
-      const { overflowX, overflowY } = getComputedStyle(element);
+      const { display, overflowX, overflowY } = getComputedStyle(element);
+      if (display === 'contents') continue;
       const box = element.getBoundingClientRect();
       const cause = element === textElement ? 'truncated' : 'clipped';
       if (overflowX === 'auto' || overflowX === 'scroll') return undefined;
