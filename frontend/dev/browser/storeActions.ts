@@ -1,5 +1,6 @@
 import * as commitActions from '../../store/commit';
 import * as deletionActions from '../../store/deletionActions';
+import * as expenseActions from '../../store/expenseActions';
 import * as exportActions from '../../store/exportActions';
 import * as notificationActions from '../../store/notificationActions';
 import * as occurrenceActions from '../../store/occurrenceActions';
@@ -11,6 +12,7 @@ import * as settingsActions from '../../store/settingsActions';
 export const storeActions = {
   ...commitActions,
   ...deletionActions,
+  ...expenseActions,
   ...exportActions,
   ...notificationActions,
   ...occurrenceActions,

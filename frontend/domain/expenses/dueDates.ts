@@ -1,7 +1,8 @@
 import { EXPENSE_PERIODS, type Expense, type ExpensePeriod } from '../records/expense';
+import type { ReminderDraft } from '../records/reminder';
 import type { DateRule } from '../records/schedule';
 import { listScheduleDates } from '../recurrence/listScheduleDates';
-import { addDays, maxDate, type DateRange } from '../time/dates';
+import { addDays, maxDate, splitDate, type DateRange } from '../time/dates';
 
 type Repetition = Pick<DateRule, 'recurrence' | 'interval'>;
 type DueDateSource = Pick<Expense, 'period' | 'firstDueDate'>;
@@ -15,7 +16,7 @@ const REPETITIONS: Record<ExpensePeriod, Repetition> = {
 
 const MAX_PERIOD_DAYS: Record<ExpensePeriod, number> = { weekly: 7, monthly: 31, quarterly: 92, yearly: 366 };
 
-export function toDateRule({ period, firstDueDate }: DueDateSource): DateRule {
+function toDateRule({ period, firstDueDate }: DueDateSource): DateRule {
   const { recurrence, interval } = REPETITIONS[period];
   return { startDate: firstDueDate, recurrence, interval };
 }
@@ -43,4 +44,13 @@ export function findExpensePeriod(rule: Repetition & Pick<DateRule, 'weekdays'>)
 export function getFirstRuleDate(rule: DateRule): string {
   const range = { fromDate: rule.startDate, toDate: addDays(rule.startDate, MAX_PERIOD_DAYS.yearly) };
   return listScheduleDates(rule, range)[0] ?? rule.startDate;
+}
+
+/** Returns the fields of a reminder that falls on the due dates of `expense` from `today` on. */
+export function toReminderDraft(expense: Expense, today: string): Partial<ReminderDraft> {
+  const rule = toDateRule(expense);
+  const nextDueDate = getNextDueDate(expense, today);
+  // A date that was clamped to a short month would move every later one, so the original start date stays.
+  const isClamped = rule.recurrence !== 'weekly' && splitDate(nextDueDate).day !== splitDate(rule.startDate).day;
+  return { ...rule, title: expense.name, startDate: isClamped ? rule.startDate : nextDueDate };
 }

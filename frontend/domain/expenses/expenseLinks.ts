@@ -4,10 +4,10 @@ import type { Reminder } from '../records/reminder';
 
 type LinkData = Pick<AppData, 'expenses' | 'reminders' | 'deletedReminders'>;
 
-/** Lists the reminders that the expense `expenseId`, or a new one, can link to. A reminder has at most one expense. */
+/** Lists the reminders that the expense `expenseId` can link to. A reminder has at most one expense. */
 export function listLinkableReminders(
   { expenses, reminders }: Pick<AppData, 'expenses' | 'reminders'>,
-  expenseId: string | undefined,
+  expenseId: string,
 ): Reminder[] {
   const linkedIds = new Set(expenses.filter(({ id }) => id !== expenseId).map(({ reminderId }) => reminderId));
   return Object.values(reminders).filter(({ id, type }) => type !== 'health' && !linkedIds.has(id));

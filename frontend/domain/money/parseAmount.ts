@@ -21,7 +21,7 @@ interface NumberParts {
 export const MAX_AMOUNT_TEXT_LENGTH = 40;
 
 /** A currency sign; `$` may have a country's letters on either side (`US$`, `$ US`). */
-const CURRENCY_SIGN = String.raw`[a-z]{1,3} ?\$|\$ ?[a-z]{2,3}|[$£¥\u20a0-\u20c0円元]`;
+const CURRENCY_SIGN = String.raw`(?:[a-z]{2,3}|[acrs]) ?\$|\$ ?[a-z]{2,3}|[$£¥\u20a0-\u20c0円元]`;
 const CURRENCY_WORD = 'euros?|dollars?|d[oó]lar(?:es)?|pesos?|f ?cfa|kr\\.?|fr\\.?|zł|kč|ft|lei|dh|dt|da|s/';
 const MINUS_SIGN = /^[-−–]|[-−–]$|^\(.*\)$/;
 /** One separator throughout, between groups of three digits or India's groups of two. */

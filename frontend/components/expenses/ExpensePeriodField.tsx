@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ExpenseFormValues, ValidExpenseForm } from '../../domain/expenses/expenseForm';
+import { getYearlyAmount, toMonthlyAmount } from '../../domain/expenses/summarizeExpenses';
+import { parseAmount } from '../../domain/money/parseAmount';
+import { EXPENSE_PERIODS } from '../../domain/records/expense';
+import { useFormat } from '../../hooks/useFormat';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+import { FieldError } from '../FieldError';
+import { Note } from '../Note';
+import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
+import { ValueRow } from '../ValueRow';
+
+interface Props {
+  control: Control<ExpenseFormValues, unknown, ValidExpenseForm>;
+  editable: boolean;
+}
+
+/** The period, and what the typed amount then comes to a month and a year. */
+export function ExpensePeriodField({ control, editable }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { text, currency } = useWatch({ control, name: 'price' });
+  const { field, fieldState } = useController({ control, name: 'period' });
+  const period = field.value;
+  const amount = parseAmount(text, { currency, locale: format.localeTag });
+  const yearlyAmount = period && amount !== null ? getYearlyAmount({ period, price: { amount, currency } }) : null;
+
+  return (
+    <>
+      {editable ? (
+        <Section title={t('expenses.form.period')}>
+          <ChipRow>
+            {EXPENSE_PERIODS.map((option) => (
+              <Chip
+                key={option}
+                label={t(`expenses.period.${option}`)}
+                selected={option === period}
+                onPress={() => field.onChange(option)}
+              />
+            ))}
+          </ChipRow>
+          <FieldError message={fieldState.invalid ? t('expenses.form.periodRequired') : undefined} />
+        </Section>
+      ) : (
+        <RowGroup>
+          <ValueRow
+            icon="repeat"
+            label={t('expenses.form.period')}
+            value={period ? t(`expenses.period.${period}`) : ''}
+          />
+        </RowGroup>
+      )}
+      {yearlyAmount !== null && (
+        <Note
+          icon="calculator"
+          message={t('expenses.form.equivalents', {
+            monthly: format.formatMoney(toMonthlyAmount(yearlyAmount), currency),
+            yearly: format.formatMoney(yearlyAmount, currency),
+          })}
+        />
+      )}
+    </>
+  );
+}

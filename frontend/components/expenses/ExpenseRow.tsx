@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getNextDueDate } from '../../domain/expenses/dueDates';
+import { getYearlyAmount, toMonthlyAmount } from '../../domain/expenses/summarizeExpenses';
+import type { Expense } from '../../domain/records/expense';
+import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../i18n/describeOccurrence';
+import { ListRow } from '../ListRow';
+import { joinLabels } from '../RowLabel';
+import { SwipeableRow } from '../SwipeableRow';
+import type { SwipeAction } from '../swipeActions';
+import { getExpenseIcon } from './expenseIcons';
+import { useExpenseDeletion } from './useExpenseDeletion';
+
+interface Props {
+  expense: Expense;
+}
+
+/** The figure at the end is the monthly equivalent, so that the rows compare with each other. */
+function ExpenseRowContent({ expense }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const deleteWithUndo = useExpenseDeletion();
+  const { id, name, price, period } = expense;
+  const { icon, color } = getExpenseIcon(expense.icon);
+  const nextDueDate = getNextDueDate(expense, format.today);
+  const monthlyText = format.formatMoney(toMonthlyAmount(getYearlyAmount(expense)), price.currency);
+  const priceText =
+    period === 'monthly'
+      ? undefined
+      : t(`expenses.perPeriod.${period}`, { amount: format.formatMoney(price.amount, price.currency) });
+  const shortDate = format.formatShortDate(nextDueDate).replaceAll(' ', '\u00a0');
+  const deleteAction: SwipeAction = {
+    name: 'delete',
+    label: t('common.actions.delete'),
+    icon: 'delete',
+    tone: 'error',
+    onPress: () => deleteWithUndo(expense),
+  };
+
+  return (
+    <SwipeableRow itemKey={id} actions={[deleteAction]}>
+      <ListRow
+        title={name}
+        icon={icon}
+        iconColor={color}
+        detail={joinDetails(priceText ?? t('expenses.period.monthly'), shortDate)}
+        value={monthlyText}
+        accessibilityLabel={joinLabels(
+          name,
+          t('expenses.perPeriod.monthly', { amount: monthlyText }),
+          priceText,
+          t('expenses.list.nextDue', { date: format.formatMediumDate(nextDueDate) }),
+        )}
+        onPress={() => navigation.navigate('ExpenseForm', { expenseId: id })}
+      />
+    </SwipeableRow>
+  );
+}
+
+export const ExpenseRow = memo(ExpenseRowContent);

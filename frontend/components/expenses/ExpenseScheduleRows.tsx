@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { getNextDueDate } from '../../domain/expenses/dueDates';
+import type { ExpenseFormValues, ReminderChoice, ValidExpenseForm } from '../../domain/expenses/expenseForm';
+import { useFormat } from '../../hooks/useFormat';
+import { useAppState } from '../../hooks/useStore';
+import { BottomSheet } from '../BottomSheet';
+import { DatePicker } from '../DatePicker';
+import { RowGroup } from '../RowGroup';
+import { ValueRow } from '../ValueRow';
+import { ReminderChoiceList } from './ReminderChoiceList';
+
+type SheetName = 'date' | 'reminder';
+
+interface Props {
+  control: Control<ExpenseFormValues, unknown, ValidExpenseForm>;
+  expenseId: string;
+  editable: boolean;
+}
+
+/** The first due date and the linked reminder, with their sheets. */
+export function ExpenseScheduleRows({ control, expenseId, editable }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const period = useWatch({ control, name: 'period' });
+  const { field: dateField, fieldState: dateState } = useController({ control, name: 'firstDueDate' });
+  const { field: reminderField } = useController({ control, name: 'reminder' });
+  const firstDueDate = dateField.value;
+  const choice = reminderField.value;
+  const linkedTitle = useAppState(({ data }) =>
+    choice.type === 'existing' ? data.reminders[choice.reminderId]?.title : undefined,
+  );
+  const nextDueDate = period ? getNextDueDate({ period, firstDueDate }, format.today) : firstDueDate;
+
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function showSheet(name: SheetName): void {
+    Keyboard.dismiss();
+    setOpenSheet(name);
+  }
+
+  function selectReminder(selectedChoice: ReminderChoice): void {
+    closeSheet();
+    reminderField.onChange(selectedChoice);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ValueRow
+          icon="calendar"
+          label={t('expenses.form.firstDueDate')}
+          value={format.formatMediumDate(firstDueDate)}
+          hint={
+            nextDueDate === firstDueDate
+              ? undefined
+              : t('expenses.form.nextDueDate', { date: format.formatMediumDate(nextDueDate) })
+          }
+          error={dateState.invalid ? t('expenses.form.dateOutOfRange') : undefined}
+          onPress={editable ? () => showSheet('date') : undefined}
+        />
+        <ValueRow
+          icon="bell"
+          label={t('expenses.reminder.label')}
+          value={choice.type === 'new' ? t('expenses.reminder.new') : linkedTitle}
+          placeholder={t('expenses.reminder.none')}
+          onPress={editable ? () => showSheet('reminder') : undefined}
+        />
+      </RowGroup>
+      <DatePicker
+        visible={openSheet === 'date'}
+        title={t('expenses.form.firstDueDate')}
+        value={firstDueDate}
+        onSelect={dateField.onChange}
+        onClose={closeSheet}
+      />
+      <BottomSheet
+        visible={openSheet === 'reminder'}
+        scrollable={false}
+        title={t('expenses.reminder.title')}
+        onClose={closeSheet}
+      >
+        <ReminderChoiceList expenseId={expenseId} value={choice} onSelect={selectReminder} />
+      </BottomSheet>
+    </>
+  );
+}
