@@ -10,7 +10,8 @@ interface Props<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Null selects no option. */
+  value: Value | null;
   /** Also called when the selected option is pressed again. */
   onChange: (value: Value) => void;
 }

@@ -30,7 +30,7 @@ export function StackScreen({ title, onBack, onClose, actions, ...bodyProps }: P
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions]}>{actions || <View style={styles.spacer} />}</View>
     </View>
   );
   return <ScreenLayout {...bodyProps} header={header} />;
@@ -40,4 +40,6 @@ const styles = StyleSheet.create({
   bar: { minHeight: SIZES.mainAction, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   side: { flexGrow: 1, flexShrink: 0, minWidth: SIZES.touchTarget, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
+  // Balances the leading button, so that the title stays centred.
+  spacer: { width: SIZES.touchTarget },
 });
