@@ -1,0 +1,121 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { findDropIndex } from '../../domain/checklist/findDropIndex';
+import type { ChecklistItem } from '../../domain/records/checklist';
+import { useServices } from '../../hooks/useStore';
+
+const SCROLL_INTERVAL_MS = 16;
+/** The list scrolls while the dragged row is this close to an edge, in dp, and faster the closer it is. */
+const SCROLL_MARGIN = 32;
+const SCROLL_STEP_PER_DP = 0.25;
+
+export interface DragHandlers {
+  startDrag: (item: ChecklistItem, index: number) => void;
+  moveDrag: (translationY: number) => void;
+  endDrag: (isDropped: boolean) => void;
+}
+
+interface Drag {
+  item: ChecklistItem;
+  fromIndex: number;
+  toIndex: number;
+  /** The row's distance from the top of the list's viewport when the drag started. */
+  startTop: number;
+  height: number;
+}
+
+interface DragReorder {
+  drag: Drag | null;
+  /** The dragged row's distance from the top of the list's viewport. */
+  dragTop: SharedValue<number>;
+  dragHandlers: DragHandlers;
+}
+
+type List = FlashListRef<ChecklistItem>;
+
+/** Returns the position of the viewport's top edge in the coordinates of the rows' layouts. */
+function getViewportY(list: List): number {
+  return list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+}
+
+function scrollNearEdges(list: List, top: number, height: number): void {
+  const viewportY = getViewportY(list);
+  const viewportHeight = list.getWindowSize().height;
+  const canScrollUp = viewportY > 0;
+  const canScrollDown = viewportY + viewportHeight < list.getChildContainerDimensions().height;
+  const topOverlap = canScrollUp ? Math.max(0, SCROLL_MARGIN - top) : 0;
+  const bottomOverlap = canScrollDown ? Math.max(0, top + height + SCROLL_MARGIN - viewportHeight) : 0;
+  const step = Math.round((bottomOverlap - topOverlap) * SCROLL_STEP_PER_DP);
+  if (step !== 0) list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + step, animated: false });
+}
+
+/**
+ * Tracks the drag of a row of a virtualised list. The caller displays `drag.item` at `drag.toIndex`, which keeps its
+ * row, and so its gesture, from being recycled while the list scrolls. `onMove` is called once, on the drop.
+ */
+export function useDragReorder(
+  listRef: RefObject<List | null>,
+  onMove: (itemId: string, toIndex: number) => void,
+): DragReorder {
+  const { haptics } = useServices();
+  const [drag, setDrag] = useState<Drag | null>(null);
+  // Gesture events can arrive before the render that follows `setDrag`.
+  const dragRef = useRef<Drag | null>(null);
+  const dragTop = useSharedValue(0);
+
+  const { dragHandlers, scrollAndRetarget } = useMemo(() => {
+    let top = 0;
+
+    function updateDrag(nextDrag: Drag | null): void {
+      dragRef.current = nextDrag;
+      setDrag(nextDrag);
+      if (nextDrag) haptics.playSelection();
+    }
+
+    function updateTarget(list: List, current: Drag): void {
+      const dragged = { y: getViewportY(list) + top, height: current.height };
+      const toIndex = findDropIndex(current.toIndex, dragged, (index) => list.getLayout(index));
+      if (toIndex !== current.toIndex) updateDrag({ ...current, toIndex });
+    }
+
+    const handlers: DragHandlers = {
+      startDrag: (item, index) => {
+        const layout = listRef.current?.getLayout(index);
+        if (!listRef.current || !layout || dragRef.current) return;
+        top = layout.y - getViewportY(listRef.current);
+        dragTop.set(top);
+        updateDrag({ item, fromIndex: index, toIndex: index, startTop: top, height: layout.height });
+      },
+      moveDrag: (translationY) => {
+        if (!listRef.current || !dragRef.current) return;
+        top = dragRef.current.startTop + translationY;
+        dragTop.set(top);
+        updateTarget(listRef.current, dragRef.current);
+      },
+      endDrag: (isDropped) => {
+        const current = dragRef.current;
+        updateDrag(null);
+        if (isDropped && current && current.toIndex !== current.fromIndex) onMove(current.item.id, current.toIndex);
+      },
+    };
+    return {
+      dragHandlers: handlers,
+      scrollAndRetarget: (): void => {
+        if (!listRef.current || !dragRef.current) return;
+        scrollNearEdges(listRef.current, top, dragRef.current.height);
+        updateTarget(listRef.current, dragRef.current);
+      },
+    };
+  }, [listRef, onMove, haptics, dragTop]);
+
+  const isDragging = drag !== null;
+  useEffect(() => {
+    if (!isDragging) return undefined;
+    const timer = setInterval(scrollAndRetarget, SCROLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isDragging, scrollAndRetarget]);
+
+  return { drag, dragTop, dragHandlers };
+}
