@@ -50,11 +50,11 @@ export function useOccurrenceActions(): OccurrenceActions {
       confirmAction(snoozeOccurrence(store, id, durationMin), message);
     },
     reopen({ id, title }) {
-      const previousState = store.getState().history.getRow(id)?.state;
-      if (!previousState || !reopenOccurrence(store, id)) return;
+      const undo = reopenOccurrence(store, id);
+      // An occurrence whose 24 hours are over becomes missed instead.
       const isMissed = store.getState().history.getRow(id) !== undefined;
       const message = t(isMissed ? 'occurrences.toasts.missed' : 'occurrences.toasts.reopened', { title });
-      confirmAction(() => finishOccurrence(store, id, previousState) !== null, message);
+      confirmAction(undo, message);
     },
     resolveAllMissed(reminderId, state) {
       const message = t(`occurrences.toasts.allResolved.${state}`);

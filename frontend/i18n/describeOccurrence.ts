@@ -2,14 +2,12 @@ import type { TFunction } from 'i18next';
 
 import type { Occurrence } from '../domain/occurrences/Occurrence';
 import type { Reminder } from '../domain/records/reminder';
-import { countDaysBetween, HOUR_MS, MINUTE_MS } from '../domain/time/dates';
+import { countDaysBetween, DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time/dates';
 import { toLocalDateTime } from '../domain/time/timeZones';
 import type { Formatters } from './createFormatters';
 
 /** From this distance on, minutes are left out of a relative time. */
 const WHOLE_HOURS_FROM_MS = 3 * HOUR_MS;
-/** Within this distance, a time on another date is still counted in hours. */
-const WHOLE_DAYS_FROM_MS = 12 * HOUR_MS;
 
 export function joinDetails(...details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
@@ -35,7 +33,7 @@ export function describeTimeUntil(occurrence: Occurrence, now: number, t: TFunct
   const dayCount = Math.abs(countDaysBetween(format.today, occurrence.localDate));
 
   let duration = format.formatMinutes(Math.abs(minuteCount));
-  if (dayCount > 0 && distanceMs >= WHOLE_DAYS_FROM_MS) duration = format.formatDuration(dayCount, 'day');
+  if (dayCount > 0 && distanceMs >= DAY_MS) duration = format.formatDuration(dayCount, 'day');
   else if (distanceMs >= WHOLE_HOURS_FROM_MS)
     duration = format.formatDuration(Math.round(distanceMs / HOUR_MS), 'hour');
   return t(minuteCount > 0 ? 'occurrences.relative.future' : 'occurrences.relative.past', { duration });

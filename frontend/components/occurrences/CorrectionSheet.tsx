@@ -34,6 +34,7 @@ export function CorrectionSheet({ occurrenceId, onClose, showsReminderLink = tru
 
   const { status, actedAt, localDate, localTime } = occurrence;
   const isReopenable = now < occurrence.dueAt + MISSED_AFTER_MS;
+  const states = FINISHED_STATES.filter((state) => state !== 'missed' || state === status || occurrence.dueAt <= now);
   const recordedText =
     actedAt === undefined
       ? undefined
@@ -55,7 +56,7 @@ export function CorrectionSheet({ occurrenceId, onClose, showsReminderLink = tru
     >
       <Section title={t('occurrences.correction.question')}>
         <RowGroup>
-          {FINISHED_STATES.map((state) => (
+          {states.map((state) => (
             <OptionRow
               key={state}
               label={t(`occurrences.status.${state}`)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/tokens';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -8,6 +8,10 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { PressableScale } from '../PressableScale';
+import { joinLabels } from '../RowLabel';
+
+/** The width, at the default text size, from which the example phrase fits on one line. */
+const MIN_EXAMPLE_WIDTH = 360;
 
 interface Props {
   onQuickAdd: () => void;
@@ -17,18 +21,19 @@ interface Props {
 /** The phrase field, which opens Quick add, and the "+" button. */
 export function AddBar({ onQuickAdd, onCreate }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors, isLargeText } = useAppTheme();
+  const { colors } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const example = width / fontScale >= MIN_EXAMPLE_WIDTH ? t('radar.phraseExample') : undefined;
   return (
     <View style={styles.bar}>
       <PressableScale
-        aria-label={t('radar.quickAdd')}
-        accessibilityHint={t('radar.phraseExample')}
+        aria-label={joinLabels(t('radar.quickAdd'), example)}
         onPress={onQuickAdd}
         style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
       >
         <Icon name="lightning-bolt" size={20} color="primary" />
         <AppText color="onSurfaceVariant" maxScale={1.4}>
-          {t(isLargeText ? 'radar.quickAdd' : 'radar.phraseExample')}
+          {example ?? t('radar.quickAdd')}
         </AppText>
       </PressableScale>
       <IconButton variant="floating" icon="plus" label={t('radar.newReminder')} onPress={onCreate} />

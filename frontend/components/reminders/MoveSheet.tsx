@@ -52,9 +52,9 @@ export function MoveSheet({ visible, reminder, occurrence, onMoved, onClose }: P
   }
 
   function submitMove(): void {
-    if (occurrence.status === 'upcoming' && isSameDateTime(target, current)) return closeSheet();
     // The state's clock can be up to a minute behind the one that the move is checked against.
     const context = { ...store.getState(), now: store.services.device.getNow() };
+    if (isSameDateTime(target, current) && occurrence.dueAt > context.now) return closeSheet();
     const moveError = findMoveError(reminder, target, context);
     setError(moveError);
     if (moveError || !moveOccurrence(store, occurrence.id, target)) return;

@@ -25,7 +25,7 @@ export function ReminderHeading({ reminder }: Props): ReactElement {
   const { isLargeText } = useAppTheme();
   const price = useAppState(({ data }) => findReminderPrice(data.expenses, reminder));
   const summary = joinDetails(
-    reminder.type !== 'standard' && t(`detail.types.${reminder.type}`),
+    reminder.type !== 'standard' && t(`editor.types.${reminder.type}`),
     describeRecurrence(reminder, t, format),
     price && format.formatMoney(price.amount, price.currency),
   );

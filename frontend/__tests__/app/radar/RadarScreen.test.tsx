@@ -1,0 +1,139 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { navigationRef } from '../../../app/navigation/navigationRef';
+import { DAY_MS, MINUTE_MS } from '../../../domain/time/dates';
+import { TORONTO } from '../../support/builders';
+import { listAlertTimes, listRowLabels, pressControl, renderWithReminders } from '../../support/reminderScreens';
+import type { RenderedApp } from '../../support/renderApp';
+
+const RENT = { title: 'Rent' };
+
+function runSwipeAction(app: RenderedApp, actionName: string) {
+  return app.act(() =>
+    fireEvent(screen.getByTestId('occurrence-row'), 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
+function resumeAfter(app: RenderedApp, durationMs: number) {
+  return app.act(() => {
+    app.services.device.advanceClock(durationMs);
+    app.services.device.enterForeground();
+  });
+}
+
+describe('rows', () => {
+  test('the check completes with a haptic, and Undo reverts it', async () => {
+    const app = await renderWithReminders([RENT]);
+
+    await pressControl(app, 'Rent, 09:00', 'checkbox');
+    expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
+    expect(screen.getByText('All done')).toBeOnTheScreen();
+    expect(app.services.haptics.getState().played).toEqual(['success']);
+
+    await pressControl(app, 'Undo');
+    expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
+  });
+
+  test('a finished check reopens the occurrence with its alert', async () => {
+    const app = await renderWithReminders([RENT]);
+    await pressControl(app, 'Rent, 09:00', 'checkbox');
+
+    await pressControl(app, 'Rent, 09:00', 'checkbox');
+
+    expect(listAlertTimes(app)).toEqual(['09:00']);
+  });
+
+  test('the swipe actions snooze and skip', async () => {
+    const app = await renderWithReminders([{ ...RENT, times: ['07:30'] }]);
+
+    await runSwipeAction(app, 'snooze');
+    expect(listRowLabels()).toEqual(['Rent, 07:30 · alert at 07:10, Snoozed']);
+
+    await runSwipeAction(app, 'skip');
+    expect(listRowLabels()).toEqual(['Rent, 07:30, Skipped']);
+  });
+
+  test('a failed write leaves the row pending and offers no Undo', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const app = await renderWithReminders([RENT]);
+    app.services.storage.setWritesFail(true);
+
+    await pressControl(app, 'Rent, 09:00', 'checkbox');
+
+    expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
+    expect(screen.getByText(app.t('app.writeFailed'))).toBeOnTheScreen();
+  });
+
+  test('midnight moves tomorrow under Today', async () => {
+    const app = await renderWithReminders([{ ...RENT, startDate: '2027-03-11' }], { now: '2027-03-10T23:59' });
+    expect(listRowLabels()).toEqual(['Rent, Tomorrow 09:00, Upcoming']);
+
+    await app.advanceTime(MINUTE_MS);
+
+    expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
+    expect(screen.getByText(/^Thursday,? 11 March/)).toBeOnTheScreen();
+  });
+
+  test('missed occurrences share a row, and are resolved one at a time or together', async () => {
+    const app = await renderWithReminders([{ ...RENT, recurrence: 'weekly' }]);
+    await resumeAfter(app, 16 * DAY_MS);
+
+    await pressControl(app, 'Rent, 3 missed', 'checkbox');
+    await pressControl(app, /^Skip: Wednesday,? 17 March/);
+    expect(screen.getByText(/^Missed 2 times/)).toBeOnTheScreen();
+
+    await pressControl(app, 'Mark all as done');
+    expect(screen.queryByText('Overdue')).toBeNull();
+  });
+});
+
+test('a double tap on the hero completes one occurrence', async () => {
+  const app = await renderWithReminders([RENT, { title: 'Dentist', times: ['10:00'] }]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Done: Rent' }));
+  await pressControl(app, 'Done: Dentist');
+
+  expect(listRowLabels()).toEqual(['Rent, 09:00, Done', 'Dentist, 10:00, Today']);
+});
+
+describe('banners', () => {
+  test.each([
+    ['followDevice', 'Use local time', '20:00'],
+    ['keepInstants', 'Stay on previous time', '14:00'],
+  ])('the time zone prompt applies the %s schedule that it shows', async (answer, label, expectedTime) => {
+    const app = await renderWithReminders([{ title: 'Iron', type: 'health', recurrence: 'daily', times: ['20:00'] }]);
+    app.services.device.setTimeZone(TORONTO);
+    await resumeAfter(app, 0);
+    expect(within(screen.getByTestId(`zone-option-${answer}`)).getByText(expectedTime)).toBeOnTheScreen();
+
+    await pressControl(app, label);
+
+    expect(screen.queryByText('Your time zone changed')).toBeNull();
+    expect(listRowLabels()[0]).toBe(`Iron, ${expectedTime}, Today`);
+  });
+
+  test('alerts that failed to schedule can be retried', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const app = await renderWithReminders([RENT], {
+      beforeLaunch: ({ notifier }) => notifier.setSchedulingFails(true),
+    });
+    app.services.notifier.setSchedulingFails(false);
+
+    await pressControl(app, 'Try again');
+
+    expect(screen.queryByText(app.t('occurrences.alertFailure.title'))).toBeNull();
+  });
+
+  test('the export suggestion leads to Backup, and stays dismissed', async () => {
+    const app = await renderWithReminders([{ startDate: '2027-12-01' }]);
+    await resumeAfter(app, 30 * DAY_MS);
+    await pressControl(app, 'Back up');
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Backup');
+
+    await app.act(() => navigationRef.goBack());
+    await pressControl(app, 'Dismiss');
+    await app.restart();
+
+    expect(screen.queryByText('Keep a copy of your data')).toBeNull();
+  });
+});

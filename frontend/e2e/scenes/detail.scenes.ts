@@ -1,0 +1,72 @@
+import type { Reminder } from '../../domain/records/reminder';
+import { DAY_MS } from '../../domain/time/dates';
+import type { AppDriver } from '../support/openApp';
+import { pressButton, resumeAfter } from '../support/reminderSteps';
+import type { Scene } from '../support/Scene';
+
+/** The sample reminders' titles depend on the language, so they are found by their fields. */
+const SAMPLES = {
+  vitamin: ({ health }: Reminder) => health?.instructions !== undefined,
+  dentist: ({ notes }: Reminder) => notes !== undefined,
+  canteen: ({ recurrence, times }: Reminder) => recurrence === 'monthly' && times[0] === '18:00',
+  insurance: ({ type }: Reminder) => type === 'renewal',
+  washer: ({ type }: Reminder) => type === 'purchase',
+};
+
+type Steps = (app: AppDriver, reminderId: string) => Promise<unknown>;
+
+function createScene(name: string, sample: keyof typeof SAMPLES, steps?: Steps): Scene {
+  return {
+    name,
+    options: { sampleData: true, premium: true },
+    async steps(app) {
+      const reminders = await app.evaluate(({ store }) => Object.values(store.getState().data.reminders));
+      const reminderId = reminders.find(SAMPLES[sample])!.id;
+      await app.navigate('ReminderDetail', { reminderId });
+      await steps?.(app, reminderId);
+    },
+  };
+}
+
+function pressHeroButton(app: AppDriver, action: 'done' | 'snooze'): Promise<void> {
+  return pressButton(app, new RegExp(`^${app.t(`occurrences.actions.${action}`)}\\s?:`));
+}
+
+async function chooseMenuAction(app: AppDriver, action: 'move' | 'pause' | 'end'): Promise<void> {
+  await pressButton(app, app.t('common.actions.more'));
+  await pressButton(app, app.t(`detail.menu.${action}`));
+}
+
+export const scenes: Scene[] = [
+  createScene('pending', 'dentist'),
+  createScene('health', 'vitamin'),
+  createScene('renewal', 'insurance', (app) =>
+    app.page.getByTestId('detail-screen').getByRole('checkbox').first().click(),
+  ),
+  createScene('purchase', 'washer'),
+  createScene('overdue', 'canteen'),
+  createScene('missed', 'canteen', (app) => resumeAfter(app, 70 * DAY_MS)),
+  createScene('snoozed', 'canteen', async (app) => {
+    await pressHeroButton(app, 'snooze');
+    await pressButton(app, /^30/);
+  }),
+  createScene('finished', 'dentist', (app) => pressHeroButton(app, 'done')),
+  createScene('paused', 'vitamin', (app, reminderId) =>
+    app.evaluate(({ store, actions }, id) => actions.pauseReminder(store, id, '2027-04-01'), reminderId),
+  ),
+  createScene('ended', 'vitamin', (app, reminderId) =>
+    app.evaluate(({ store, actions }, id) => actions.endReminder(store, id), reminderId),
+  ),
+  createScene('deleted', 'dentist', (app, reminderId) =>
+    app.evaluate(({ store, actions }, id) => actions.deleteReminders(store, [id]), reminderId),
+  ),
+  createScene('sheet-menu', 'vitamin', (app) => pressButton(app, app.t('common.actions.more'))),
+  createScene('sheet-snooze', 'vitamin', (app) => pressHeroButton(app, 'snooze')),
+  createScene('sheet-move', 'canteen', (app) => chooseMenuAction(app, 'move')),
+  createScene('sheet-pause', 'vitamin', (app) => chooseMenuAction(app, 'pause')),
+  createScene('sheet-end', 'vitamin', (app) => chooseMenuAction(app, 'end')),
+  createScene('sheet-correction', 'dentist', async (app) => {
+    await pressHeroButton(app, 'done');
+    await pressButton(app, app.t('detail.hero.correct'));
+  }),
+];

@@ -1,0 +1,87 @@
+import { DAY_MS, MINUTE_MS } from '../../domain/time/dates';
+import type { AppDriver } from '../support/openApp';
+import { addReminder, pressButton, resumeAfter } from '../support/reminderSteps';
+import type { Scene } from '../support/Scene';
+
+const LONG_TITLE = 'Send the signed co-ownership meeting proxy form back to the building manager';
+
+async function addMissedBill(app: AppDriver): Promise<void> {
+  await addReminder(app, { title: 'Internet', recurrence: 'weekly', times: ['18:00'] });
+  await resumeAfter(app, 17 * DAY_MS);
+}
+
+async function swipeFirstRow(app: AppDriver): Promise<void> {
+  const row = app.page.getByTestId('occurrence-row').first();
+  await row.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  await app.page.mouse.move(x + width - 10, y + height / 2);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 10, y + height / 2, { steps: 8 });
+  await app.page.mouse.up();
+}
+
+export const scenes: Scene[] = [
+  { name: 'empty' },
+  { name: 'busy', options: { sampleData: true, premium: true } },
+  { name: 'swiped', options: { sampleData: true }, steps: swipeFirstRow },
+  { name: 'overdue', options: { sampleData: true }, steps: (app) => resumeAfter(app, 45 * MINUTE_MS) },
+  {
+    name: 'all-done',
+    steps: async (app) => {
+      await addReminder(app, { title: 'Yoga', recurrence: 'daily', interval: 2, times: ['12:30'] });
+      await app.page.getByRole('checkbox').first().click();
+    },
+  },
+  { name: 'clear-week', steps: (app) => addReminder(app, { title: 'Yoga', startDate: '2027-05-14' }) },
+  {
+    name: 'long-names',
+    options: { premium: true },
+    steps: async (app) => {
+      await addReminder(app, { title: LONG_TITLE, recurrence: 'daily', interval: 30, times: ['08:00', '18:00'] });
+      await addReminder(app, {
+        title: 'Netflix',
+        type: 'renewal',
+        startDate: '2027-04-12',
+        renewal: { noticePeriod: { amount: 1, unit: 'months' }, price: { amount: 1349, currency: 'EUR' } },
+      });
+    },
+  },
+  { name: 'missed', steps: addMissedBill },
+  {
+    name: 'missed-sheet',
+    steps: async (app) => {
+      await addMissedBill(app);
+      await app.page.getByRole('checkbox').first().click();
+    },
+  },
+  { name: 'permission-refused', options: { sampleData: true, permission: 'denied' } },
+  {
+    name: 'alerts-failed',
+    options: { sampleData: true },
+    steps: async (app) => {
+      await app.evaluate(({ services }) => services.notifier.setSchedulingFails(true));
+      await resumeAfter(app, 0);
+    },
+  },
+  {
+    name: 'time-zone-changed',
+    options: { sampleData: true },
+    steps: async (app) => {
+      await app.evaluate(({ services }) => services.device.setTimeZone('America/Toronto'));
+      await resumeAfter(app, 0);
+    },
+  },
+  {
+    name: 'export-suggestion',
+    options: { sampleData: true },
+    steps: (app) => app.evaluate(({ store, actions }) => actions.updateLocalState(store, { lastExportAt: undefined })),
+  },
+  {
+    name: 'storage-error',
+    options: { sampleData: true },
+    steps: async (app) => {
+      await app.evaluate(({ services }) => services.storage.setWritesFail(true));
+      await pressButton(app, new RegExp(`^${app.t('occurrences.actions.done')}`));
+    },
+  },
+];
