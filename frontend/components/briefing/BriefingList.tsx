@@ -96,7 +96,7 @@ export function BriefingList(): ReactElement {
       <EmptyState
         compact
         icon="wallet"
-        satellites={['receipt', 'autorenew', 'calendar-check']}
+        satellites={['receipt-text', 'autorenew', 'calendar-check']}
         title={t('briefing.empty.noPayments')}
         action={{ icon: 'plus', label: t('expenses.add'), onPress: () => navigation.navigate('ExpenseForm') }}
       />

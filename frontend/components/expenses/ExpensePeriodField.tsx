@@ -7,12 +7,11 @@ import { getYearlyAmount, toMonthlyAmount } from '../../domain/expenses/summariz
 import { parseAmount } from '../../domain/money/parseAmount';
 import { EXPENSE_PERIODS } from '../../domain/records/expense';
 import { useFormat } from '../../hooks/useFormat';
-import { Chip } from '../Chip';
-import { ChipRow } from '../ChipRow';
 import { FieldError } from '../FieldError';
 import { Note } from '../Note';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
+import { SegmentedControl } from '../SegmentedControl';
 import { ValueRow } from '../ValueRow';
 
 interface Props {
@@ -34,16 +33,12 @@ export function ExpensePeriodField({ control, editable }: Props): ReactElement {
     <>
       {editable ? (
         <Section title={t('expenses.form.period')}>
-          <ChipRow>
-            {EXPENSE_PERIODS.map((option) => (
-              <Chip
-                key={option}
-                label={t(`expenses.period.${option}`)}
-                selected={option === period}
-                onPress={() => field.onChange(option)}
-              />
-            ))}
-          </ChipRow>
+          <SegmentedControl
+            label={t('expenses.form.period')}
+            options={EXPENSE_PERIODS.map((value) => ({ value, label: t(`expenses.form.periodUnit.${value}`) }))}
+            value={period}
+            onChange={field.onChange}
+          />
           <FieldError message={fieldState.invalid ? t('expenses.form.periodRequired') : undefined} />
         </Section>
       ) : (
@@ -51,7 +46,7 @@ export function ExpensePeriodField({ control, editable }: Props): ReactElement {
           <ValueRow
             icon="repeat"
             label={t('expenses.form.period')}
-            value={period ? t(`expenses.period.${period}`) : ''}
+            value={period ? t(`expenses.form.periodUnit.${period}`) : ''}
           />
         </RowGroup>
       )}

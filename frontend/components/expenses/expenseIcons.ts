@@ -4,7 +4,7 @@ import type { CategoryColor } from '../../domain/records/category';
 
 /** The icons that a bill can have, each with its colour. */
 export const EXPENSE_ICONS = [
-  { icon: 'receipt', color: 'amber' },
+  { icon: 'receipt-text', color: 'amber' },
   { icon: 'home', color: 'indigo' },
   { icon: 'flash', color: 'amber' },
   { icon: 'water', color: 'teal' },

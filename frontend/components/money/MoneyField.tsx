@@ -8,6 +8,7 @@ import type { MoneyInput } from '../../domain/money/moneyInput';
 import { readAmount, type AmountError } from '../../domain/money/parseAmount';
 import { useFormat } from '../../hooks/useFormat';
 import { getCurrencyName } from '../../i18n/searchCurrencies';
+import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Chip } from '../Chip';
 import { TextField } from '../TextField';
@@ -69,13 +70,16 @@ export function MoneyField({ value, onChange, invalid, editable = true, ...field
             : undefined
         }
         trailing={
-          <Chip
-            label={currency}
-            icon={editable ? 'menu-down' : undefined}
-            accessibilityLabel={t('expenses.currency.label', { name: getCurrencyName(currency, format.language) })}
-            disabled={!editable}
-            onPress={openPicker}
-          />
+          editable ? (
+            <Chip
+              label={currency}
+              icon="menu-down"
+              accessibilityLabel={t('expenses.currency.label', { name: getCurrencyName(currency, format.language) })}
+              onPress={openPicker}
+            />
+          ) : (
+            <AppText variant="label">{currency}</AppText>
+          )
         }
       />
       <BottomSheet

@@ -62,12 +62,13 @@ function tallyEntries(entries: BriefingEntry[]): BriefingTally {
 
 /** Gives each payment to the nearest occurrence of its reminder that has none yet, by occurrence ID. */
 function matchPayments(payments: Payment[], occurrences: Occurrence[]): Map<string, Payment> {
-  const occurrencesByReminderId = new Map<string | undefined, Occurrence[]>();
+  const occurrencesByReminderId = new Map<string, Occurrence[]>();
   for (const occurrence of occurrences) {
     getOrCreate(occurrencesByReminderId, occurrence.reminderId, () => []).push(occurrence);
   }
   const paymentsByOccurrenceId = new Map<string, Payment>();
   for (const payment of payments) {
+    if (payment.reminderId === undefined) continue;
     const getDistance = ({ date }: Occurrence): number => Math.abs(countDaysBetween(date, payment.date));
     const nearest = occurrencesByReminderId
       .get(payment.reminderId)

@@ -6,7 +6,7 @@ import type { Money } from '../records/fields';
 import type { Reminder } from '../records/reminder';
 import { findExpensePeriod, getFirstRuleDate } from './dueDates';
 
-export const DEFAULT_EXPENSE_ICON = 'receipt';
+export const DEFAULT_EXPENSE_ICON = 'receipt-text';
 
 /** `new` stands for a reminder that the Editor creates once the expense is saved. */
 export type ReminderChoice = { type: 'none' } | { type: 'new' } | { type: 'existing'; reminderId: string };

@@ -29,9 +29,10 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '])(?:\d{3}\1)*\d{3}$|^[1-9]\d?(?:,\d
 
 const decimalSeparators = new Map<string, string>();
 
+/** Returns the separator of displayed amounts, which in some locales differs from that of other numbers. */
 export function getDecimalSeparator(locale: string): string {
   return getOrCreate(decimalSeparators, locale, () =>
-    new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.',
+    new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' }).format(1.5).includes(',') ? ',' : '.',
   );
 }
 

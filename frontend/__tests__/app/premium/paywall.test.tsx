@@ -1,0 +1,132 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { navigationRef } from '../../../app/navigation/navigationRef';
+import { DAY_MS } from '../../../domain/time/dates';
+import { saveExpense } from '../../../store/expenseActions';
+import { addReminder } from '../../../store/reminderActions';
+import { buildDraft, buildExpense } from '../../support/builders';
+import { renderApp, type RenderAppOptions, type RenderedApp } from '../../support/renderApp';
+
+let app: RenderedApp;
+
+async function pressButton(name: string | RegExp) {
+  await app.act(() => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+async function renderHub(options?: RenderAppOptions) {
+  app = await renderApp(options);
+  await app.navigate('Tabs', { screen: 'Premium' });
+}
+
+function getRouteName() {
+  return navigationRef.getCurrentRoute()?.name;
+}
+
+describe('the Paywall, opened from the Expenses tile', () => {
+  beforeEach(async () => {
+    await renderHub();
+    await pressButton(/^Expenses/);
+  });
+
+  test('a purchase of the chosen plan continues to the tile', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: /^Monthly/ }));
+
+    await pressButton('Buy for €2.99 a month');
+
+    expect(getRouteName()).toBe('Expenses');
+    expect(app.store.getState().local.entitlement?.expiresAt).toBe(app.services.device.getNow() + 30 * DAY_MS);
+  });
+
+  test('a restored subscription continues to the tile', async () => {
+    app.services.billing.grantSubscription();
+
+    await pressButton('Restore purchases');
+
+    expect(getRouteName()).toBe('Expenses');
+  });
+
+  test('closing it forgets the tile', async () => {
+    await pressButton('Close');
+    await pressButton('See the plans');
+
+    await pressButton(/^Buy/);
+
+    expect(getRouteName()).toBe('Premium');
+  });
+
+  test('a purchase that ends after closing it still applies', async () => {
+    app.services.billing.setDelay(5_000);
+    await pressButton(/^Buy/);
+    await pressButton('Close');
+
+    await app.advanceTime(5_000);
+
+    expect(screen.getByText(/^Active until/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['cancel', 'cancelled'],
+    ['fail', 'failed'],
+  ] as const)('a purchase set to %s says that it %s', async (storeOutcome, outcome) => {
+    app.services.billing.setPurchaseOutcome(storeOutcome);
+
+    await pressButton(/^Buy/);
+
+    expect(screen.getByText(app.t(`premium.outcome.${outcome}`))).toBeOnTheScreen();
+  });
+
+  test('Restore says when there is nothing to restore', async () => {
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText(app.t('premium.outcome.nothingToRestore'))).toBeOnTheScreen();
+  });
+});
+
+test('Buy is offered only once the store has given its prices', async () => {
+  await renderHub({ beforeLaunch: ({ billing }) => billing.setReachable(false) });
+  await pressButton('See the plans');
+  expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+
+  app.services.billing.setReachable(true);
+  await pressButton('Try again');
+
+  expect(screen.getByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
+});
+
+describe('after a lapse', () => {
+  beforeEach(() => renderHub({ premium: 'expired', seed: (store) => saveExpense(store, buildExpense()) }));
+
+  test('a tile with records opens read-only', async () => {
+    await pressButton(/^Expenses/);
+    await pressButton(/^Internet/);
+
+    expect(screen.getByLabelText('Amount')).toHaveProp('editable', false);
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  test('an empty tile opens the Paywall', async () => {
+    await pressButton(/^Trips/);
+
+    expect(getRouteName()).toBe('Paywall');
+  });
+
+  test('a renewal made in the store applies on return to the foreground', async () => {
+    app.services.billing.grantSubscription();
+
+    await app.act(() => app.services.device.enterForeground());
+
+    expect(screen.getByText(/^Active until/)).toBeOnTheScreen();
+  });
+});
+
+test.each<[string, RenderAppOptions]>([
+  ['lapsed', { premium: 'expired' }],
+  ['unreachable', { beforeLaunch: ({ billing }) => billing.setReachable(false) }],
+  ['stalled', { beforeLaunch: ({ billing }) => billing.setDelay(DAY_MS) }],
+])('a reminder can be completed while billing is %s', async (_, options) => {
+  app = await renderApp({ ...options, seed: (store) => addReminder(store, buildDraft({ times: ['18:00'] })) });
+
+  await app.act(() => fireEvent.press(screen.getByRole('checkbox', { name: /^Water the plants/ })));
+
+  expect(screen.getByRole('checkbox', { name: /^Water the plants/ })).toBeChecked();
+});
