@@ -70,9 +70,7 @@ export function CorrectionSheet({ occurrenceId, onClose, showsReminderLink = tru
       </Section>
       {(checklist || isReopenable || showsReminderLink) && (
         <RowGroup>
-          {checklist && (
-            <ValueRow icon="format-list-checks" label={t('occurrences.correction.checklist')} value={checklistText} />
-          )}
+          {checklist && <ValueRow icon="format-list-checks" label={t('checklist.title')} value={checklistText} />}
           {isReopenable && (
             <ValueRow
               icon="restore"

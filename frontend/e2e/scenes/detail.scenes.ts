@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Reminder } from '../../domain/records/reminder';
 import { DAY_MS } from '../../domain/time/dates';
 import type { AppDriver } from '../support/openApp';
-import { pressButton, resumeAfter } from '../support/reminderSteps';
+import { addReminder, pressButton, resumeAfter } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 /** The sample reminders' titles depend on the language, so they are found by their fields. */
@@ -37,6 +39,24 @@ async function chooseMenuAction(app: AppDriver, action: 'move' | 'pause' | 'end'
   await pressButton(app, app.t(`detail.menu.${action}`));
 }
 
+async function openLongReminder(app: AppDriver): Promise<void> {
+  const reminderId = await addReminder(app, {
+    title: 'Send the signed co-ownership meeting proxy form back to the building manager',
+    checklist: Array.from({ length: 200 }, (_, index) => ({
+      id: randomUUID(),
+      text: `Page ${index + 1}`,
+      done: false,
+    })),
+  });
+  await app.navigate('ReminderDetail', { reminderId });
+}
+
+async function openLongChecklist(app: AppDriver): Promise<void> {
+  await openLongReminder(app);
+  await pressButton(app, new RegExp(`^${app.t('detail.showAllItems')}`));
+  await app.page.getByRole('checkbox', { name: 'Page 2', exact: true }).last().click();
+}
+
 export const scenes: Scene[] = [
   createScene('pending', 'dentist'),
   createScene('health', 'vitamin'),
@@ -60,6 +80,8 @@ export const scenes: Scene[] = [
   createScene('deleted', 'dentist', (app, reminderId) =>
     app.evaluate(({ store, actions }, id) => actions.deleteReminders(store, [id]), reminderId),
   ),
+  { name: 'long-content', steps: openLongReminder },
+  { name: 'sheet-checklist', steps: openLongChecklist },
   createScene('sheet-menu', 'vitamin', (app) => pressButton(app, app.t('common.actions.more'))),
   createScene('sheet-snooze', 'vitamin', (app) => pressHeroButton(app, 'snooze')),
   createScene('sheet-move', 'canteen', (app) => chooseMenuAction(app, 'move')),

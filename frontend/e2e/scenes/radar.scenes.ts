@@ -27,7 +27,7 @@ export const scenes: Scene[] = [
   { name: 'overdue', options: { sampleData: true }, steps: (app) => resumeAfter(app, 45 * MINUTE_MS) },
   {
     name: 'all-done',
-    steps: async (app) => {
+    steps: async (app: AppDriver): Promise<void> => {
       await addReminder(app, { title: 'Yoga', recurrence: 'daily', interval: 2, times: ['12:30'] });
       await app.page.getByRole('checkbox').first().click();
     },
@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
   {
     name: 'long-names',
     options: { premium: true },
-    steps: async (app) => {
+    steps: async (app: AppDriver): Promise<void> => {
       await addReminder(app, { title: LONG_TITLE, recurrence: 'daily', interval: 30, times: ['08:00', '18:00'] });
       await addReminder(app, {
         title: 'Netflix',
@@ -49,7 +49,7 @@ export const scenes: Scene[] = [
   { name: 'missed', steps: addMissedBill },
   {
     name: 'missed-sheet',
-    steps: async (app) => {
+    steps: async (app: AppDriver): Promise<void> => {
       await addMissedBill(app);
       await app.page.getByRole('checkbox').first().click();
     },
@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
   {
     name: 'alerts-failed',
     options: { sampleData: true },
-    steps: async (app) => {
+    steps: async (app: AppDriver): Promise<void> => {
       await app.evaluate(({ services }) => services.notifier.setSchedulingFails(true));
       await resumeAfter(app, 0);
     },
@@ -66,7 +66,7 @@ export const scenes: Scene[] = [
   {
     name: 'time-zone-changed',
     options: { sampleData: true },
-    steps: async (app) => {
+    steps: async (app: AppDriver): Promise<void> => {
       await app.evaluate(({ services }) => services.device.setTimeZone('America/Toronto'));
       await resumeAfter(app, 0);
     },
@@ -79,7 +79,7 @@ export const scenes: Scene[] = [
   {
     name: 'storage-error',
     options: { sampleData: true },
-    steps: async (app) => {
+    steps: async (app: AppDriver): Promise<void> => {
       await app.evaluate(({ services }) => services.storage.setWritesFail(true));
       await pressButton(app, new RegExp(`^${app.t('occurrences.actions.done')}`));
     },

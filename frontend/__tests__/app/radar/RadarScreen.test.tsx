@@ -43,6 +43,19 @@ describe('rows', () => {
     expect(listAlertTimes(app)).toEqual(['09:00']);
   });
 
+  test('a row shows its dose, and a renewal its deadline and amount', async () => {
+    const renewal = { noticePeriod: { amount: 1, unit: 'months' }, price: { amount: 1_349, currency: 'EUR' } } as const;
+    await renderWithReminders([
+      { title: 'Iron', type: 'health', health: { doseLabel: '1 tablet' } },
+      { title: 'Gym', type: 'renewal', startDate: '2027-04-11', renewal },
+    ]);
+
+    expect(listRowLabels()).toEqual([
+      'Iron, 09:00 · 1 tablet, Today',
+      'Gym, Tomorrow · Last day to cancel · €13.49, Upcoming',
+    ]);
+  });
+
   test('the swipe actions snooze and skip', async () => {
     const app = await renderWithReminders([{ ...RENT, times: ['07:30'] }]);
 

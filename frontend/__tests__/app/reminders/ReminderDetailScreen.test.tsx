@@ -38,6 +38,16 @@ test('each occurrence has its own check marks', async () => {
   expect(screen.getByRole('checkbox', { name: 'Water' })).not.toBeChecked();
 });
 
+test('a checklist of 1,000 items mounts a bounded number of rows', async () => {
+  const texts = Array.from({ length: 1_000 }, (_, index) => `Page ${index}`);
+  const { app } = await renderDetail({ checklist: buildChecklist(...texts) });
+
+  await pressControl(app, /^Show all/);
+
+  expect(screen.getByText('Page 15')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Page/).length).toBeLessThan(60);
+});
+
 test('a completed occurrence stays in the hero and can be corrected', async () => {
   const { app } = await renderDetail(DAILY);
   await pressControl(app, 'Done: Iron');
