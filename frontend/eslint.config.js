@@ -100,7 +100,7 @@ module.exports = defineConfig([
   { files: ['*.js', 'dev/*.js', 'plugins/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: TYPESCRIPT_FILES,
-    ignores: ['__tests__/**'],
+    ignores: ['__tests__/**', 'e2e/flows/**', 'e2e/scenes/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {
@@ -126,7 +126,8 @@ module.exports = defineConfig([
           },
           callees: { include: [/(^|\.)map$/] },
           'object-properties': { include: ['label', 'title', 'message'] },
-          words: { exclude: [/^\P{L}*$/u, 'Aviso'] },
+          // Text without letters, camelCase identifiers and the app's name need no translation.
+          words: { exclude: [/^\P{L}*$/u, /^[a-z]+([A-Z][a-z]+)+$/, 'Aviso'] },
         },
       ],
     },
