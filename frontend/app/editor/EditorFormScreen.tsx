@@ -18,9 +18,8 @@ import type { EditorValues } from '../../domain/editor/editorValues';
 import { VALIDATED_FIELDS } from '../../domain/editor/validateEditorValues';
 import { isPremiumReminderType } from '../../domain/premium/access';
 import type { Reminder, ReminderDraft } from '../../domain/records/reminder';
-import { createDraft, toDraft } from '../../domain/reminders/reminderDrafts';
+import { toDraft } from '../../domain/reminders/reminderDrafts';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
-import { useStore } from '../../hooks/useStore';
 import type { RootScreenProps } from '../navigation/routes';
 import { useSaveReminder } from './useSaveReminder';
 
@@ -31,14 +30,10 @@ interface Props extends RootScreenProps<'Editor'> {
 
 export function EditorFormScreen({ reminder, ...screenProps }: Props): ReactElement {
   const { t } = useTranslation();
-  const store = useStore();
   const { canEdit, requirePremium } = usePremiumAccess();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const prefilledFields = screenProps.route.params?.draft ?? {};
-  const form = useEditorForm(() => {
-    const { now, timeZone } = store.getState();
-    return reminder ? toDraft(reminder) : createDraft(prefilledFields, now, timeZone);
-  });
+  const form = useEditorForm(reminder ? toDraft(reminder) : prefilledFields);
   // A prefilled title comes from a typed phrase or a scanned document, which leaving would also lose.
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty || Boolean(prefilledFields.title));
   const { saveDraft, question, finishSaving, openExpenseForm } = useSaveReminder(screenProps, allowLeaving);

@@ -8,7 +8,9 @@ import { Button } from '../Button';
 import { SegmentedControl } from '../SegmentedControl';
 import { CountField } from './CountField';
 
-export interface UnitOption {
+const INITIAL_COUNT = 30;
+
+interface UnitOption {
   unit: 'minute' | 'hour' | 'day' | 'month';
   maxCount: number;
 }
@@ -34,7 +36,7 @@ export function CustomDurationRow<Option extends UnitOption>({
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const [unit, setUnit] = useState(unitOptions[0].unit);
-  const [enteredCount, setEnteredCount] = useState(1);
+  const [enteredCount, setEnteredCount] = useState(INITIAL_COUNT);
   const option = unitOptions.find((candidate) => candidate.unit === unit) ?? unitOptions[0];
   const count = Math.min(enteredCount, option.maxCount);
 

@@ -5,6 +5,7 @@ import type { Reminder } from '../../domain/records/reminder';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 import { CategoryRow } from './CategoryRow';
+import { EditorChecklistField } from './EditorChecklistField';
 import { EditorTextField } from './EditorTextField';
 import { HealthSection } from './HealthSection';
 import { PurchaseSection } from './PurchaseSection';
@@ -41,6 +42,7 @@ export const EditorFields = memo(function EditorFields({ reminder, focusesTitle 
       <Section title={t('editor.sections.details')}>
         <RowGroup>
           <CategoryRow />
+          <EditorChecklistField />
           <TimeZoneRow />
         </RowGroup>
       </Section>

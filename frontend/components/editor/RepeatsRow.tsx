@@ -25,6 +25,7 @@ interface Props {
 
 function RepeatOptions({ schedule, error, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const { today } = useFormat();
   return (
     <>
       <RowGroup>
@@ -33,7 +34,7 @@ function RepeatOptions({ schedule, error, onChange }: Props): ReactElement {
             <OptionRow
               label={t(`editor.repeats.options.${recurrence}`)}
               selected={recurrence === schedule.recurrence}
-              onPress={() => onChange(changeRecurrence(schedule, recurrence))}
+              onPress={() => onChange(changeRecurrence(schedule, recurrence, today))}
             />
             {recurrence === schedule.recurrence && recurrence !== 'none' && (
               <View style={styles.options}>

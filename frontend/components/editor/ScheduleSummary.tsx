@@ -31,6 +31,9 @@ export function ScheduleSummary({ reminder }: Props): ReactElement {
   const { nextSlots, notices } = previewSchedule(draft, reminder, context);
 
   function describeNotice(notice: ScheduleNotice): string {
+    if (notice.type === 'keptTimes') {
+      return t('editor.notices.keptTimes', { dates: format.formatList(notice.dates.map(format.formatMediumDate)) });
+    }
     if (notice.type !== 'cancellationPassed') return t(`editor.notices.${notice.type}`);
     return t('editor.notices.cancellationPassed', {
       renewalDate: format.formatMediumDate(notice.renewalDate),
@@ -45,7 +48,7 @@ export function ScheduleSummary({ reminder }: Props): ReactElement {
   }
   const schedule = describeSchedule(draft, t, format);
   const isInOtherZone = draft.timezone !== context.timeZone;
-  const repeatsSentence = draft.recurrence === 'none' && nextSlots.every((slot) => slot.date === draft.startDate);
+  const isOnlyStartDate = draft.recurrence === 'none' && nextSlots.every((slot) => slot.date === draft.startDate);
   const dates = joinDetails(...nextSlots.map((slot) => format.formatShortDate(slot.date).replaceAll(' ', '\u00a0')));
 
   return (
@@ -56,7 +59,7 @@ export function ScheduleSummary({ reminder }: Props): ReactElement {
           <AppText variant="label">
             {isInOtherZone ? t('editor.summary.inZone', { schedule, city: getTimeZoneCity(draft.timezone) }) : schedule}
           </AppText>
-          {nextSlots.length > 0 && !repeatsSentence && (
+          {nextSlots.length > 0 && !isOnlyStartDate && (
             <AppText variant="secondary" color="onSurfaceVariant">
               {t(draft.renewal?.noticePeriod ? 'editor.summary.nextDeadlines' : 'editor.summary.nextDates', { dates })}
             </AppText>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +17,8 @@ export function TypeChips(): ReactElement {
   const { canEdit, requirePremium } = usePremiumAccess();
   const { getValues, setValue } = useFormContext<EditorValues>();
   const { field } = useEditorField('type');
+  // The Premium chips come last, where one scrolling line would hide the selected one.
+  const [opensOnPremiumType] = useState(isPremiumReminderType(field.value));
   const droppedDetails = useDerivedValue(listDroppedDetails);
 
   function changeType(type: ReminderType): void {
@@ -31,7 +33,7 @@ export function TypeChips(): ReactElement {
 
   return (
     <>
-      <ChipRow scrollable>
+      <ChipRow scrollable={!opensOnPremiumType}>
         {REMINDER_TYPES.map((type) => (
           <Chip
             key={type}

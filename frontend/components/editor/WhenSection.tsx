@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { changeStartDate } from '../../domain/editor/editSchedule';
 import type { Reminder, ReminderType } from '../../domain/records/reminder';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
@@ -36,7 +37,7 @@ export function WhenSection({ type, reminder }: Props): ReactElement {
           label={t(`editor.fields.${type === 'renewal' ? 'renewsOn' : dateField}`)}
           icon="calendar"
           value={schedule.startDate}
-          onSelect={(startDate) => onChange({ ...schedule, startDate })}
+          onSelect={(startDate) => onChange(changeStartDate(schedule, startDate))}
         />
         <RepeatsRow schedule={schedule} error={describeError()} onChange={onChange} />
         <TimesRow schedule={schedule} onChange={(times) => onChange({ ...schedule, times })} />

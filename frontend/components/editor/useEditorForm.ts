@@ -11,10 +11,12 @@ import {
 import { toEditorValues, type EditorValues } from '../../domain/editor/editorValues';
 import { validateEditorValues } from '../../domain/editor/validateEditorValues';
 import type { ReminderDraft } from '../../domain/records/reminder';
+import { createDraft } from '../../domain/reminders/reminderDrafts';
 import { useDefaultCurrency } from '../../hooks/useDefaultCurrency';
 import { useFormat } from '../../hooks/useFormat';
+import { useStore } from '../../hooks/useStore';
 
-export type EditorForm = UseFormReturn<EditorValues, unknown, ReminderDraft>;
+type EditorForm = UseFormReturn<EditorValues, unknown, ReminderDraft>;
 
 /** Errors carry no message: each field derives its own from its value. */
 function createResolver(locale: string): Resolver<EditorValues, unknown, ReminderDraft> {
@@ -28,11 +30,16 @@ function createResolver(locale: string): Resolver<EditorValues, unknown, Reminde
   };
 }
 
-/** `getInitialDraft` is called once. */
-export function useEditorForm(getInitialDraft: () => ReminderDraft): EditorForm {
+/** Starts from `initialFields`, completed with the defaults of a new reminder. Later changes to them are ignored. */
+export function useEditorForm(initialFields: Partial<ReminderDraft>): EditorForm {
+  const store = useStore();
   const { localeTag } = useFormat();
   const defaultCurrency = useDefaultCurrency();
-  const [defaultValues] = useState(() => toEditorValues(getInitialDraft(), defaultCurrency, localeTag));
+  const [defaultValues] = useState((): EditorValues => {
+    const { now, timeZone } = store.getState();
+    const values = toEditorValues(createDraft(initialFields, now, timeZone), defaultCurrency, localeTag);
+    return { ...values, schedule: { ...values.schedule, hasDefaultDate: initialFields.startDate === undefined } };
+  });
   // The library focuses in order of mounting, which a change of type makes differ from the display order.
   return useForm({ defaultValues, resolver: createResolver(localeTag), shouldFocusError: false });
 }

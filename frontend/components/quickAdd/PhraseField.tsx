@@ -20,12 +20,13 @@ interface Props {
 }
 
 /**
- * A transparent copy of `text` lies under the input, draws the highlights and sets the height. The input itself holds
+ * A copy of `text` in the colour of its background lies under the input, draws the highlights and sets the height. The input itself holds
  * plain text, because restyling it on each keystroke interrupts the composition of Android keyboards.
  */
 export function PhraseField({ text, highlightedRanges, error, onChangeText, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const highlightColors = { color: colors.primaryContainer, backgroundColor: colors.primaryContainer };
   const placeholder = t('quickAdd.placeholder');
   return (
     <View style={styles.container}>
@@ -34,12 +35,12 @@ export function PhraseField({ text, highlightedRanges, error, onChangeText, onSu
           aria-hidden
           textBreakStrategy="simple"
           maxFontSizeMultiplier={TYPE.maxFontSizeMultiplier}
-          style={[TYPE.style, styles.text, styles.mirror]}
+          style={[TYPE.style, styles.text, styles.mirror, { color: colors.surface }]}
         >
           {highlightedRanges.map(({ start, end }, index) => (
             <Fragment key={start}>
               {text.slice(highlightedRanges[index - 1]?.end ?? 0, start)}
-              <Text testID="phrase-highlight" style={[styles.highlight, { backgroundColor: colors.primaryContainer }]}>
+              <Text testID="phrase-highlight" style={[styles.highlight, highlightColors]}>
                 {text.slice(start, end)}
               </Text>
             </Fragment>
@@ -73,6 +74,6 @@ const styles = StyleSheet.create({
   container: { gap: 6 },
   frame: { borderWidth: 2, borderRadius: RADIUS.card },
   text: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.md },
-  mirror: { minHeight: 80, color: 'transparent' },
+  mirror: { minHeight: 80 },
   highlight: { borderRadius: 6 },
 });

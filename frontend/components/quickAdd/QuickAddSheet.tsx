@@ -32,10 +32,10 @@ export function QuickAddSheet({ visible, onClose }: Props): ReactElement {
   const draft = parsed && !isTooLong ? createDraft(toDraftFields(parsed), now, timeZone) : null;
 
   function openEditor(): void {
-    if (!draft) return;
+    if (!parsed || isTooLong) return;
     onClose();
     changeText('');
-    navigation.navigate('Editor', { draft });
+    navigation.navigate('Editor', { draft: toDraftFields(parsed) });
   }
 
   return (

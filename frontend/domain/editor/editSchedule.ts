@@ -8,9 +8,17 @@ export const MONTHLY_RULE_KINDS = ['monthDay', 'weekday', 'lastDay'] as const;
 
 export type MonthlyRuleKind = (typeof MONTHLY_RULE_KINDS)[number];
 
-/** The interval restarts at 1, so that "every 10 days" does not become "every 10 years". */
-export function changeRecurrence(schedule: ScheduleValues, recurrence: Recurrence): ScheduleValues {
-  return recurrence === schedule.recurrence ? schedule : { ...schedule, recurrence, interval: 1 };
+export function changeStartDate(schedule: ScheduleValues, startDate: string): ScheduleValues {
+  return { ...schedule, startDate, hasDefaultDate: false };
+}
+
+/**
+ * The interval restarts at 1, so that "every 10 days" does not become "every 10 years". A series without a chosen date
+ * starts `today`, although the default date of a one-off reminder is tomorrow from 23:00.
+ */
+export function changeRecurrence(schedule: ScheduleValues, recurrence: Recurrence, today: string): ScheduleValues {
+  if (recurrence === schedule.recurrence) return schedule;
+  return { ...schedule, recurrence, interval: 1, startDate: schedule.hasDefaultDate ? today : schedule.startDate };
 }
 
 export function getSelectedWeekdays({ weekdays, startDate }: Schedule): number[] {
@@ -54,7 +62,7 @@ export function adaptAlertsToType(
 
 /**
  * Moves a one-off purchase reminder to a future `nextEnd`, the warranty's last day, while its date is still the
- * default (`today`) or the previous last day. Any other date is the user's choice and stays.
+ * default or the previous last day. Any other date is the user's choice and stays.
  */
 export function followWarrantyEnd(
   schedule: ScheduleValues,
@@ -62,6 +70,7 @@ export function followWarrantyEnd(
   nextEnd: string,
   today: string,
 ): ScheduleValues {
-  const followsWarranty = schedule.recurrence === 'none' && schedule.startDate === (previousEnd ?? today);
-  return followsWarranty && nextEnd > today ? { ...schedule, startDate: nextEnd } : schedule;
+  const followsWarranty =
+    schedule.recurrence === 'none' && (schedule.hasDefaultDate || schedule.startDate === previousEnd);
+  return followsWarranty && nextEnd > today ? changeStartDate(schedule, nextEnd) : schedule;
 }

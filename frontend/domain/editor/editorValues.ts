@@ -5,7 +5,11 @@ import type { NoticePeriod, ReminderDraft, ReminderType } from '../records/remin
 import type { Schedule } from '../records/schedule';
 import { normalizeDraft } from '../reminders/reminderDrafts';
 
-export type ScheduleValues = Schedule & Pick<ReminderDraft, 'timezoneMode'>;
+export interface ScheduleValues extends Schedule, Pick<ReminderDraft, 'timezoneMode'> {
+  /** True while `startDate` is the default of a new reminder, which other choices may then move. */
+  hasDefaultDate?: boolean;
+}
+
 export type AlertValues = Pick<ReminderDraft, 'alertOffsetsMin' | 'alertRepeat'>;
 
 /**

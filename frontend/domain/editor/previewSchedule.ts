@@ -12,6 +12,7 @@ const PREVIEW_DATE_COUNT = 3;
 
 export type ScheduleNotice =
   | { type: 'pastOneOff' | 'noFutureDate' | 'paused' | 'ended' | 'noAlert' | 'timesFromTomorrow' }
+  | { type: 'keptTimes'; dates: string[] }
   | { type: 'cancellationPassed'; renewalDate: string; deadline: string };
 
 export interface SchedulePreview {
@@ -58,9 +59,10 @@ export function previewSchedule(
   else if (addsPastOneOff(draft, reminder, context.now)) notices.push({ type: 'pastOneOff' });
   else if (nextSlots.length === 0) notices.push({ type: 'noFutureDate' });
 
-  if (reminder && listDatesKeepingTimes(reminder, draft, context).includes(today)) {
-    notices.push({ type: 'timesFromTomorrow' });
-  }
+  const keptDates = reminder ? listDatesKeepingTimes(reminder, draft, context) : [];
+  if (keptDates.some((date) => date > today)) notices.push({ type: 'keptTimes', dates: keptDates });
+  else if (keptDates.length > 0) notices.push({ type: 'timesFromTomorrow' });
+
   if (draft.alertOffsetsMin.length === 0) notices.push({ type: 'noAlert' });
   return { nextSlots, notices };
 }

@@ -1,0 +1,103 @@
+import type { ReminderDraft } from '../../domain/records/reminder';
+import type { AppDriver } from '../support/openApp';
+import type { Scene } from '../support/Scene';
+
+const FREE = { sampleData: true };
+const PREMIUM = { sampleData: true, premium: true };
+
+const HEALTH: Partial<ReminderDraft> = {
+  title: 'Vitamin D',
+  type: 'health',
+  recurrence: 'daily',
+  times: ['08:00', '20:00'],
+  health: { doseLabel: '1 capsule' },
+};
+const RENEWAL: Partial<ReminderDraft> = {
+  title: 'Home insurance',
+  type: 'renewal',
+  startDate: '2027-09-01',
+  recurrence: 'yearly',
+  renewal: { noticePeriod: { amount: 3, unit: 'months' }, price: { amount: 28_450, currency: 'EUR' } },
+};
+const PURCHASE: Partial<ReminderDraft> = {
+  title: 'Dishwasher',
+  type: 'purchase',
+  startDate: '2029-03-06',
+  purchase: {
+    store: 'Maison Lenoir',
+    price: { amount: 54_900, currency: 'EUR' },
+    purchaseDate: '2027-03-06',
+    warrantyEnd: '2029-03-06',
+  },
+};
+
+async function pressButton(app: AppDriver, label: string): Promise<void> {
+  await app.page
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .last()
+    .click();
+  await app.waitUntilSettled();
+}
+
+/** Opens the Editor on `draft`, then presses the buttons whose names start with `getLabels`' results. */
+function createScene(
+  name: string,
+  draft: Partial<ReminderDraft>,
+  getLabels: (t: AppDriver['t']) => string[] = () => [],
+  options: Scene['options'] = FREE,
+): Scene {
+  return {
+    name,
+    options,
+    async steps(app) {
+      await app.navigate('Editor', { draft });
+      for (const label of getLabels(app.t)) await pressButton(app, label);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  createScene('new', {}),
+  createScene('health', HEALTH),
+  createScene('renewal', RENEWAL, undefined, PREMIUM),
+  createScene('purchase', PURCHASE, undefined, PREMIUM),
+  createScene('invalid', { recurrence: 'weekly', endDate: '2027-03-01' }, (t) => [t('common.actions.save')]),
+  createScene('past-without-alert', {
+    title: 'Return the library books',
+    startDate: '2027-03-08',
+    alertOffsetsMin: [],
+  }),
+  createScene('repeats-weekly', { title: 'Swimming', recurrence: 'weekly', interval: 2, weekdays: [1, 4] }, (t) => [
+    t('editor.fields.repeats'),
+  ]),
+  createScene(
+    'repeats-monthly',
+    { title: 'Book club', recurrence: 'monthly', monthlyRule: { ordinal: 2, weekday: 3 } },
+    (t) => [t('editor.fields.repeats')],
+  ),
+  createScene('alerts', { ...HEALTH, alertOffsetsMin: [0, 10], alertRepeat: { intervalMin: 10, count: 3 } }, (t) => [
+    t('editor.fields.alerts'),
+  ]),
+  createScene('custom-alert', HEALTH, (t) => [t('editor.fields.alerts'), t('editor.alerts.custom')]),
+  createScene('category', HEALTH, (t) => [t('editor.fields.category')]),
+  createScene('checklist', HEALTH, (t) => [t('checklist.title')]),
+  createScene('time-zone', { title: 'Call with the team' }, (t) => [t('editor.fields.timeZone')]),
+  createScene('notice-period', RENEWAL, (t) => [t('editor.fields.noticePeriod')], PREMIUM),
+  createScene('health-privacy', HEALTH, (t) => [t('common.actions.save')], {}),
+  createScene('expense-offer', RENEWAL, (t) => [t('common.actions.save')], PREMIUM),
+  createScene('discard', HEALTH, (t) => [t('common.actions.close')]),
+  createScene('saved', { title: 'Call the plumber' }, (t) => [t('common.actions.save')]),
+  {
+    name: 'read-only',
+    options: { premium: 'expired' },
+    async steps(app) {
+      const draft = { times: ['09:00'], interval: 1, timezone: 'Europe/Paris', timezoneMode: 'device', ...RENEWAL };
+      const reminderId = await app.evaluate(({ store, actions }, renewal) => actions.addReminder(store, renewal), {
+        ...draft,
+        alertOffsetsMin: [0],
+        checklist: [],
+      } as ReminderDraft);
+      await app.navigate('Editor', { reminderId: reminderId! });
+    },
+  },
+];
