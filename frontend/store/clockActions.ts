@@ -3,6 +3,7 @@ import { recordMissed, rewindMissed } from '../domain/occurrences/recordMissed';
 import { followDeviceZone } from '../domain/reminders/timeZoneChange';
 import type { AppStore } from './AppStore';
 import { commit } from './commit';
+import { refreshNotifications } from './notifications/refreshNotifications';
 import { applyRule, pickReminders, toRule } from './reminderChanges';
 
 // Misses are recorded in the zone in which they happened, so the zone changes last.
@@ -20,7 +21,7 @@ export function applyClockRules(store: AppStore, reminderIds?: string[]): boolea
 /** Reads the device's clock, zone and locale into the state, and applies what follows from them. */
 export function refreshClock(store: AppStore): void {
   const { device } = store.services;
-  const { deviceLocale } = store.getState();
+  const { deviceLocale, timeZone } = store.getState();
   const currentLocale = device.getLocale();
   store.setState({
     now: device.getNow(),
@@ -28,6 +29,8 @@ export function refreshClock(store: AppStore): void {
     deviceLocale: JSON.stringify(currentLocale) === JSON.stringify(deviceLocale) ? deviceLocale : currentLocale,
   });
   applyClockRules(store);
+  // An alert's text gives its time in the device's zone, also when no reminder follows that zone.
+  if (store.getState().timeZone !== timeZone) void refreshNotifications(store);
 }
 
 /** Applies `rule` to the reminders `reminderIds`, after recording what they have missed. */

@@ -14,12 +14,12 @@ import { applyRule, pickReminders } from './reminderChanges';
 const MAX_HANDLED_ACTION_COUNT = 100;
 const TEST_ALERT_DELAY_MS = 5_000;
 
-/** An action never overrides a done or skipped occurrence. Done on the alert of a missed one completes it. */
+/** An action never overrides a state that the user chose. It does apply to an occurrence that became missed by itself. */
 function createActionRule(type: NotificationAction['type'], occurrenceId: string, snoozeMin: number): ReminderRule {
   return (reminder, context) => {
+    if (type === 'open' || context.history.getRow(occurrenceId)?.actedAt !== undefined) return null;
     if (type === 'snooze') return snooze(reminder, occurrenceId, snoozeMin, context);
-    const isSkipped = context.history.getRow(occurrenceId)?.state === 'skipped';
-    return type === 'done' && !isSkipped ? setFinishedState(reminder, occurrenceId, 'done', context) : null;
+    return setFinishedState(reminder, occurrenceId, 'done', context);
   };
 }
 

@@ -49,13 +49,12 @@ export function snoozeOccurrence(
   );
 }
 
-/** Makes a finished occurrence pending again, or missed when its time is up. */
-export function reopenOccurrence(store: AppStore, occurrenceId: string): boolean {
-  const reminderIds = [getReminderId(occurrenceId)];
-  return (
-    commitRule(store, reminderIds, (reminder, context) => rules.reopen(reminder, occurrenceId, context)) &&
-    applyClockRules(store, reminderIds)
-  );
+/** Makes a finished occurrence pending again, or missed when its time is up. Returns null when the write failed. */
+export function reopenOccurrence(store: AppStore, occurrenceId: string): Undo | null {
+  const reminderId = getReminderId(occurrenceId);
+  const undo = commitWithUndo(store, reminderId, (reminder, context) => rules.reopen(reminder, occurrenceId, context));
+  if (undo) applyClockRules(store, [reminderId]);
+  return undo;
 }
 
 export function toggleOccurrenceCheckMark(store: AppStore, occurrenceId: string, itemId: string): boolean {

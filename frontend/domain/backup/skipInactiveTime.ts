@@ -7,8 +7,8 @@ import { rebaseSchedule } from '../reminders/rebaseSchedule';
 
 /**
  * Prepares a restored `reminder`, which could not alert after `inactiveSince`, so that this time adds no missed rows.
- * A one-off reminder or the latest bill that fell due meanwhile shows as overdue. Returns `reminder` itself when
- * nothing fell due or expired.
+ * A one-off reminder, a bill that was overdue already and the latest bill that fell due meanwhile show as overdue.
+ * Returns `reminder` itself when nothing fell due or expired.
  */
 export function skipInactiveTime(reminder: Reminder, inactiveSince: number, context: OccurrenceContext): Reminder {
   const { now } = context;
@@ -16,8 +16,11 @@ export function skipInactiveTime(reminder: Reminder, inactiveSince: number, cont
   const dueOccurrences = listPendingThrough(reminder, now, context);
   if (dueOccurrences.every(isUnaffected)) return reminder;
 
-  const showsLatest = reminder.recurrence === 'none' || keepsMissedOnRadar(reminder);
-  const latest = showsLatest ? dueOccurrences[dueOccurrences.length - 1] : undefined;
-  const rebased = rebaseSchedule(reminder, reminder, context, (due) => due.id === latest?.id || isUnaffected(due));
-  return latest ? pinOccurrence(rebased, latest, now + MISSED_AFTER_MS) : rebased;
+  const staysOverdue = reminder.recurrence === 'none' || keepsMissedOnRadar(reminder);
+  const overdue = staysOverdue
+    ? dueOccurrences.filter((due, index) => due.dueAt <= inactiveSince || index === dueOccurrences.length - 1)
+    : [];
+  const shouldCarry = (due: Occurrence): boolean => isUnaffected(due) || overdue.some(({ id }) => id === due.id);
+  const rebased = rebaseSchedule(reminder, reminder, context, shouldCarry);
+  return overdue.reduce((pinned, due) => pinOccurrence(pinned, due, now + MISSED_AFTER_MS), rebased);
 }

@@ -1,7 +1,7 @@
 import { MIN_DATE } from '../../constants/limits';
 import { listPendingOccurrences } from '../occurrences/listPendingOccurrences';
 import type { Occurrence, OccurrenceContext } from '../occurrences/Occurrence';
-import { findOpenOccurrence } from '../occurrences/openOccurrences';
+import { findOpenOccurrence, getMissAt } from '../occurrences/openOccurrences';
 import type { Reminder } from '../records/reminder';
 import { MINUTE_MS } from '../time/dates';
 import { toLocalDate } from '../time/timeZones';
@@ -14,10 +14,11 @@ export interface Alert {
   kind: 'regular' | 'snooze' | 'late' | 'repeat';
 }
 
-function listRegularTimes(reminder: Reminder, { dueAt }: Occurrence): number[] {
+function listRegularTimes(reminder: Reminder, { dueAt, movedAt = -Infinity }: Occurrence): number[] {
   const times = reminder.alertOffsetsMin.map((offsetMin) => dueAt - offsetMin * MINUTE_MS);
-  // An occurrence saved after all of its advance alerts would otherwise pass in silence.
-  return times.length > 0 && times.every((time) => time <= reminder.activeFrom) ? [dueAt] : times;
+  // An occurrence saved or moved after all of its advance alerts would otherwise have no alert.
+  const savedAt = Math.max(reminder.activeFrom, movedAt);
+  return times.length > 0 && times.every((time) => time <= savedAt) ? [dueAt] : times;
 }
 
 /** Lists the alerts of `occurrence` that have not fired yet, each instant once. */
@@ -38,8 +39,10 @@ export function listOccurrenceAlerts(reminder: Reminder, occurrence: Occurrence,
   if (reminder.alertRepeat && regularTimes.length > 0) {
     // A snooze postpones the repeats.
     const lastAlertAt = Math.max(...regularTimes, open?.snoozedUntil ?? -Infinity);
+    const missAt = getMissAt(reminder, occurrence);
     for (let index = 1; index <= reminder.alertRepeat.count; index++) {
-      addAlert(lastAlertAt + index * reminder.alertRepeat.intervalMin * MINUTE_MS, 'repeat');
+      const fireAt = lastAlertAt + index * reminder.alertRepeat.intervalMin * MINUTE_MS;
+      if (fireAt < missAt) addAlert(fireAt, 'repeat');
     }
   }
   return alerts;

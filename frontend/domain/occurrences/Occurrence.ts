@@ -10,6 +10,7 @@ export const MISSED_AFTER_MS = DAY_MS;
 /** A time at which a reminder falls due, in the reminder's zone, before any state is applied. */
 export interface Slot extends ScheduledTime {
   movedFrom?: LocalDateTime;
+  movedAt?: number;
   /** The renewal date for which this slot is the last day to cancel. */
   renewsOn?: string;
   /** The slot announces the end of a purchase's warranty. */

@@ -63,6 +63,7 @@ export function listPendingOccurrences(reminder: Reminder, range: DateRange, con
       time: slot.time,
       dueAt: slot.dueAt,
       movedFrom: slot.movedFrom,
+      movedAt: slot.movedAt,
       renewsOn: slot.renewsOn,
       isWarranty: slot.isWarranty,
       status,

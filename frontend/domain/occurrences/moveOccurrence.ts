@@ -26,13 +26,13 @@ export function canMove(reminder: Reminder, occurrence: Occurrence): boolean {
   return !isFinished(occurrence) || reminder.unresolvedMissedIds.includes(occurrence.id);
 }
 
-function replaceSlot(reminder: Reminder, occurrence: Occurrence, target: LocalDateTime): Reminder {
+function replaceSlot(reminder: Reminder, occurrence: Occurrence, target: LocalDateTime, now: number): Reminder {
   const { date, time, renewsOn, isWarranty } = occurrence;
   const currentSlot = reminder.addedSlots?.find((slot) => isSameDateTime(slot, occurrence));
   const otherSlots = (reminder.addedSlots ?? []).filter((slot) => slot !== currentSlot);
   const origin = currentSlot?.movedFrom ?? { date, time };
   const movedFrom = isSameDateTime(origin, target) ? undefined : origin;
-  const movedSlot: AddedSlot = { ...target, movedFrom, renewsOn, isWarranty };
+  const movedSlot: AddedSlot = { ...target, movedFrom, renewsOn, isWarranty, movedAt: now };
   const restored = { ...reminder, addedSlots: otherSlots };
   // A move back to its origin needs no exception, unless that date is excluded.
   return !movedFrom && hasSlot(restored, target) ? restored : { ...reminder, addedSlots: [...otherSlots, movedSlot] };
@@ -52,13 +52,17 @@ export function moveOccurrence(
   const checkedItemIds = findOpenOccurrence(reopened.reminder, occurrence)?.checkedItemIds;
   const source = removeOpenOccurrence(reopened.reminder, occurrence);
   const slot = toReminderZone(reminder, target, context);
-  const isStartOfOneOff =
+  // A new date and time would also change a warranty's occurrence and drop earlier moves.
+  const isOnlyOccurrence =
     reminder.recurrence === 'none' &&
+    !reminder.purchase?.warrantyEnd &&
+    !reminder.renewal?.noticePeriod &&
+    !reminder.addedSlots?.length &&
     isSameDateTime(occurrence, { date: reminder.startDate, time: reminder.times[0]! });
 
-  let moved = isStartOfOneOff
+  let moved = isOnlyOccurrence
     ? editReminder(source, { ...source, startDate: slot.date, times: [slot.time] }, context)
-    : replaceSlot(source, occurrence, slot);
+    : replaceSlot(source, occurrence, slot, context.now);
   if (checkedItemIds) moved = updateOpenOccurrence(moved, slot, { checkedItemIds });
   // A paused or ended series yields no slot.
   if (!hasSlot(moved, slot)) moved = pinOccurrence(moved, { ...slot, dueAt: toInstant(slot, reminder.timezone) });

@@ -86,7 +86,7 @@ export function snooze(
   const reopened = missedRow ? restorePendingState(reminder, missedRow) : reminder;
   const pinned = pinOccurrence(reopened, slot, snoozedUntil + MISSED_AFTER_SNOOZE_MS);
   return {
-    reminder: updateOpenOccurrence(pinned, slot, { snoozedUntil }),
+    reminder: updateOpenOccurrence(pinned, slot, { snoozedAt: context.now, snoozedUntil }),
     removedRowIds: missedRow ? [occurrenceId] : [],
   };
 }

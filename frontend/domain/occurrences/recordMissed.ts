@@ -51,6 +51,6 @@ export function rewindMissed(reminder: Reminder, context: OccurrenceContext): Re
     missedRecordedThrough: Math.min(reminder.missedRecordedThrough, cutoff),
   };
   // The schedule yields the future ones again; those already due need their pending state back.
-  const dueRows = prematureRows.filter((row) => row.dueAt <= context.now);
+  const dueRows = prematureRows.filter((row) => toInstant(row, reminder.timezone) <= context.now);
   return { reminder: dueRows.reduce(restorePendingState, rewound), removedRowIds };
 }

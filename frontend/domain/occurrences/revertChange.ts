@@ -1,6 +1,7 @@
 import type { HistoryReader } from '../history/HistoryReader';
 import type { Reminder } from '../records/reminder';
 import { setUnresolvedMissed } from './finishedOccurrences';
+import { getTrackingStart } from './listPendingOccurrences';
 import type { ReminderChange, ReminderRule } from './Occurrence';
 import { createOccurrenceId, getRowId, parseOccurrenceId } from './occurrenceIds';
 import { restorePendingState } from './occurrenceRules';
@@ -33,7 +34,9 @@ export function createRevertRule(previous: Reminder, change: ReminderChange, his
       const previousOpen = findOpenOccurrence(previous, key);
       reverted = removeOpenOccurrence(reverted, key);
       if (previousOpen) reverted = updateOpenOccurrence(reverted, key, previousOpen);
-      if (currentRow && !previousRowIds.includes(id)) reverted = restorePendingState(reverted, currentRow);
+      // `previousOpen` is the whole state of an Earlier or pinned occurrence. Another one may need a pin by now.
+      const wasTracked = currentRow && !previousRowIds.includes(id) && currentRow.dueAt > getTrackingStart(previous);
+      if (wasTracked) reverted = restorePendingState(reverted, currentRow);
       reverted = setUnresolvedMissed(reverted, [id], previous.unresolvedMissedIds.includes(id));
     }
     return { reminder: reverted, removedRowIds: occurrenceIds, savedRows: previousRows };

@@ -82,12 +82,14 @@ const addedSlotSchema = z.strictObject({
   movedFrom: z.strictObject(slotShape).optional(),
   renewsOn: dateSchema.optional(),
   isWarranty: z.boolean().optional(),
+  movedAt: instantSchema.optional(),
 });
 
 /** The state of its own that a pending occurrence has. */
 const openOccurrenceSchema = z.strictObject({
   ...slotShape,
   checkedItemIds: z.array(idSchema).optional(),
+  snoozedAt: instantSchema.optional(),
   snoozedUntil: instantSchema.optional(),
   /** Pins the occurrence: it stays pending until this instant, whether or not the schedule still yields it. */
   missAt: instantSchema.optional(),

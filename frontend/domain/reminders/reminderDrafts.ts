@@ -1,7 +1,7 @@
 import { MAX_ALERT_OFFSET_MIN } from '../../constants/limits';
 import { DRAFT_FIELDS, type Reminder, type ReminderDraft, type ReminderType } from '../records/reminder';
 import { HOUR_MS } from '../time/dates';
-import { toLocalDateTime, type LocalDateTime } from '../time/timeZones';
+import { toLocalDate, toLocalDateTime, type LocalDateTime } from '../time/timeZones';
 
 export const DEFAULT_TIME = '09:00';
 
@@ -27,7 +27,7 @@ export function createDraft(fields: Partial<ReminderDraft>, now: number, timeZon
     ...fields,
     title: fields.title ?? '',
     type,
-    startDate: fields.startDate ?? defaultStart.date,
+    startDate: fields.startDate ?? (times ? toLocalDate(now, timeZone) : defaultStart.date),
     // At 23:00 or later, today has no full hour left.
     times: times ?? [fields.startDate && fields.startDate !== defaultStart.date ? '23:59' : defaultStart.time],
     recurrence: fields.recurrence ?? 'none',

@@ -1,7 +1,7 @@
 import { MIN_DATE } from '../../constants/limits';
 import { listReminderRowsFrom } from '../history/reminderHistory';
 import { keepsMissedOnRadar } from '../occurrences/finishedOccurrences';
-import { listRuleSlots, listUnsuspendedSlots, toSingleDayRange } from '../occurrences/listSlots';
+import { hasSlot, listRuleSlots, listUnsuspendedSlots, toSingleDayRange } from '../occurrences/listSlots';
 import { MISSED_AFTER_MS, type Occurrence, type OccurrenceContext } from '../occurrences/Occurrence';
 import { createOccurrenceId, parseOccurrenceId } from '../occurrences/occurrenceIds';
 import { pinOccurrence } from '../occurrences/openOccurrences';
@@ -55,44 +55,50 @@ function hasRuleSlot(draft: ReminderDraft, { date, time }: LocalDateTime): boole
 }
 
 /**
- * Lists the dates, from today on, that keep their present times when `draft` changes the times: those with a done or
- * skipped occurrence, so that a dose is never asked for twice.
+ * Lists the dates, from today on and ascending, that keep their present times when `draft` changes the times: those
+ * with a done, skipped or moved occurrence, so that a dose is never asked for twice.
  */
 export function listDatesKeepingTimes(reminder: Reminder, draft: ReminderDraft, context: OccurrenceContext): string[] {
   const hasSameTimes = [...draft.times].sort().join() === reminder.times.join();
   if (hasSameTimes || draft.recurrence === 'none') return [];
-  const rows = listReminderRowsFrom(context.history, reminder.id, toLocalDate(context.now, reminder.timezone));
-  const dates = new Set(rows.filter((row) => row.state !== 'missed').map((row) => row.date));
-  return [...dates].filter((date) => listRuleSlots(draft, toSingleDayRange(date)).length > 0);
+  const today = toLocalDate(context.now, reminder.timezone);
+  const handledRows = listReminderRowsFrom(context.history, reminder.id, today).filter((row) => row.state !== 'missed');
+  const moveOrigins = (reminder.addedSlots ?? []).flatMap(({ movedFrom }) => movedFrom ?? []);
+  const dates = new Set([...handledRows, ...moveOrigins].map(({ date }) => date));
+  return [...dates].filter((date) => date >= today && listRuleSlots(draft, toSingleDayRange(date)).length > 0).sort();
 }
 
-/** Returns the exclusions and added slots of `previous` that still make sense under the schedule of `draft`. */
+/** Returns the pause, exclusions and added slots of `previous` that still make sense under the schedule of `draft`. */
 function carryExceptions(previous: Reminder, draft: ReminderDraft, context: OccurrenceContext): Partial<Reminder> {
-  if (draft.recurrence === 'none') return { excludedDates: undefined, addedSlots: undefined };
+  if (draft.recurrence === 'none') return { pause: undefined, excludedDates: undefined, addedSlots: undefined };
 
   const keptDates = listDatesKeepingTimes(previous, draft, context);
+  const excludedDates = [...new Set([...(previous.excludedDates ?? []), ...keptDates])];
   const isStillValid = ({ date, movedFrom }: AddedSlot): boolean => {
     if (!movedFrom) return date <= (draft.endDate ?? date);
     const isPostponed = toInstant(movedFrom, previous.timezone) <= context.now;
-    return isPostponed || keptDates.includes(movedFrom.date) || hasRuleSlot(draft, movedFrom);
+    return isPostponed || excludedDates.includes(movedFrom.date) || hasRuleSlot(draft, movedFrom);
   };
   const keptSlots = keptDates
     .flatMap((date) => listUnsuspendedSlots(previous, toSingleDayRange(date)))
     .map(({ dueAt, ...slot }) => slot);
   const otherSlots = (previous.addedSlots ?? []).filter((slot) => !keptDates.includes(slot.date) && isStillValid(slot));
   const addedSlots = [...otherSlots, ...keptSlots];
-  const excludedDates = [...new Set([...(previous.excludedDates ?? []), ...keptDates])];
   return {
     excludedDates: excludedDates.length > 0 ? excludedDates : undefined,
     addedSlots: addedSlots.length > 0 ? addedSlots : undefined,
   };
 }
 
-function staysDueAfterEdit(next: Reminder, occurrence: Occurrence, now: number): boolean {
+function staysDueAfterEdit(previous: Reminder, next: Reminder, occurrence: Occurrence, now: number): boolean {
   const sameDaySlots = listUnsuspendedSlots(next, toSingleDayRange(occurrence.date));
   if (sameDaySlots.some((slot) => slot.time === occurrence.time)) return true;
-  // An unpaid bill of a series stays, unless the edit only postpones it to later that day.
-  return next.recurrence !== 'none' && keepsMissedOnRadar(next) && !sameDaySlots.some((slot) => slot.dueAt > now);
+  // A one-off's new date replaces only what the previous schedule yielded.
+  if (next.recurrence === 'none') return !hasSlot(previous, occurrence);
+  // An unpaid bill stays, unless the edit only postpones it to later that day.
+  if (keepsMissedOnRadar(next)) return !sameDaySlots.some((slot) => slot.dueAt > now);
+  // A dose stays, unless today's new times replace it.
+  return sameDaySlots.length === 0 || occurrence.date < toLocalDate(now, next.timezone);
 }
 
 /** Applies `draft` to `reminder`. History is untouched, and a new schedule adds no occurrence in the past. */
@@ -100,13 +106,18 @@ export function editReminder(reminder: Reminder, draft: ReminderDraft, context: 
   const fields = normalizeDraft(draft);
   const previous = moveToTimeZone(reminder, fields.timezone, context);
   const edited = { ...previous, ...fields, updatedAt: context.now };
-  if (serializeSchedule(previous) === serializeSchedule(fields)) return edited;
+  if (serializeSchedule(previous) === serializeSchedule(fields)) {
+    // Rebasing gives an alert at its due time to an occurrence whose new alerts are all in the past.
+    const hasSameAlerts = previous.alertOffsetsMin.join() === fields.alertOffsetsMin.join();
+    return hasSameAlerts ? edited : rebaseSchedule(previous, edited, context);
+  }
 
   const next = { ...edited, ...carryExceptions(previous, fields, context), endedAt: undefined };
-  if (previous.recurrence === 'none') {
+  if (previous.recurrence === 'none' && next.recurrence === 'none') {
     // Giving a missed one-off reminder a new date resolves the miss.
-    next.unresolvedMissedIds = next.unresolvedMissedIds.filter((id) => hasRuleSlot(next, parseOccurrenceId(id)));
+    const isRescheduled = (key: LocalDateTime): boolean => hasSlot(previous, key) && !hasRuleSlot(next, key);
+    next.unresolvedMissedIds = next.unresolvedMissedIds.filter((id) => !isRescheduled(parseOccurrenceId(id)));
   }
-  const rebased = rebaseSchedule(previous, next, context, (due) => staysDueAfterEdit(next, due, context.now));
+  const rebased = rebaseSchedule(previous, next, context, (due) => staysDueAfterEdit(previous, next, due, context.now));
   return pinPastOneOff(rebased, context);
 }

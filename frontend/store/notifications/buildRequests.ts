@@ -1,6 +1,8 @@
+import { getOrCreate } from '../../domain/getOrCreate';
 import type { Alert } from '../../domain/notifications/listAlerts';
 import { createAlertId, REPEATING_REFRESH_PROMPT_ID } from '../../domain/notifications/notificationIds';
 import type { NotificationSchedule } from '../../domain/notifications/notificationSchedule';
+import { toLocalDate } from '../../domain/time/timeZones';
 import type { NotificationRequest } from '../../services/notifier/Notifier';
 import type { AppState } from '../AppStore';
 import { getLocalization, type Localization } from '../localization';
@@ -24,9 +26,13 @@ function describeDetail({ reminder, occurrence }: Alert, { t, format }: Localiza
   return occurrence.doseLabel;
 }
 
-function buildAlertRequest(alert: Alert, allAlerts: Alert[], state: AppState): NotificationRequest {
+function buildAlertRequest(
+  alert: Alert,
+  allAlerts: Alert[],
+  state: AppState,
+  localization: Localization,
+): NotificationRequest {
   const { reminder, occurrence, fireAt, kind } = alert;
-  const localization = getLocalization(state, fireAt);
   const { t, format } = localization;
   const isPrivate = reminder.type === 'health' && state.data.settings.showsHealthDetailsInAlerts !== true;
   const bodyParts = [
@@ -55,7 +61,12 @@ export function buildRequests(schedule: NotificationSchedule, state: AppState): 
   const { alerts, refreshPromptAlerts, refreshPromptPeriodMs } = schedule;
   const { t } = getLocalization(state);
   const allAlerts = [...alerts, ...refreshPromptAlerts];
-  const toRequest = (alert: Alert): NotificationRequest => buildAlertRequest(alert, allAlerts, state);
+  const localizationsByDate = new Map<string, Localization>();
+  const toRequest = (alert: Alert): NotificationRequest => {
+    const fireDate = toLocalDate(alert.fireAt, state.timeZone);
+    const localization = getOrCreate(localizationsByDate, fireDate, () => getLocalization(state, alert.fireAt));
+    return buildAlertRequest(alert, allAlerts, state, localization);
+  };
   const promptBody = t('notifications.refreshPrompt.body');
 
   const prompts = refreshPromptAlerts

@@ -1,9 +1,14 @@
-import { parseAlertId, TEST_NOTIFICATION_ID } from '../../domain/notifications/notificationIds';
+import {
+  createAlertId,
+  parseAlertId,
+  REPEATING_REFRESH_PROMPT_ID,
+  TEST_NOTIFICATION_ID,
+} from '../../domain/notifications/notificationIds';
 import { planNotificationSchedule, type NotificationSchedule } from '../../domain/notifications/notificationSchedule';
 import { findOccurrence } from '../../domain/occurrences/findOccurrences';
 import { isFinished, type Occurrence } from '../../domain/occurrences/Occurrence';
 import { parseOccurrenceId } from '../../domain/occurrences/occurrenceIds';
-import { updateOpenOccurrence } from '../../domain/occurrences/openOccurrences';
+import { findOpenOccurrence, updateOpenOccurrence } from '../../domain/occurrences/openOccurrences';
 import { HOUR_MS } from '../../domain/time/dates';
 import type { NotificationRequest } from '../../services/notifier/Notifier';
 import type { AppState, AppStore } from '../AppStore';
@@ -28,12 +33,14 @@ function isAwaitingDelivery(state: AppState, notificationId: string): boolean {
   return occurrence !== undefined && !isFinished(occurrence);
 }
 
-/** A displayed alert of a missed occurrence stays, since the user may not have seen it. */
+/** The user may not have seen a displayed alert of a missed occurrence, or one that came during a snooze. */
 function isHandled(state: AppState, notificationId: string): boolean {
   const alert = parseAlertId(notificationId);
-  if (!alert) return false;
-  const status = findOccurrenceById(state, alert.occurrenceId)?.status;
-  return status === undefined || status === 'done' || status === 'skipped' || status === 'snoozed';
+  if (!alert) return notificationId === REPEATING_REFRESH_PROMPT_ID;
+  const occurrence = findOccurrenceById(state, alert.occurrenceId);
+  if (!occurrence || occurrence.status === 'done' || occurrence.status === 'skipped') return true;
+  const snoozedAt = findOpenOccurrence(state.data.reminders[occurrence.reminderId]!, occurrence)?.snoozedAt;
+  return occurrence.status === 'snoozed' && snoozedAt !== undefined && alert.fireAt <= snoozedAt;
 }
 
 export async function configureNotifier(store: AppStore): Promise<void> {
@@ -54,6 +61,7 @@ async function submitRequests(
   store: AppStore,
   requests: NotificationRequest[],
   scheduledIds: string[],
+  displayedIds: string[],
 ): Promise<boolean> {
   const { notifier, device } = store.services;
   const { submittedRequests } = store.runtime;
@@ -64,7 +72,8 @@ async function submitRequests(
     if (isScheduled && submittedRequests.get(request.id) === serialized) continue;
     // Submitting a request again after its time would show it twice.
     const hasFallenDue = request.trigger.type === 'date' && request.trigger.fireAt <= device.getNow();
-    if (hasFallenDue && (isScheduled || submittedRequests.has(request.id))) continue;
+    if (hasFallenDue && (isScheduled || displayedIds.includes(request.id) || submittedRequests.has(request.id)))
+      continue;
     try {
       await notifier.schedule(request);
       submittedRequests.set(request.id, serialized);
@@ -76,8 +85,10 @@ async function submitRequests(
   return hasSucceeded;
 }
 
-function clearLateAlerts(store: AppStore, { alerts }: NotificationSchedule): void {
-  for (const { reminder, occurrence } of alerts.filter((alert) => alert.kind === 'late')) {
+function clearLateAlerts(store: AppStore, schedule: NotificationSchedule, displayedIds: string[]): void {
+  const isSubmitted = (id: string): boolean => store.runtime.submittedRequests.has(id) || displayedIds.includes(id);
+  const lateAlerts = [...schedule.alerts, ...schedule.refreshPromptAlerts].filter(({ kind }) => kind === 'late');
+  for (const { reminder, occurrence } of lateAlerts.filter((alert) => isSubmitted(createAlertId(alert)))) {
     const rule = toRule((current) => updateOpenOccurrence(current, occurrence, { needsLateAlert: undefined }));
     writeChange(store, (state) => applyRule(state, pickReminders(state, [reminder.id]), rule));
   }
@@ -108,8 +119,8 @@ async function reconcile(store: AppStore): Promise<void> {
     if (!requestIds.has(id)) store.runtime.submittedRequests.delete(id);
   }
   const canSchedule = permission === 'granted' || permission === 'channelDisabled';
-  const isScheduled = canSchedule && (await submitRequests(store, requests, scheduledIds));
-  if (isScheduled) clearLateAlerts(store, schedule);
+  const isScheduled = canSchedule && (await submitRequests(store, requests, scheduledIds, displayedIds));
+  clearLateAlerts(store, schedule, displayedIds);
   for (const id of handledIds) await notifier.dismiss(id);
 
   store.runtime.nextAlertAt = schedule.alerts[0]?.fireAt ?? null;

@@ -49,6 +49,8 @@ export class Database {
 
   /** Stores all of `transaction`, or throws and stores none of it. */
   write({ data, previousData, local, savedRows, removedRowIds }: Transaction): void {
+    // An invalid row would make its whole partition unreadable.
+    partitionSchema.parse(savedRows);
     const historyUpdate = this.history.prepareUpdate(savedRows, removedRowIds);
     const entries = new Map([
       ...serializeData(this.manifest.generation, data, previousData),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { storedValuesShape, type AppData, type StoredValues } from '../../domain/records/appData';
-import { idSchema } from '../../domain/records/fields';
+import { hasUniqueValues, idSchema } from '../../domain/records/fields';
 import { indexById } from '../../domain/records/recordLists';
 import { reminderSchema, type RemindersById } from '../../domain/records/reminder';
 import { getReminderIdsKey, getReminderKey, getValueKey } from './storageKeys';
@@ -27,6 +27,8 @@ function validateChangedValue(schema: z.ZodType, value: unknown, previousValue: 
     schema.parse(value);
     return;
   }
+  const ids = value.map((record: string | { id: string }) => (typeof record === 'string' ? record : record.id));
+  if (!hasUniqueValues(ids)) throw new Error('A collection to store has duplicate IDs');
   const previousRecords = new Set<unknown>(previousValue);
   schema.parse(value.filter((record) => !previousRecords.has(record)));
 }
