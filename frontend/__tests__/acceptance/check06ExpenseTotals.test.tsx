@@ -22,7 +22,7 @@ test('check 6: totals are per currency, and the remainder is in the currency of 
   await fillBill(app, 'Internet', '50', 'Month');
   await pressButton(app, 'Save');
   await fillBill(app, 'Storage', '30', 'Month');
-  await pressButton(app, 'Currency: Euro');
+  await pressButton(app, 'Currency: EUR, Euro');
   await app.act(() => fireEvent.press(screen.getByRole('radio', { name: 'US Dollar, USD' })));
   await pressButton(app, 'Save');
   await pressButton(app, 'Add my income');

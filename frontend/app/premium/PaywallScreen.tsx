@@ -1,6 +1,7 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -28,6 +29,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
   const { t } = useTranslation();
   const { status } = usePremiumAccess();
   const subscriptionSummary = useSubscriptionSummary();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const { plansState, operation, reloadPlans, buyPlan, restoreSubscription } = usePaywall((outcome) => {
     showToast({ message: t(`premium.outcome.${outcome}`), tone: 'success' });
@@ -41,14 +43,15 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
   const plans = plansState.type === 'ready' ? plansState.plans : [];
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
 
+  useEffect(() => {
+    if (failure) scrollRef.current?.scrollTo({ y: 0 });
+  }, [failure]);
+
   const describePrice = ({ period, localizedPrice }: Plan): string =>
     t(`expenses.perPeriod.${period}`, { amount: localizedPrice });
 
   const footer = (
     <>
-      {failure && (
-        <Banner {...FAILURE_STYLES[failure]} message={t(`premium.outcome.${failure}`)} style={styles.failure} />
-      )}
       {view === 'subscribed' && <Button label={t('common.actions.continue')} onPress={navigation.goBack} />}
       {view === 'unreachable' && <Button label={t('common.actions.retry')} disabled={isBusy} onPress={reloadPlans} />}
       {view === 'ready' && selectedPlan && (
@@ -82,45 +85,52 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
   );
 
   return (
-    <StackScreen testID="paywall" onClose={navigation.goBack} footer={footer} footerVariant="plain">
-      <PremiumPitch />
-      {view === 'subscribed' && (
-        <Banner
-          tone="success"
-          icon="check-circle"
-          title={t('premium.paywall.alreadyActive')}
-          message={subscriptionSummary}
-        />
-      )}
-      {view === 'loading' && <LoadingState message={t('premium.paywall.loading')} />}
-      {view === 'unreachable' && failure !== 'unreachable' && (
-        <Banner
-          {...FAILURE_STYLES.unreachable}
-          title={t('premium.paywall.unreachableTitle')}
-          message={t('premium.outcome.unreachable')}
-        />
-      )}
-      {view === 'ready' && (
-        <View role="radiogroup" aria-label={t('premium.paywall.plans')} style={styles.plans}>
-          {plans.map((plan) => (
-            <OptionRow
-              key={plan.id}
-              variant="card"
-              label={t(`expenses.period.${plan.period}`)}
-              hint={describePrice(plan)}
-              selected={plan === selectedPlan}
-              disabled={isBusy}
-              onPress={() => setSelectedPlanId(plan.id)}
-            />
-          ))}
-        </View>
-      )}
+    <StackScreen
+      testID="paywall"
+      scrollRef={scrollRef}
+      onClose={navigation.goBack}
+      footer={footer}
+      footerVariant="plain"
+    >
+      {failure && <Banner {...FAILURE_STYLES[failure]} message={t(`premium.outcome.${failure}`)} />}
+      <PremiumPitch compact={failure !== undefined}>
+        {view === 'subscribed' && (
+          <Banner
+            tone="success"
+            icon="check-circle"
+            title={t('premium.paywall.alreadyActive')}
+            message={subscriptionSummary}
+          />
+        )}
+        {view === 'loading' && <LoadingState message={t('premium.paywall.loading')} />}
+        {view === 'unreachable' && failure !== 'unreachable' && (
+          <Banner
+            {...FAILURE_STYLES.unreachable}
+            title={t('premium.paywall.unreachableTitle')}
+            message={t('premium.outcome.unreachable')}
+          />
+        )}
+        {view === 'ready' && (
+          <View role="radiogroup" aria-label={t('premium.paywall.plans')} style={styles.plans}>
+            {plans.map((plan) => (
+              <OptionRow
+                key={plan.id}
+                variant="card"
+                label={t(`expenses.period.${plan.period}`)}
+                hint={describePrice(plan)}
+                selected={plan === selectedPlan}
+                disabled={isBusy}
+                onPress={() => setSelectedPlanId(plan.id)}
+              />
+            ))}
+          </View>
+        )}
+      </PremiumPitch>
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
   plans: { gap: SPACING.sm },
-  failure: { marginBottom: SPACING.xs },
   terms: { marginBottom: SPACING.xs },
 });

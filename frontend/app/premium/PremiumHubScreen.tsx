@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { GridTile } from '../../components/GridTile';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
@@ -14,7 +13,7 @@ import { LockedBriefingHero } from '../../components/premium/LockedBriefingHero'
 import { useTileSummaries } from '../../components/premium/useTileSummaries';
 import { TabScreen } from '../../components/TabScreen';
 import { TileGrid } from '../../components/TileGrid';
-import { RADIUS, SPACING } from '../../constants/tokens';
+import { RADIUS } from '../../constants/tokens';
 import { getFeatureAccess, type PremiumFeature } from '../../domain/premium/access';
 import { useIsAiVisible } from '../../hooks/useIsAiVisible';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
@@ -98,16 +97,7 @@ export function PremiumHubScreen(): ReactElement {
             title={t('premium.hub.scan.title')}
             detail={t('premium.hub.scan.hint')}
             chevron={!isScanLocked}
-            control={
-              isScanLocked && (
-                <View style={styles.lock}>
-                  <Icon name="lock" size={18} color="onSurfaceVariant" />
-                </View>
-              )
-            }
-            accessibilityLabel={
-              isScanLocked ? t('common.controls.locked', { label: t('premium.hub.scan.title') }) : undefined
-            }
+            trailingBadge={isScanLocked ? { icon: 'lock', label: t('premium.title') } : undefined}
             onPress={() => openFeature('scan')}
           />
         </Card>
@@ -119,5 +109,4 @@ export function PremiumHubScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   scanCard: { borderRadius: RADIUS.hero },
-  lock: { paddingHorizontal: SPACING.md },
 });

@@ -22,8 +22,7 @@ export function BriefingHero({ briefing, overline, onPress }: Props): ReactEleme
       title={describeCounts(briefing, t)}
       detail={describeHighlights(briefing, t, format)}
       onPress={onPress}
-    >
-      <WeekStrip days={briefing.days} />
-    </HeroCard>
+      actions={<WeekStrip days={briefing.days} onPress={onPress} />}
+    />
   );
 }

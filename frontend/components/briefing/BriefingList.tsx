@@ -78,7 +78,7 @@ export function BriefingList(): ReactElement {
     <View style={styles.header}>
       <BriefingHero briefing={briefing} overline={overline} />
       {hasEntries && (
-        <ChipRow>
+        <ChipRow scrollable>
           {FILTERS.map((option) => (
             <Chip
               key={option}

@@ -8,6 +8,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { PressableScale } from '../PressableScale';
 
 /** Seven cells share the width, so their text grows less than the system's. */
 const MAX_TEXT_SCALE = 1.2;
@@ -15,14 +16,23 @@ const MAX_TEXT_SCALE = 1.2;
 interface Props {
   /** Without it, each day shows a lock. */
   days?: readonly BriefingDay[];
+  onPress?: () => void;
 }
 
-/** The next seven days with their counts, inside a `HeroCard`. Screen readers get the card's summary instead. */
-export function WeekStrip({ days }: Props): ReactElement {
+/** The next seven days with their counts. It repeats its `HeroCard`'s summary and action, so screen readers skip it. */
+export function WeekStrip({ days, onPress }: Props): ReactElement {
   const format = useFormat();
   const { colors } = useAppTheme();
   return (
-    <View aria-hidden style={styles.strip}>
+    <PressableScale
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      disabled={!onPress}
+      dimmed={false}
+      onPress={onPress}
+      style={styles.strip}
+    >
       {Array.from({ length: BRIEFING_DAY_COUNT }, (_, dayOffset) => {
         const day = days?.[dayOffset];
         return (
@@ -42,12 +52,12 @@ export function WeekStrip({ days }: Props): ReactElement {
           </View>
         );
       })}
-    </View>
+    </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 6 },
+  strip: { width: '100%', flexDirection: 'row', gap: 6 },
   cell: { flex: 1, alignItems: 'center', paddingVertical: SPACING.xs, borderRadius: RADIUS.md },
   lock: { paddingVertical: SPACING.xs },
 });

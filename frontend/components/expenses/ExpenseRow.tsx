@@ -28,11 +28,12 @@ function ExpenseRowContent({ expense }: Props): ReactElement {
   const { icon, color } = getExpenseIcon(expense.icon);
   const nextDueDate = getNextDueDate(expense, format.today);
   const monthlyText = format.formatMoney(toMonthlyAmount(getYearlyAmount(expense)), price.currency);
-  const priceText =
+  const periodText =
     period === 'monthly'
-      ? undefined
+      ? t('expenses.period.monthly')
       : t(`expenses.perPeriod.${period}`, { amount: format.formatMoney(price.amount, price.currency) });
   const shortDate = format.formatShortDate(nextDueDate).replaceAll(' ', '\u00a0');
+  const detail = joinDetails(periodText, shortDate);
   const deleteAction: SwipeAction = {
     name: 'delete',
     label: t('common.actions.delete'),
@@ -47,14 +48,9 @@ function ExpenseRowContent({ expense }: Props): ReactElement {
         title={name}
         icon={icon}
         iconColor={color}
-        detail={joinDetails(priceText ?? t('expenses.period.monthly'), shortDate)}
+        detail={detail}
         value={monthlyText}
-        accessibilityLabel={joinLabels(
-          name,
-          t('expenses.perPeriod.monthly', { amount: monthlyText }),
-          priceText,
-          t('expenses.list.nextDue', { date: format.formatMediumDate(nextDueDate) }),
-        )}
+        accessibilityLabel={joinLabels(name, detail, t('expenses.perPeriod.monthly', { amount: monthlyText }))}
         onPress={() => navigation.navigate('ExpenseForm', { expenseId: id })}
       />
     </SwipeableRow>

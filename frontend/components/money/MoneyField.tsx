@@ -74,7 +74,10 @@ export function MoneyField({ value, onChange, invalid, editable = true, ...field
             <Chip
               label={currency}
               icon="menu-down"
-              accessibilityLabel={t('expenses.currency.label', { name: getCurrencyName(currency, format.language) })}
+              accessibilityLabel={t('expenses.currency.label', {
+                currency,
+                name: getCurrencyName(currency, format.language),
+              })}
               onPress={openPicker}
             />
           ) : (

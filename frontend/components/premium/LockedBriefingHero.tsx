@@ -16,16 +16,20 @@ export function LockedBriefingHero({ status, onOpenBriefing, onSubscribe }: Prop
   const { t } = useTranslation();
   const overline = t('briefing.overline');
   const title = t('premium.hub.lockedBriefingTitle');
+  const detail = t('premium.hub.lockedBriefingDetail');
   return (
     <HeroCard
       overline={overline}
       title={title}
-      detail={t('premium.hub.lockedBriefingDetail')}
-      accessibilityLabel={t('common.controls.locked', { label: joinLabels(overline, title) })}
+      detail={detail}
+      accessibilityLabel={t('common.controls.locked', { label: joinLabels(overline, title, detail) })}
       onPress={onOpenBriefing}
-      actions={<HeroButton icon="seal-variant" label={t(`premium.subscribe.${status}`)} onPress={onSubscribe} />}
-    >
-      <WeekStrip />
-    </HeroCard>
+      actions={
+        <>
+          <WeekStrip onPress={onOpenBriefing} />
+          <HeroButton icon="seal-variant" label={t(`premium.subscribe.${status}`)} onPress={onSubscribe} />
+        </>
+      }
+    />
   );
 }

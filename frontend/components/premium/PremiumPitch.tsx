@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,15 +12,23 @@ import { IconIllustration } from '../IconIllustration';
 /** In a shorter window, the illustration would push the plans out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 720;
 
-export function PremiumPitch(): ReactElement {
+interface Props {
+  /** Leaves out the illustration, to make room for a message. */
+  compact: boolean;
+  /** The plans, or what stands in their place. They come before the benefits when room is short. */
+  children: ReactNode;
+}
+
+export function PremiumPitch({ compact, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useAppTheme();
   const { height } = useWindowDimensions();
   const isAiVisible = useIsAiVisible();
+  const hasRoom = height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText;
   const benefits = ['expenses', 'lists', isAiVisible ? 'renewalsAndScan' : 'renewals', 'themes'] as const;
   return (
     <View style={styles.container}>
-      {height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText && (
+      {hasRoom && !compact && (
         <IconIllustration
           icon="seal-variant"
           satellites={['wallet', 'basket', 'bag-suitcase', 'palette']}
@@ -30,6 +38,7 @@ export function PremiumPitch(): ReactElement {
       <AppText role="heading" variant="tabTitle" align="center">
         {t('premium.productName')}
       </AppText>
+      {!hasRoom && children}
       <View style={styles.benefits}>
         {benefits.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
@@ -38,12 +47,13 @@ export function PremiumPitch(): ReactElement {
           </View>
         ))}
       </View>
+      {hasRoom && children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.md, marginBottom: SPACING.xs },
-  benefits: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  container: { flexGrow: 1, gap: SPACING.md },
+  benefits: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

@@ -7,6 +7,14 @@ import { useAppState } from '../../hooks/useStore';
 
 type TileSummaries = Record<'expenses' | 'shopping' | 'trips' | 'procedures', string | undefined>;
 
+/** A name is shortened on its own, so that the countdown or step after it stays in view. */
+const MAX_NAME_LENGTH = 24;
+
+function truncateName(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_NAME_LENGTH ? `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…` : name;
+}
+
 /** Returns the live line of each hub tile, or undefined for a tile without records. */
 export function useTileSummaries(): TileSummaries {
   const { t } = useTranslation();
@@ -32,7 +40,7 @@ export function useTileSummaries(): TileSummaries {
   function describeTrips(): string {
     const nextTrip = findNextTrip(trips, format.today);
     if (!nextTrip) return t('premium.hub.trips.complete');
-    const { destination } = nextTrip.trip;
+    const destination = truncateName(nextTrip.trip.destination);
     return nextTrip.daysUntilStart > 0
       ? t('premium.hub.trips.startsIn', { destination, count: nextTrip.daysUntilStart })
       : t('premium.hub.trips.ongoing', { destination });
@@ -42,7 +50,7 @@ export function useTileSummaries(): TileSummaries {
     const inProgress = findProcedureInProgress(procedures);
     if (!inProgress) return t('premium.hub.procedures.complete');
     const { procedure, stepNumber, stepCount } = inProgress;
-    return t('premium.hub.procedures.step', { title: procedure.title, stepNumber, stepCount });
+    return t('premium.hub.procedures.step', { title: truncateName(procedure.title), stepNumber, stepCount });
   }
 
   return {

@@ -4,6 +4,7 @@ import { navigationRef } from '../../../app/navigation/navigationRef';
 import { DAY_MS } from '../../../domain/time/dates';
 import { saveExpense } from '../../../store/expenseActions';
 import { addReminder } from '../../../store/reminderActions';
+import { updateSettings } from '../../../store/settingsActions';
 import { buildDraft, buildExpense } from '../../support/builders';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '../../support/renderApp';
 
@@ -80,6 +81,15 @@ describe('the Paywall, opened from the Expenses tile', () => {
 
     expect(screen.getByText(app.t('premium.outcome.nothingToRestore'))).toBeOnTheScreen();
   });
+});
+
+test('the hub has no Scan row once the age declaration is declined', async () => {
+  await renderHub({ premium: true });
+  expect(screen.getByRole('button', { name: /^Scan/ })).toBeOnTheScreen();
+
+  await app.act(() => updateSettings(app.store, { ageDeclared16: false }));
+
+  expect(screen.queryByRole('button', { name: /^Scan/ })).toBeNull();
 });
 
 test('Buy is offered only once the store has given its prices', async () => {
