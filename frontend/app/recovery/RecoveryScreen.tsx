@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RestoreSheet } from '../../components/backup/RestoreSheet';
+import { SnapshotRestoreRow } from '../../components/backup/SnapshotRestoreRow';
+import { useRestoreFlow } from '../../components/backup/useRestoreFlow';
+import { Button } from '../../components/Button';
+import { ErrorState } from '../../components/ErrorState';
+import { RowGroup } from '../../components/RowGroup';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { Section } from '../../components/Section';
+import { showToast } from '../../components/toast';
+import { ValueRow } from '../../components/ValueRow';
+import { useAppState, useStore } from '../../hooks/useStore';
+import { launchStore } from '../../store/startStore';
+import { ResetButton } from './ResetButton';
+import { useSnapshot } from './useSnapshot';
+
+/** Replaces the navigator while the stored data is unreadable. */
+export function RecoveryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const store = useStore();
+  const cause = useAppState(({ loadStatus }) => (loadStatus.type === 'unreadable' ? loadStatus.cause : 'corrupt'));
+  const snapshot = useSnapshot();
+  const restoreFlow = useRestoreFlow();
+  // The next snapshot would overwrite a usable one with the empty data.
+  const canReset = snapshot?.status !== 'valid' && snapshot?.status !== 'reading';
+
+  async function retryLoad(): Promise<void> {
+    await launchStore(store);
+    if (store.getState().loadStatus.type === 'ready') return;
+    showToast({ message: t('recovery.stillUnreadable'), tone: 'error' });
+  }
+
+  return (
+    <ScreenLayout
+      header={null}
+      footer={
+        <Button label={t('common.actions.retry')} disabled={restoreFlow.isBusy} onPress={() => void retryLoad()} />
+      }
+    >
+      <ErrorState
+        icon={cause === 'corrupt' ? 'database-alert' : 'update'}
+        title={t(`recovery.${cause}.title`)}
+        message={t(`recovery.${cause}.message`)}
+      />
+      <Section title={t('recovery.restoreTitle')}>
+        <RowGroup>
+          {snapshot && (
+            <SnapshotRestoreRow snapshot={snapshot} disabled={restoreFlow.isBusy} onSelect={restoreFlow.reviewBackup} />
+          )}
+          <ValueRow
+            icon="file-restore"
+            label={t('recovery.file.title')}
+            hint={t('recovery.file.detail')}
+            disabled={restoreFlow.isBusy}
+            onPress={() => void restoreFlow.pickFile()}
+          />
+        </RowGroup>
+      </Section>
+      {canReset && <ResetButton />}
+      <RestoreSheet flow={restoreFlow} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { AcknowledgementSheet } from '../../components/settings/AcknowledgementSheet';
+import { createEmptyData } from '../../domain/records/appData';
+import { useStore } from '../../hooks/useStore';
+import { restoreBackup } from '../../store/restoreActions';
+
+/** Starts again with empty data. Restoring an empty backup, unlike deleting, keeps the unreadable keys stored. */
+export function ResetButton(): ReactElement {
+  const { t } = useTranslation();
+  const store = useStore();
+  const [step, setStep] = useState<'idle' | 'confirming' | 'resetting'>('idle');
+
+  async function resetData(): Promise<void> {
+    setStep('resetting');
+    const { now, data } = store.getState();
+    const emptyBackup = { exportedAt: now, data: createEmptyData(data.settings.language), history: [] };
+    setStep((await restoreBackup(store, emptyBackup)) ? 'idle' : 'confirming');
+  }
+
+  return (
+    <>
+      <Button variant="destructiveText" label={t('recovery.reset.action')} onPress={() => setStep('confirming')} />
+      <AcknowledgementSheet
+        visible={step !== 'idle'}
+        loading={step === 'resetting'}
+        title={t('recovery.reset.title')}
+        message={t('recovery.reset.message')}
+        acknowledgement={t('recovery.reset.acknowledgement')}
+        confirmLabel={t('recovery.reset.action')}
+        onConfirm={() => void resetData()}
+        onClose={() => setStep('idle')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import type { Backup } from '../../domain/backup/backupFormat';
+import { setOnboardingCompleted } from '../../domain/backup/setOnboardingCompleted';
+import { useStore } from '../../hooks/useStore';
+import { getLocalization } from '../../store/localization';
+import { pickBackup, restoreBackup } from '../../store/restoreActions';
+import { showToast } from '../toast';
+
+export type RejectionReason = 'unreadable' | 'newerVersion' | 'tooLarge' | 'pickerFailed';
+
+export type RestoreStep =
+  | { type: 'idle' }
+  | { type: 'picking' }
+  | { type: 'reading'; progress: number }
+  | { type: 'rejected'; reason: RejectionReason }
+  | { type: 'reviewing'; backup: Backup }
+  | { type: 'restoring'; progress: number }
+  | { type: 'writeFailed'; backup: Backup };
+
+export interface RestoreFlow {
+  step: RestoreStep;
+  /** True while a file is being picked, read or restored. */
+  isBusy: boolean;
+  pickFile: () => Promise<void>;
+  reviewBackup: (backup: Backup) => void;
+  confirmRestore: (backup: Backup) => Promise<void>;
+  cancelRestore: () => void;
+}
+
+interface Options {
+  /** False keeps Onboarding on screen after the restore. */
+  completesOnboarding?: boolean;
+  onRestored?: () => void;
+}
+
+/** The steps from choosing a backup to restoring it. `RestoreSheet` displays them. */
+export function useRestoreFlow({ completesOnboarding = true, onRestored }: Options = {}): RestoreFlow {
+  const store = useStore();
+  const [step, setStep] = useState<RestoreStep>({ type: 'idle' });
+
+  async function pickFile(): Promise<void> {
+    setStep({ type: 'picking' });
+    try {
+      const result = await pickBackup(store, (progress) => setStep({ type: 'reading', progress }));
+      if (result.status === 'valid') setStep({ type: 'reviewing', backup: result.backup });
+      else if (result.status === 'cancelled') setStep({ type: 'idle' });
+      else setStep({ type: 'rejected', reason: result.status });
+    } catch (error) {
+      console.warn('Picking the backup file failed', error);
+      setStep({ type: 'rejected', reason: 'pickerFailed' });
+    }
+  }
+
+  async function confirmRestore(backup: Backup): Promise<void> {
+    const reportProgress = (progress: number): void => setStep({ type: 'restoring', progress });
+    reportProgress(0);
+    if (!(await restoreBackup(store, setOnboardingCompleted(backup, completesOnboarding), reportProgress))) {
+      setStep({ type: 'writeFailed', backup });
+      return;
+    }
+    setStep({ type: 'idle' });
+    // The backup may have changed the language since this render.
+    showToast({ message: getLocalization(store.getState()).t('backup.restore.succeeded'), tone: 'success' });
+    onRestored?.();
+  }
+
+  return {
+    step,
+    isBusy: step.type === 'picking' || step.type === 'reading' || step.type === 'restoring',
+    pickFile,
+    reviewBackup: (backup) => setStep({ type: 'reviewing', backup }),
+    confirmRestore,
+    cancelRestore: () => setStep({ type: 'idle' }),
+  };
+}
