@@ -9,9 +9,9 @@ import type { ChecklistItem } from '../../domain/records/checklist';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { getRowPosition } from '../GroupedRow';
 import { ScreenList } from '../ScreenList';
-import { ChecklistRow, type ChecklistMode } from './ChecklistRow';
+import { ChecklistRow, type ChecklistMode, type RowCheckboxProps } from './ChecklistRow';
 import { DraggedItem } from './DraggedItem';
-import { ItemCheckbox, type ItemCheckboxProps } from './ItemCheckbox';
+import { ItemCheckbox } from './ItemCheckbox';
 import { TextEntrySheet } from './TextEntrySheet';
 import { useChecklistActions, type ChecklistUpdater } from './useChecklistActions';
 import { useDragReorder } from './useDragReorder';
@@ -23,7 +23,7 @@ interface Props {
   mode: ChecklistMode;
   isNumbered?: boolean;
   /** Wraps `ItemCheckbox`, to give it a badge or a control. */
-  CheckboxComponent?: ComponentType<ItemCheckboxProps>;
+  CheckboxComponent?: ComponentType<RowCheckboxProps>;
   header?: ReactElement;
   footer?: ReactElement;
   emptyState: ReactElement;

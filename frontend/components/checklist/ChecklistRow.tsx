@@ -14,6 +14,11 @@ import type { DragHandlers } from './useDragReorder';
 /** `readOnly` still checks and removes; `editing` rewords, reorders and removes, and does not check. */
 export type ChecklistMode = 'checking' | 'editing' | 'readOnly';
 
+export interface RowCheckboxProps extends ItemCheckboxProps {
+  /** Returns false when the write failed. */
+  onToggle: () => boolean;
+}
+
 interface Props {
   item: ChecklistItem;
   index: number;
@@ -23,7 +28,7 @@ interface Props {
   isDragged: boolean;
   actions: ChecklistActions;
   dragHandlers: DragHandlers;
-  CheckboxComponent: ComponentType<ItemCheckboxProps>;
+  CheckboxComponent: ComponentType<RowCheckboxProps>;
   onEdit: (item: ChecklistItem) => void;
 }
 
@@ -47,11 +52,11 @@ export const ChecklistRow = memo(function ChecklistRow({
   if (mode === 'editing') {
     const moveActions: SwipeAction[] = [];
     if (position === 'middle' || position === 'last') {
-      const onPress = (): void => actions.moveItem(item.id, index - 1);
+      const onPress = (): boolean => actions.moveItem(item.id, index - 1);
       moveActions.push({ name: 'moveUp', label: t('checklist.moveUp'), icon: 'arrow-up', onPress });
     }
     if (position === 'middle' || position === 'first') {
-      const onPress = (): void => actions.moveItem(item.id, index + 1);
+      const onPress = (): boolean => actions.moveItem(item.id, index + 1);
       moveActions.push({ name: 'moveDown', label: t('checklist.moveDown'), icon: 'arrow-down', onPress });
     }
     return (

@@ -20,11 +20,11 @@ import { showToast } from '../toast';
 /** Calls `update` synchronously with the current items and stores the result. Returns false when the write failed. */
 export type ChecklistUpdater = (update: ChecklistUpdate) => boolean;
 
+/** A boolean result is false when the write failed. The other actions offer Undo. */
 export interface ChecklistActions {
-  toggleItem: (itemId: string) => void;
+  toggleItem: (itemId: string) => boolean;
   renameItem: (itemId: string, text: string) => boolean;
-  moveItem: (itemId: string, toIndex: number) => void;
-  /** This and the following offer Undo. */
+  moveItem: (itemId: string, toIndex: number) => boolean;
   removeItem: (item: ChecklistItem) => void;
   removeCheckedItems: (items: readonly ChecklistItem[]) => void;
   uncheckItems: (items: readonly ChecklistItem[]) => void;
@@ -58,7 +58,9 @@ export function useChecklistActions(onUpdate: ChecklistUpdater): ChecklistAction
 
     return {
       toggleItem: (itemId) => {
-        if (onUpdate((items) => toggleItem(items, itemId))) haptics.playSelection();
+        const isStored = onUpdate((items) => toggleItem(items, itemId));
+        if (isStored) haptics.playSelection();
+        return isStored;
       },
       renameItem: (itemId, text) => onUpdate((items) => renameItem(items, itemId, text)),
       moveItem: (itemId, toIndex) => onUpdate((items) => moveItem(items, itemId, toIndex)),

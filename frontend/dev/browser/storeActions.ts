@@ -2,6 +2,7 @@ import * as commitActions from '../../store/commit';
 import * as deletionActions from '../../store/deletionActions';
 import * as expenseActions from '../../store/expenseActions';
 import * as exportActions from '../../store/exportActions';
+import * as listActions from '../../store/listActions';
 import * as notificationActions from '../../store/notificationActions';
 import * as occurrenceActions from '../../store/occurrenceActions';
 import * as reminderActions from '../../store/reminderActions';
@@ -14,6 +15,7 @@ export const storeActions = {
   ...deletionActions,
   ...expenseActions,
   ...exportActions,
+  ...listActions,
   ...notificationActions,
   ...occurrenceActions,
   ...reminderActions,

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getProgress } from '../../domain/checklist/checklistRules';
+import type { ChecklistItem } from '../../domain/records/checklist';
+import type { Procedure } from '../../domain/records/lists';
+import { useDoublePressGuard } from '../../hooks/useDoublePressGuard';
+import { useChecklistActions } from '../checklist/useChecklistActions';
+import { HeroButton } from '../HeroButton';
+import { HeroCard } from '../HeroCard';
+import { HeroProgress } from './HeroProgress';
+import { useListUpdater } from './useListUpdater';
+import { useStepReminder } from './useStepReminder';
+
+interface Props {
+  procedure: Procedure;
+  step: ChecklistItem;
+}
+
+export function NextStepHero({ procedure, step }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { toggleItem } = useChecklistActions(useListUpdater('procedures', procedure.id));
+  const { badge, openReminder, offerCompletion } = useStepReminder(step);
+  // The next step takes the button's place at once, so a double tap would check two.
+  const runOnce = useDoublePressGuard();
+
+  function completeStep(): void {
+    if (toggleItem(step.id)) offerCompletion();
+  }
+
+  return (
+    <HeroCard
+      testID="next-step"
+      overline={t('procedures.hero.next', { number: procedure.items.indexOf(step) + 1 })}
+      title={step.text}
+      detail={badge?.label}
+      actions={
+        <>
+          <HeroButton icon="check" label={t('procedures.hero.done')} onPress={() => runOnce(completeStep)} />
+          {openReminder && (
+            <HeroButton
+              variant="secondary"
+              icon={badge ? 'bell' : 'bell-plus-outline'}
+              label={t(badge ? 'procedures.reminder.open' : 'procedures.reminder.add')}
+              onPress={openReminder}
+            />
+          )}
+        </>
+      }
+    >
+      <HeroProgress progress={getProgress(procedure.items)} />
+    </HeroCard>
+  );
+}
