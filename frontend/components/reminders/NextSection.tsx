@@ -6,6 +6,7 @@ import type { ReminderDetail } from '../../domain/reminderDetail/buildReminderDe
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState } from '../../hooks/useStore';
 import { describeDateTime, describeInstant } from '../../i18n/describeOccurrence';
+import { PermissionBanner } from '../notifications/PermissionBanner';
 import { STATUS_STYLES } from '../occurrences/statusBadges';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
@@ -29,6 +30,7 @@ export function NextSection({ detail: { shown, next, nextAlertAt }, onSelect }: 
 
   return (
     <Section title={t('detail.next.title')}>
+      {nextAlertAt !== undefined && <PermissionBanner />}
       <RowGroup>
         {nextAlertAt !== undefined && (
           <ValueRow icon="bell" label={t('detail.next.alert')} value={describeInstant(nextAlertAt, timeZone, format)} />

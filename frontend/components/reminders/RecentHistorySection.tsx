@@ -49,5 +49,5 @@ export function RecentHistorySection({ occurrences, onCorrect, onSeeAll }: Props
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', rowGap: 2 },
+  row: { flexWrap: 'wrap', alignContent: 'center', rowGap: 2 },
 });

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../domain/time/dates';
 import type { AppDriver } from '../support/openApp';
-import { addReminder, pressButton, resumeAfter } from '../support/reminderSteps';
+import { addReminder, pressButton, resumeAfter, swipeFirstRow } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 const LONG_TITLE = 'Send the signed co-ownership meeting proxy form back to the building manager';
@@ -10,16 +10,6 @@ async function addMissedBill(app: AppDriver): Promise<void> {
   await resumeAfter(app, 17 * DAY_MS);
 }
 
-async function swipeFirstRow(app: AppDriver): Promise<void> {
-  const row = app.page.getByTestId('occurrence-row').first();
-  await row.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = (await row.boundingBox())!;
-  await app.page.mouse.move(x + width - 10, y + height / 2);
-  await app.page.mouse.down();
-  await app.page.mouse.move(x + 10, y + height / 2, { steps: 8 });
-  await app.page.mouse.up();
-}
-
 export const scenes: Scene[] = [
   { name: 'empty' },
   { name: 'busy', options: { sampleData: true, premium: true } },
@@ -27,7 +17,7 @@ export const scenes: Scene[] = [
   { name: 'overdue', options: { sampleData: true }, steps: (app) => resumeAfter(app, 45 * MINUTE_MS) },
   {
     name: 'all-done',
-    steps: async (app: AppDriver): Promise<void> => {
+    steps: async (app) => {
       await addReminder(app, { title: 'Yoga', recurrence: 'daily', interval: 2, times: ['12:30'] });
       await app.page.getByRole('checkbox').first().click();
     },
@@ -36,7 +26,7 @@ export const scenes: Scene[] = [
   {
     name: 'long-names',
     options: { premium: true },
-    steps: async (app: AppDriver): Promise<void> => {
+    steps: async (app) => {
       await addReminder(app, { title: LONG_TITLE, recurrence: 'daily', interval: 30, times: ['08:00', '18:00'] });
       await addReminder(app, {
         title: 'Netflix',
@@ -49,7 +39,7 @@ export const scenes: Scene[] = [
   { name: 'missed', steps: addMissedBill },
   {
     name: 'missed-sheet',
-    steps: async (app: AppDriver): Promise<void> => {
+    steps: async (app) => {
       await addMissedBill(app);
       await app.page.getByRole('checkbox').first().click();
     },
@@ -58,7 +48,7 @@ export const scenes: Scene[] = [
   {
     name: 'alerts-failed',
     options: { sampleData: true },
-    steps: async (app: AppDriver): Promise<void> => {
+    steps: async (app) => {
       await app.evaluate(({ services }) => services.notifier.setSchedulingFails(true));
       await resumeAfter(app, 0);
     },
@@ -66,7 +56,7 @@ export const scenes: Scene[] = [
   {
     name: 'time-zone-changed',
     options: { sampleData: true },
-    steps: async (app: AppDriver): Promise<void> => {
+    steps: async (app) => {
       await app.evaluate(({ services }) => services.device.setTimeZone('America/Toronto'));
       await resumeAfter(app, 0);
     },
@@ -79,7 +69,7 @@ export const scenes: Scene[] = [
   {
     name: 'storage-error',
     options: { sampleData: true },
-    steps: async (app: AppDriver): Promise<void> => {
+    steps: async (app) => {
       await app.evaluate(({ services }) => services.storage.setWritesFail(true));
       await pressButton(app, new RegExp(`^${app.t('occurrences.actions.done')}`));
     },

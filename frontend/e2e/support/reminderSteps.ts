@@ -31,3 +31,14 @@ export async function pressButton(app: AppDriver, name: string | RegExp): Promis
   await app.page.getByRole('button', { name, exact: true }).last().click();
   await app.waitUntilSettled();
 }
+
+export async function swipeFirstRow(app: AppDriver): Promise<void> {
+  const row = app.page.getByTestId('occurrence-row').first();
+  await row.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  await app.page.mouse.move(x + width - 10, y + height / 2);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 10, y + height / 2, { steps: 8 });
+  await app.page.mouse.up();
+  await app.waitUntilSettled();
+}

@@ -125,6 +125,12 @@ describe('banners', () => {
     expect(listRowLabels()[0]).toBe(`Iron, ${expectedTime}, Today`);
   });
 
+  test('a disabled channel shows the permission banner', async () => {
+    await renderWithReminders([RENT], { permission: 'channelDisabled' });
+
+    expect(screen.getByText(/until you turn on “Reminders”/)).toBeOnTheScreen();
+  });
+
   test('alerts that failed to schedule can be retried', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => undefined);
     const app = await renderWithReminders([RENT], {
