@@ -1,0 +1,20 @@
+import { removeCategory, type CategoryFields } from '../domain/categories/categoryRules';
+import { upsertRecord } from '../domain/records/recordLists';
+import type { AppStore } from './AppStore';
+import { commit } from './commit';
+
+/** Updates the category `categoryId`, or adds one without it. Returns its ID, or null when the write failed. */
+export function saveCategory(
+  store: AppStore,
+  fields: CategoryFields,
+  categoryId = store.services.device.createUuid(),
+): string | null {
+  const isStored = commit(store, ({ data }) => ({
+    data: { categories: upsertRecord(data.categories, { id: categoryId, ...fields }) },
+  }));
+  return isStored ? categoryId : null;
+}
+
+export function deleteCategory(store: AppStore, categoryId: string): boolean {
+  return commit(store, ({ data }) => ({ data: removeCategory(data, categoryId) }));
+}
