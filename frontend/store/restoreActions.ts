@@ -2,7 +2,7 @@ import { MAX_BACKUP_SIZE_BYTES } from '../constants/limits';
 import { parseBackup, type Backup, type BackupParseResult, type ProgressCallback } from '../domain/backup/backupFormat';
 import { skipInactiveTime } from '../domain/backup/skipInactiveTime';
 import type { HistoryReader } from '../domain/history/HistoryReader';
-import { createEmptyData, type AppData } from '../domain/records/appData';
+import { createEmptyData, hasUserRecords, type AppData } from '../domain/records/appData';
 import { indexById } from '../domain/records/recordLists';
 import type { AppStore } from './AppStore';
 import { refreshClock } from './clockActions';
@@ -122,6 +122,9 @@ export function restoreBackup(store: AppStore, backup: Backup, listener?: Progre
     const generation = await writeGeneration(store, backup, createProgressCallback(listener));
     const current = store.runtime.database?.manifest;
     if (!current) return { generation, retainsUnreadableData: true };
+    const { data } = store.getState();
+    // A fresh install has nothing to bring back.
+    if (!data.settings.hasCompletedOnboarding && !hasUserRecords(data)) return { generation };
     return { generation, replaced: { generation: current.generation, replacedAt: store.services.device.getNow() } };
   });
 }

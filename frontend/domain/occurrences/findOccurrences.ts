@@ -39,26 +39,43 @@ export function compareByLocalTime(first: Occurrence, second: Occurrence): numbe
   return first.id < second.id ? -1 : 1;
 }
 
+function isInLocalRange({ localDate }: Occurrence, range: DateRange): boolean {
+  return localDate >= range.fromDate && localDate <= range.toDate;
+}
+
+/** Returns a range of dates in the zone of `reminder` that covers `range`, which is in the device's zone. */
+export function toReminderRange(reminder: Reminder, range: DateRange, context: OccurrenceContext): DateRange {
+  return reminder.timezone === context.timeZone ? range : widenRange(range);
+}
+
+/** Lists the finished occurrences whose date in the device's zone is within `range`, unsorted. */
+export function listFinishedInRange(
+  reminders: RemindersById,
+  range: DateRange,
+  context: OccurrenceContext,
+): Occurrence[] {
+  const hasOtherZone = Object.values(reminders).some(({ timezone }) => timezone !== context.timeZone);
+  const occurrences: Occurrence[] = [];
+  for (const date of listDates(hasOtherZone ? widenRange(range) : range)) {
+    for (const row of context.history.listRows(date)) {
+      const reminder = reminders[row.reminderId];
+      if (reminder) occurrences.push(toFinishedOccurrence(reminder, row, context.timeZone));
+    }
+  }
+  return hasOtherZone ? occurrences.filter((occurrence) => isInLocalRange(occurrence, range)) : occurrences;
+}
+
 /** Lists the pending and finished occurrences whose date in the device's zone is within `range`, unsorted. */
 export function listOccurrencesInRange(
   reminders: RemindersById,
   range: DateRange,
   context: OccurrenceContext,
 ): Occurrence[] {
-  const widenedRange = widenRange(range);
-  const occurrences: Occurrence[] = [];
-  let hasOtherZone = false;
-
+  const occurrences = listFinishedInRange(reminders, range, context);
   for (const reminder of Object.values(reminders)) {
-    const isOtherZone = reminder.timezone !== context.timeZone;
-    hasOtherZone ||= isOtherZone;
-    occurrences.push(...listPendingOccurrences(reminder, isOtherZone ? widenedRange : range, context));
-  }
-  for (const date of listDates(hasOtherZone ? widenedRange : range)) {
-    for (const row of context.history.listRows(date)) {
-      const reminder = reminders[row.reminderId];
-      if (reminder) occurrences.push(toFinishedOccurrence(reminder, row, context.timeZone));
+    for (const occurrence of listPendingOccurrences(reminder, toReminderRange(reminder, range, context), context)) {
+      if (isInLocalRange(occurrence, range)) occurrences.push(occurrence);
     }
   }
-  return occurrences.filter(({ localDate }) => localDate >= range.fromDate && localDate <= range.toDate);
+  return occurrences;
 }

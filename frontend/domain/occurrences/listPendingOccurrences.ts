@@ -2,8 +2,15 @@ import { MIN_DATE } from '../../constants/limits';
 import type { OpenOccurrence, Reminder } from '../records/reminder';
 import { compareByDueAt } from '../recurrence/listOccurrences';
 import { searchForward } from '../recurrence/searchForward';
-import { maxDate, type DateRange } from '../time/dates';
-import { isSameDateTime, toInstant, toLocalDate, toLocalDateTime } from '../time/timeZones';
+import { maxDate, toDayNumber, type DateRange } from '../time/dates';
+import {
+  getConstantOffsetMs,
+  isSameDateTime,
+  toInstant,
+  toLocalDate,
+  toLocalDateTime,
+  type LocalDateTime,
+} from '../time/timeZones';
 import { listSlots, listUnsuspendedSlots, toSingleDayRange } from './listSlots';
 import type { Occurrence, OccurrenceContext, OccurrenceStatus, Slot } from './Occurrence';
 import { createOccurrenceId } from './occurrenceIds';
@@ -45,6 +52,12 @@ function listCandidateSlots(reminder: Reminder, range: DateRange): Slot[] {
   return [...pinnedSlots, ...slots].sort(compareByDueAt);
 }
 
+function toDeviceDateTime(reminder: Reminder, slot: Slot, timeZone: string): LocalDateTime {
+  // Near a transition, a DST gap may have moved the slot's clock time.
+  const isUnchanged = reminder.timezone === timeZone && getConstantOffsetMs(timeZone, toDayNumber(slot.date)) !== null;
+  return isUnchanged ? slot : toLocalDateTime(slot.dueAt, timeZone);
+}
+
 /** Lists the unfinished occurrences whose date, in the reminder's zone, is within `range`, in order of `dueAt`. */
 export function listPendingOccurrences(reminder: Reminder, range: DateRange, context: OccurrenceContext): Occurrence[] {
   const occurrences: Occurrence[] = [];
@@ -55,7 +68,7 @@ export function listPendingOccurrences(reminder: Reminder, range: DateRange, con
     const id = createOccurrenceId(reminder.id, slot);
     if (context.history.getRow(id)) continue;
 
-    const local = toLocalDateTime(slot.dueAt, context.timeZone);
+    const local = toDeviceDateTime(reminder, slot, context.timeZone);
     occurrences.push({
       id,
       reminderId: reminder.id,

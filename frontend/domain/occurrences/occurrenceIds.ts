@@ -14,10 +14,14 @@ export function getRowId(row: HistoryRow): string {
   return createOccurrenceId(row.reminderId, row);
 }
 
+export function getOccurrenceDate(occurrenceId: string): string {
+  return occurrenceId.slice(-'YYYY-MM-DDTHH:mm'.length, -'THH:mm'.length);
+}
+
 export function parseOccurrenceId(occurrenceId: string): OccurrenceKey {
   return {
     reminderId: occurrenceId.slice(0, -'@YYYY-MM-DDTHH:mm'.length),
-    date: occurrenceId.slice(-'YYYY-MM-DDTHH:mm'.length, -'THH:mm'.length),
+    date: getOccurrenceDate(occurrenceId),
     time: occurrenceId.slice(-'HH:mm'.length),
   };
 }

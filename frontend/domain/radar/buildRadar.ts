@@ -1,5 +1,11 @@
-import { compareByLocalTime, findOccurrence, listOccurrencesInRange } from '../occurrences/findOccurrences';
-import { listPendingThrough } from '../occurrences/listPendingOccurrences';
+import { MIN_DATE } from '../../constants/limits';
+import {
+  compareByLocalTime,
+  findOccurrence,
+  listFinishedInRange,
+  toReminderRange,
+} from '../occurrences/findOccurrences';
+import { listPendingOccurrences } from '../occurrences/listPendingOccurrences';
 import type { Occurrence, OccurrenceContext } from '../occurrences/Occurrence';
 import type { RemindersById } from '../records/reminder';
 import { addDays, HOUR_MS } from '../time/dates';
@@ -39,24 +45,26 @@ function findHero({ overdue, today, upcoming }: Omit<Radar, 'hero'>, now: number
 
 export function buildRadar(reminders: RemindersById, context: OccurrenceContext): Radar {
   const todayDate = toLocalDate(context.now, context.timeZone);
-  const overdue: Occurrence[] = [];
+  const range = { fromDate: todayDate, toDate: addDays(todayDate, UPCOMING_DAY_COUNT) };
+  const groups: Omit<Radar, 'hero'> = { overdue: [], today: [], upcoming: [] };
+  const addToGroup = (occurrence: Occurrence): void => {
+    const { status, localDate } = occurrence;
+    if (status === 'overdue' || (status === 'snoozed' && localDate < todayDate)) groups.overdue.push(occurrence);
+    else if (localDate === todayDate) groups.today.push(occurrence);
+    else if (localDate > todayDate && localDate <= range.toDate) groups.upcoming.push(occurrence);
+  };
+
   for (const reminder of Object.values(reminders)) {
     const oldestMissedId = reminder.unresolvedMissedIds[0];
     const oldestMissed = oldestMissedId && findOccurrence(reminder, oldestMissedId, context);
-    if (oldestMissed) overdue.push(oldestMissed);
-    const due = listPendingThrough(reminder, context.now, context);
-    overdue.push(...due.filter(({ status, localDate }) => status === 'overdue' || localDate < todayDate));
+    if (oldestMissed) groups.overdue.push(oldestMissed);
+    const { toDate } = toReminderRange(reminder, range, context);
+    listPendingOccurrences(reminder, { fromDate: MIN_DATE, toDate }, context).forEach(addToGroup);
   }
+  listFinishedInRange(reminders, range, context)
+    .filter(({ id, reminderId }) => id !== reminders[reminderId]!.unresolvedMissedIds[0])
+    .forEach(addToGroup);
 
-  const overdueIds = new Set(overdue.map(({ id }) => id));
-  const range = { fromDate: todayDate, toDate: addDays(todayDate, UPCOMING_DAY_COUNT) };
-  const others = listOccurrencesInRange(reminders, range, context)
-    .filter(({ id }) => !overdueIds.has(id))
-    .sort(compareByLocalTime);
-  const groups = {
-    overdue: overdue.sort(compareByLocalTime),
-    today: others.filter(({ localDate }) => localDate === todayDate),
-    upcoming: others.filter(({ localDate }) => localDate > todayDate),
-  };
+  for (const group of Object.values(groups)) group.sort(compareByLocalTime);
   return { ...groups, hero: findHero(groups, context.now) };
 }

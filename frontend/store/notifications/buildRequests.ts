@@ -8,7 +8,7 @@ import type { AppState } from '../AppStore';
 import { getLocalization, type Localization } from '../localization';
 
 /** Health reminders that share a time are numbered, since their names are hidden. */
-function getPrivateTitle({ occurrence }: Alert, allAlerts: Alert[], { t }: Localization): string {
+function getPrivateTitle({ occurrence }: Alert, allAlerts: Alert[], t: Localization['t']): string {
   const sameTimeAlerts = allAlerts.filter(
     (other) => other.reminder.type === 'health' && other.occurrence.dueAt === occurrence.dueAt,
   );
@@ -17,39 +17,49 @@ function getPrivateTitle({ occurrence }: Alert, allAlerts: Alert[], { t }: Local
   return t('notifications.numberedHealthTitle', { number: occurrenceIds.indexOf(occurrence.id) + 1 });
 }
 
-function describeDetail({ reminder, occurrence }: Alert, { t, format }: Localization): string | undefined {
-  const warrantyEnd = occurrence.isWarranty && reminder.purchase?.warrantyEnd;
-  if (warrantyEnd) return t('notifications.warrantyEnds', { date: format.formatMediumDate(warrantyEnd) });
-  if (occurrence.renewsOn) {
-    return t('notifications.lastDayToCancel', { date: format.formatMediumDate(occurrence.renewsOn) });
-  }
-  return occurrence.doseLabel;
+function describeDetail({ reminder, occurrence, fireAt }: Alert, state: AppState): string | undefined {
+  const warrantyEnd = occurrence.isWarranty ? reminder.purchase?.warrantyEnd : undefined;
+  const date = warrantyEnd ?? occurrence.renewsOn;
+  if (!date) return occurrence.doseLabel;
+  const { t, format } = getLocalization(state, fireAt);
+  return t(warrantyEnd ? 'notifications.warrantyEnds' : 'notifications.lastDayToCancel', {
+    date: format.formatMediumDate(date),
+  });
 }
 
-function buildAlertRequest(
-  alert: Alert,
-  allAlerts: Alert[],
-  state: AppState,
-  localization: Localization,
-): NotificationRequest {
-  const { reminder, occurrence, fireAt, kind } = alert;
-  const { t, format } = localization;
-  const isPrivate = reminder.type === 'health' && state.data.settings.showsHealthDetailsInAlerts !== true;
-  const bodyParts = [
-    kind === 'snooze' && t('notifications.snoozed'),
-    kind === 'repeat' && t('notifications.repeated'),
-    t('notifications.dueAt', {
-      day: format.formatRelativeDay(occurrence.localDate),
-      time: format.formatTime(occurrence.localTime),
-    }),
-    !isPrivate && describeDetail(alert, localization),
-  ];
-  return {
-    id: createAlertId(alert),
-    title: isPrivate ? getPrivateTitle(alert, allAlerts, localization) : occurrence.title,
-    body: bodyParts.filter(Boolean).join(' · '),
-    trigger: { type: 'date', fireAt },
-    occurrenceId: occurrence.id,
+/** Returns a function that words an alert's due time. Most alerts share that text, and translating is slow. */
+function createDueTimeDescriber(state: AppState): (alert: Alert) => string {
+  const textsByKey = new Map<string, string>();
+  return ({ occurrence: { localDate, localTime }, fireAt }) => {
+    const fireDate = toLocalDate(fireAt, state.timeZone);
+    return getOrCreate(textsByKey, fireDate === localDate ? localTime : fireDate + localDate + localTime, () => {
+      const { t, format } = getLocalization(state, fireAt);
+      return t('notifications.dueAt', { day: format.formatRelativeDay(localDate), time: format.formatTime(localTime) });
+    });
+  };
+}
+
+function createRequestBuilder(allAlerts: Alert[], state: AppState): (alert: Alert) => NotificationRequest {
+  const { t } = getLocalization(state);
+  const describeDueTime = createDueTimeDescriber(state);
+  const prefixesByKind = {
+    snooze: t('notifications.snoozed'),
+    repeat: t('notifications.repeated'),
+    regular: '',
+    late: '',
+  };
+
+  return (alert) => {
+    const { reminder, occurrence, fireAt, kind } = alert;
+    const isPrivate = reminder.type === 'health' && state.data.settings.showsHealthDetailsInAlerts !== true;
+    const bodyParts = [prefixesByKind[kind], describeDueTime(alert), !isPrivate && describeDetail(alert, state)];
+    return {
+      id: createAlertId(alert),
+      title: isPrivate ? getPrivateTitle(alert, allAlerts, t) : occurrence.title,
+      body: bodyParts.filter(Boolean).join(' · '),
+      trigger: { type: 'date', fireAt },
+      occurrenceId: occurrence.id,
+    };
   };
 }
 
@@ -60,13 +70,7 @@ function buildAlertRequest(
 export function buildRequests(schedule: NotificationSchedule, state: AppState): NotificationRequest[] {
   const { alerts, refreshPromptAlerts, refreshPromptPeriodMs } = schedule;
   const { t } = getLocalization(state);
-  const allAlerts = [...alerts, ...refreshPromptAlerts];
-  const localizationsByDate = new Map<string, Localization>();
-  const toRequest = (alert: Alert): NotificationRequest => {
-    const fireDate = toLocalDate(alert.fireAt, state.timeZone);
-    const localization = getOrCreate(localizationsByDate, fireDate, () => getLocalization(state, alert.fireAt));
-    return buildAlertRequest(alert, allAlerts, state, localization);
-  };
+  const toRequest = createRequestBuilder([...alerts, ...refreshPromptAlerts], state);
   const promptBody = t('notifications.refreshPrompt.body');
 
   const prompts = refreshPromptAlerts

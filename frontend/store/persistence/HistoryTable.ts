@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getOrCreate } from '../../domain/getOrCreate';
 import { addRowToIndex, removeRowFromIndex } from '../../domain/history/historyIndex';
 import type { HistoryIndex, HistoryReader } from '../../domain/history/HistoryReader';
-import { getRowId, parseOccurrenceId } from '../../domain/occurrences/occurrenceIds';
+import { getOccurrenceDate, getRowId } from '../../domain/occurrences/occurrenceIds';
 import { historyRowSchema, type HistoryRow } from '../../domain/records/historyRow';
 import { getHistoryIndexKey, getPartitionKey } from './storageKeys';
 import { parseStoredValue, type StorageEntries } from './storedValues';
@@ -38,7 +38,7 @@ export class HistoryTable {
   /** Returns a new object each time, so that a changed History is a changed reference in the app's state. */
   createReader(): HistoryReader {
     return {
-      getRow: (occurrenceId) => this.getPartition(parseOccurrenceId(occurrenceId).date).get(occurrenceId),
+      getRow: (occurrenceId) => this.getPartition(getOccurrenceDate(occurrenceId)).get(occurrenceId),
       listRows: (date) => [...this.getPartition(date).values()],
       getIndex: (reminderId) => this.getIndex(reminderId),
     };
@@ -62,7 +62,7 @@ export class HistoryTable {
       removeRowFromIndex(editIndex(row.reminderId), row, isLastRowOfDay);
     };
 
-    for (const rowId of removedRowIds) removeRow(editPartition(parseOccurrenceId(rowId).date), rowId);
+    for (const rowId of removedRowIds) removeRow(editPartition(getOccurrenceDate(rowId)), rowId);
     for (const row of savedRows) {
       const partition = editPartition(row.date);
       const rowId = getRowId(row);
