@@ -42,9 +42,9 @@ function toUtcDate(instant: number): string {
 
 function listRuleTimes(reminder: Reminder, date: string): string[] {
   const { renewal, purchase, times } = reminder;
-  if (purchase?.warrantyEnd === shiftDate(date, 30)) return times;
+  const warrantyTimes = purchase?.warrantyEnd === shiftDate(date, 30) ? times.slice(0, 1) : [];
   // The simulation gives notice periods in days only.
-  return matchesSchedule(reminder, shiftDate(date, renewal?.noticePeriod?.amount ?? 0)) ? times : [];
+  return matchesSchedule(reminder, shiftDate(date, renewal?.noticePeriod?.amount ?? 0)) ? times : warrantyTimes;
 }
 
 function listSlotsOn(reminder: Reminder, date: string): ExpectedSlot[] {
