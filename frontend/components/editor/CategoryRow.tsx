@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { resolveIconName } from '../../constants/icons';
 import { useAppState } from '../../hooks/useStore';
+import { AddRow } from '../AddRow';
+import { CategoryFormSheet } from '../categories/CategoryFormSheet';
 import { IconTile } from '../IconTile';
 import { OptionRow } from '../OptionRow';
 import { RowGroup } from '../RowGroup';
@@ -19,6 +21,7 @@ interface OptionsProps {
 function CategoryOptions({ selectedId, onSelect }: OptionsProps): ReactElement {
   const { t } = useTranslation();
   const categories = useAppState((state) => state.data.categories);
+  const [isCreating, setIsCreating] = useState(false);
   return (
     <>
       <RowGroup>
@@ -32,12 +35,14 @@ function CategoryOptions({ selectedId, onSelect }: OptionsProps): ReactElement {
           />
         ))}
         <OptionRow
-          label={t('editor.category.none')}
+          label={t('categories.uncategorized')}
           leading={<IconTile icon="shape-outline" tone="neutral" size={TILE_SIZE} />}
           selected={selectedId === null}
           onPress={() => onSelect(null)}
         />
       </RowGroup>
+      <AddRow label={t('categories.create')} onPress={() => setIsCreating(true)} />
+      <CategoryFormSheet visible={isCreating} onClose={() => setIsCreating(false)} onSaved={onSelect} />
     </>
   );
 }
@@ -52,7 +57,7 @@ export function CategoryRow(): ReactElement {
       label={t('editor.fields.category')}
       icon={category ? resolveIconName(category.icon) : 'shape'}
       value={category?.name}
-      placeholder={t('editor.category.none')}
+      placeholder={t('categories.uncategorized')}
       renderContent={(closeSheet) => (
         <CategoryOptions
           selectedId={categoryId}

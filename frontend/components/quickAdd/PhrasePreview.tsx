@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReminderDraft } from '../../domain/records/reminder';
 import { listUpcomingDates } from '../../domain/reminders/listUpcomingDates';
 import { useFormat } from '../../hooks/useFormat';
-import { useAppState } from '../../hooks/useStore';
+import { useOccurrenceContext } from '../../hooks/useStore';
 import { describeSchedule } from '../../i18n/describeSchedule';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
@@ -18,8 +18,8 @@ interface Props {
 export function PhrasePreview({ draft, hasSchedule }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = useAppState((state) => state.now);
-  const [firstSlot, secondSlot] = listUpcomingDates(draft, 2, now);
+  const context = useOccurrenceContext();
+  const [firstSlot, secondSlot] = listUpcomingDates(draft, 2, context);
   const isOneOff = draft.recurrence === 'none';
 
   function describeFirstDates(): string {

@@ -49,7 +49,7 @@ export function previewSchedule(
 ): SchedulePreview {
   const today = toLocalDate(context.now, draft.timezone);
   const edited = reminder && editReminder(reminder, draft, context);
-  const nextSlots = listUpcomingDates(edited ?? draft, PREVIEW_DATE_COUNT, context.now);
+  const nextSlots = listUpcomingDates(edited ?? draft, PREVIEW_DATE_COUNT, context);
   const nextRenewal = findNextRenewal(draft, today);
   const notices: ScheduleNotice[] = [];
 

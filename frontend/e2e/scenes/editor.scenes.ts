@@ -61,6 +61,7 @@ export const scenes: Scene[] = [
   createScene('health', HEALTH),
   createScene('renewal', RENEWAL, undefined, PREMIUM),
   createScene('purchase', PURCHASE, undefined, PREMIUM),
+  createScene('cancellation-passed', { ...RENEWAL, startDate: '2027-04-01' }, undefined, PREMIUM),
   createScene('invalid', { recurrence: 'weekly', endDate: '2027-03-01' }, (t) => [t('common.actions.save')]),
   createScene('past-without-alert', {
     title: 'Return the library books',
@@ -87,6 +88,14 @@ export const scenes: Scene[] = [
   createScene('expense-offer', RENEWAL, (t) => [t('common.actions.save')], PREMIUM),
   createScene('discard', HEALTH, (t) => [t('common.actions.close')]),
   createScene('saved', { title: 'Call the plumber' }, (t) => [t('common.actions.save')]),
+  {
+    name: 'dropped-details',
+    async steps(app) {
+      await app.navigate('Editor', { draft: { ...HEALTH, recurrence: 'weekly' } });
+      await app.page.getByRole('radio', { name: app.t('editor.types.standard') }).click();
+    },
+  },
+  { name: 'deleted', steps: (app) => app.navigate('Editor', { reminderId: '00000000-0000-4000-8000-000000000000' }) },
   {
     name: 'read-only',
     options: { premium: 'expired' },

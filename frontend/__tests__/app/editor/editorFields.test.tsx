@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { ReminderDraft } from '../../../domain/records/reminder';
 import { finishOccurrence } from '../../../store/occurrenceActions';
@@ -96,6 +96,19 @@ test('a checklist item that is typed but not added is saved', async () => {
   await pressControl(app, 'Save');
 
   expect(listReminders(app)).toMatchObject([{ checklist: [{ text: 'Towel' }] }]);
+});
+
+test('a category created from the Editor is selected', async () => {
+  const app = await openNewReminder();
+  await pressControl(app, /^Category/);
+  await pressControl(app, 'New category');
+  await typeText(app, 'Name', 'Sport');
+
+  await app.act(() =>
+    fireEvent.press(within(screen.getByTestId('category-form')).getByRole('button', { name: 'Save' })),
+  );
+
+  expect(screen.getByRole('button', { name: 'Category, Sport' })).toBeOnTheScreen();
 });
 
 test('a locked type leads through the Paywall back to the form, with its default alerts', async () => {
