@@ -5,6 +5,7 @@ import { createAppStore } from '../store/createAppStore';
 import { loadStore } from '../store/loadStore';
 import { refreshNotifications } from '../store/notifications/refreshNotifications';
 import { completeOnboarding, updateSettings } from '../store/settingsActions';
+import { signInTestAccount } from './api/signInTestAccount';
 import { createFakeServices, type FakeServices } from './createFakeServices';
 import type { BackingStorage } from './observableState';
 import { loadSampleData } from './sampleData/loadSampleData';
@@ -46,6 +47,8 @@ export async function createScenario(
   updateSettings(store, { language, themeId, followsSystemAppearance: false });
   completeOnboarding(store);
   if (sampleData) loadSampleData(store, { language });
+  if (options.signedIn) await signInTestAccount(store);
+  services.api.clearRequests();
   await seed?.(store);
   if (premium === 'expired') {
     billing.expireSubscription();

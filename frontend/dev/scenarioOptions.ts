@@ -17,6 +17,8 @@ export interface ScenarioOptions {
   sampleData?: boolean;
   /** `expired` loads the sample data as a subscriber, then ends the subscription. */
   premium?: boolean | 'expired';
+  /** The user has declared being 16 and is signed in to the in-memory server. */
+  signedIn?: boolean;
   /** Defaults to `granted`, or to `undetermined` when `onboarded` is false. */
   permission?: NotificationPermission;
 }

@@ -1,8 +1,10 @@
 // Runs the real App and store on the native adapters, above simulated native modules.
+import '../services/documents/documentSimulator';
 import '../services/support/deviceSimulator';
 import '../services/support/fileSimulator';
 import '../services/support/hapticsSimulator';
 import { mmkvSimulator } from '../services/support/mmkvSimulator';
+import '../services/support/networkSimulator';
 import { DEFAULT_ACTION, notificationSimulator } from '../services/support/notificationSimulator';
 import { splashScreenModule } from '../services/support/splashScreenSimulator';
 

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../app/App';
 import { navigationRef } from '../../app/navigation/navigationRef';
 import { createAppStore } from '../../store/createAppStore';
+import { getDevelopmentServerUrl } from '../api/developmentServerUrl';
 import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { createScenario } from '../createScenario';
 import { loadSampleData } from '../sampleData/loadSampleData';
@@ -17,6 +18,7 @@ const DELIVERY_INTERVAL_MS = 1000;
 function createHostServices(): FakeServices {
   return createFakeServices({
     backing: localStorage,
+    serverUrl: getDevelopmentServerUrl(location.host),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     locale: { languageCodes: navigator.languages.map((languageTag) => new Intl.Locale(languageTag).language) },
   });

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { formatLaunchPath } from '../browser/launchOptions';
 import type { RunningApp } from '../browser/RunningApp';
 import { AlertsSection } from './AlertsSection';
+import { ApiSection } from './ApiSection';
 import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
@@ -11,7 +12,15 @@ import { PermissionSection } from './PermissionSection';
 import { StatusBarOverlay } from './StatusBarOverlay';
 import { StorageSection } from './StorageSection';
 
-const SECTIONS = { DataSection, ClockSection, AlertsSection, PermissionSection, BillingSection, StorageSection };
+const SECTIONS = {
+  DataSection,
+  ClockSection,
+  AlertsSection,
+  PermissionSection,
+  BillingSection,
+  ApiSection,
+  StorageSection,
+};
 
 /** The app runs in an iframe, so that its window size, portals and modals are those of the phone frame. */
 export function DevConsole(): ReactElement {

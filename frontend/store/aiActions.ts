@@ -1,0 +1,64 @@
+import type { AiUsage } from '../domain/ai/aiGate';
+import type { DocumentProposal, TripSuggestion } from '../domain/ai/proposals';
+import type { Trip } from '../domain/records/lists';
+import { createFailure, type ApiError, type ApiResult } from '../services/api/Api';
+import { callApiWithToken, runWithTimeout, type ApiCall } from './account/requests';
+import { updateSession } from './account/session';
+import { syncAccount } from './account/syncAccount';
+import type { AppStore } from './AppStore';
+import { commit, updateLocalState } from './commit';
+
+function recordConsent(store: AppStore): boolean {
+  return commit(store, ({ data: { settings }, now }) => ({
+    data: { settings: { ...settings, aiConsentLog: [...settings.aiConsentLog, now] } },
+  }));
+}
+
+/** A refusal shows that a cache is out of date: the usage, or the record of what the server has received. */
+async function applyRefusal(store: AppStore, { code, resetAt }: ApiError): Promise<void> {
+  if (code === 'premium_required') await updateSession(store, { sentEntitlementKey: undefined });
+  if (code === 'age_declaration_required') await updateSession(store, { sentAgeDeclaration: undefined });
+  const { aiUsage } = store.getState().local;
+  if (code === 'quota_exhausted' && aiUsage) {
+    updateLocalState(store, { aiUsage: { ...aiUsage, used: aiUsage.limit, resetAt: resetAt ?? aiUsage.resetAt } });
+  }
+}
+
+/** Sends nothing unless the consent is stored. The store reports that failed write itself, hence `cancelled`. */
+async function sendWithConsent<Value extends { usage: AiUsage }>(
+  store: AppStore,
+  cancelSignal: AbortSignal,
+  call: ApiCall<Value>,
+): Promise<ApiResult<Value>> {
+  if (!recordConsent(store)) return createFailure('cancelled');
+  return runWithTimeout(cancelSignal, async (signal) => {
+    const syncResult = await syncAccount(store, signal);
+    if (!syncResult.ok) return syncResult;
+    const result = await callApiWithToken(store, signal, call);
+    if (result.ok) updateLocalState(store, { aiUsage: result.value.usage });
+    else await applyRefusal(store, result.error);
+    return result;
+  });
+}
+
+/** Call it only from the consent sheet's Send button. It changes no trip. */
+export function requestTripSuggestions(
+  store: AppStore,
+  { destination, startDate, endDate }: Trip,
+  cancelSignal: AbortSignal,
+): Promise<ApiResult<{ suggestions: TripSuggestion[] }>> {
+  return sendWithConsent(store, cancelSignal, (api, options) =>
+    api.suggestTripItems({ destination, startDate, endDate }, options),
+  );
+}
+
+/** Call it only from the consent sheet's Send button, with the previewed `text`. It creates no reminder. */
+export function requestDocumentProposal(
+  store: AppStore,
+  text: string,
+  cancelSignal: AbortSignal,
+): Promise<ApiResult<{ proposal: DocumentProposal }>> {
+  return sendWithConsent(store, cancelSignal, (api, options) =>
+    api.analyzeDocument({ text, language: options.language }, options),
+  );
+}
