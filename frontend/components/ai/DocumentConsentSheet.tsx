@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../constants/tokens';
+import type { DocumentPreview } from '../../domain/documents/prepareDocumentText';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFormat } from '../../hooks/useFormat';
+import type { ApiError } from '../../services/api/Api';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { Note } from '../Note';
+import { ApiErrorBanner } from './ApiErrorBanner';
+import { RemainingUses } from './RemainingUses';
+
+interface Props {
+  visible: boolean;
+  preview: DocumentPreview;
+  /** The failure of the last Send. */
+  error?: ApiError;
+  onSend: () => void;
+  onClose: () => void;
+}
+
+export function DocumentConsentSheet({ visible, preview, error, onSend, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useAppTheme();
+  const { segments, text, maskedCount, isTruncated } = preview;
+  const maskStyle = [styles.mask, { backgroundColor: colors.primaryContainer }];
+
+  return (
+    <ConfirmSheet
+      testID="document-consent"
+      visible={visible}
+      title={t('scan.consent.title')}
+      message={t('scan.consent.message')}
+      confirmLabel={t('ai.send')}
+      onConfirm={onSend}
+      onClose={onClose}
+    >
+      {error && <ApiErrorBanner error={error} />}
+      <View style={styles.badges}>
+        <Badge tone="success" icon="shield-check" label={t('scan.consent.checked')} />
+        {maskedCount > 0 && <Badge icon="eye-off" label={t('scan.consent.masked', { count: maskedCount })} />}
+        {isTruncated && <Badge tone="error" icon="content-cut" label={t('scan.consent.truncated')} />}
+      </View>
+      <Card variant="filled">
+        <AppText testID="document-preview">
+          {segments.map((segment, index) =>
+            segment.maskKind === null ? (
+              segment.text
+            ) : (
+              <AppText key={index} weight="bold" color="onPrimaryContainer" style={maskStyle}>
+                {segment.text}
+              </AppText>
+            ),
+          )}
+        </AppText>
+      </Card>
+      {isTruncated && (
+        <Note icon="content-cut" message={t('scan.consent.cut', { length: format.formatNumber(text.length) })} />
+      )}
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {t('scan.consent.unmasked')}
+      </AppText>
+      <RemainingUses />
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  mask: { borderRadius: RADIUS.sm / 2 },
+});

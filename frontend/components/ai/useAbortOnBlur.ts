@@ -1,0 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+
+interface Abortable {
+  /** Aborts the previous signal and returns a new one. */
+  createSignal: () => AbortSignal;
+  abort: () => void;
+}
+
+/** For one task at a time, which is aborted when the user leaves the screen. */
+export function useAbortOnBlur(): Abortable {
+  const controllerRef = useRef<AbortController>(null);
+  const abort = useCallback(() => controllerRef.current?.abort(), []);
+  const createSignal = useCallback(() => {
+    abort();
+    controllerRef.current = new AbortController();
+    return controllerRef.current.signal;
+  }, [abort]);
+
+  useFocusEffect(useCallback(() => abort, [abort]));
+
+  return { createSignal, abort };
+}
