@@ -1,0 +1,74 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { getCategoryAppearance } from '../../components/categories/categoryAppearance';
+import { CategoryMenu } from '../../components/categories/CategoryMenu';
+import { CategoryReminderList } from '../../components/categories/CategoryReminderList';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { StackScreen } from '../../components/StackScreen';
+import { summarizeCategory } from '../../domain/categories/summarizeCategory';
+import type { Category } from '../../domain/records/category';
+import { useCategorizedData } from '../../hooks/useCategorizedData';
+import { useOccurrenceContext } from '../../hooks/useStore';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function CategoryScreen({ navigation, route }: RootScreenProps<'Category'>): ReactElement {
+  const { t } = useTranslation();
+  const data = useCategorizedData();
+  const context = useOccurrenceContext();
+  const [menuCategory, setMenuCategory] = useState<Category | null>(null);
+  // A deleted category resolves to "Uncategorised", which now holds its reminders.
+  const category = data.categories.find(({ id }) => id === route.params.categoryId);
+  const categoryId = category?.id;
+  const { reminderCount, groups } = useMemo(
+    () => summarizeCategory(data, categoryId ?? null, context),
+    [data, categoryId, context],
+  );
+  const { name, icon } = getCategoryAppearance(category, t);
+
+  return (
+    <>
+      <StackScreen
+        testID="category-screen"
+        title={name}
+        onBack={() => navigation.goBack()}
+        actions={
+          category && (
+            <IconButton
+              icon="dots-vertical"
+              label={t('common.actions.more')}
+              onPress={() => setMenuCategory(category)}
+            />
+          )
+        }
+        scrollable={reminderCount === 0}
+        footerVariant="plain"
+        footer={
+          <Button
+            icon="plus"
+            label={t('categories.addReminder')}
+            onPress={() => navigation.navigate('Editor', { draft: { categoryId } })}
+          />
+        }
+      >
+        {reminderCount > 0 ? (
+          <CategoryReminderList groups={groups} />
+        ) : (
+          <EmptyState
+            icon={icon}
+            satellites={['bell', 'calendar', 'repeat']}
+            title={t('categories.emptyCategory.title')}
+            message={t('categories.emptyCategory.message')}
+          />
+        )}
+      </StackScreen>
+      <CategoryMenu
+        category={menuCategory}
+        onClose={() => setMenuCategory(null)}
+        onDeleted={() => navigation.goBack()}
+      />
+    </>
+  );
+}
