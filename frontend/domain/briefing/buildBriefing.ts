@@ -60,6 +60,11 @@ function tallyEntries(entries: BriefingEntry[]): BriefingTally {
   };
 }
 
+/** A reminder that falls more than half a week after a weekly bill is for the following week's. */
+function announcesNextPayment(occurrence: Occurrence, { expense, date }: Payment): boolean {
+  return expense?.period === 'weekly' && countDaysBetween(date, occurrence.date) > 3;
+}
+
 /** Gives each payment to the nearest occurrence of its reminder that has none yet, by occurrence ID. */
 function matchPayments(payments: Payment[], occurrences: Occurrence[]): Map<string, Payment> {
   const occurrencesByReminderId = new Map<string, Occurrence[]>();
@@ -72,7 +77,7 @@ function matchPayments(payments: Payment[], occurrences: Occurrence[]): Map<stri
     const getDistance = ({ date }: Occurrence): number => Math.abs(countDaysBetween(date, payment.date));
     const nearest = occurrencesByReminderId
       .get(payment.reminderId)
-      ?.filter(({ id }) => !paymentsByOccurrenceId.has(id))
+      ?.filter((occurrence) => !paymentsByOccurrenceId.has(occurrence.id) && !announcesNextPayment(occurrence, payment))
       .sort((first, second) => getDistance(first) - getDistance(second))[0];
     if (nearest) paymentsByOccurrenceId.set(nearest.id, payment);
   }

@@ -63,4 +63,12 @@ export const scenes: Scene[] = [
       await app.page.getByRole('button', { name: app.t('premium.restore') }).click();
     },
   },
+  {
+    name: 'subscription-settings',
+    options: { premium: true },
+    steps: async (app) => {
+      await app.navigate('Settings');
+      await app.page.getByRole('button', { name: app.t('premium.restore') }).scrollIntoViewIfNeeded();
+    },
+  },
 ];

@@ -58,6 +58,12 @@ test('a bill with a daily reminder counts once', () => {
   expect(getBriefing()).toMatchObject({ reminderCount: 6, billCount: 1, dueTotals: [PRICE] });
 });
 
+test('a weekly bill due today is not moved to the reminder for next week', () => {
+  addBill({ period: 'weekly', reminderId: app.addReminder({ startDate: '2027-03-16', recurrence: 'weekly' }) });
+
+  expect(describeEntries()).toEqual(['2027-03-10 payment', '2027-03-16 occurrence']);
+});
+
 test('a bill whose reminder is done is no longer due', () => {
   const reminderId = app.addReminder({ recurrence: 'monthly' });
   addBill({ reminderId });
