@@ -133,6 +133,16 @@ describe('pausing a series', () => {
     expect(app.describeRadar().overdue).toEqual(['09:00 overdue']);
   });
 
+  test('lets an overdue occurrence be moved, and keeps it through an edit', async () => {
+    const id = app.addReminder({ recurrence: 'daily' });
+    await app.resumeAt('12:00');
+    pauseReminder(app.store, id);
+    moveSlot(id, '09:00', '17:50');
+    app.editReminder(id, { alertOffsetsMin: [0, 10] });
+
+    expect(await app.listPendingTimes()).toEqual(['17:40', '17:50']);
+  });
+
   test('keeps an unpaid bill that was postponed', async () => {
     const id = app.addReminder({ recurrence: 'monthly' });
     await app.resumeAt('12:00');

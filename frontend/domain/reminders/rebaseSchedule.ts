@@ -30,7 +30,10 @@ export function rebaseSchedule(
   const carried = [...dueOccurrences.filter(shouldCarry), ...listPostponedBills(next, context)];
   const openOccurrences = next.openOccurrences.filter((open) => {
     const isAtOpenTime = (slot: Slot): boolean => isSameDateTime(slot, open);
-    return carried.some(isAtOpenTime) || (!dueOccurrences.some(isAtOpenTime) && hasSlot(next, open));
+    if (carried.some(isAtOpenTime)) return true;
+    if (dueOccurrences.some(isAtOpenTime)) return false;
+    const isOutsideSchedule = open.missAt !== undefined && !hasSlot(previous, open);
+    return isOutsideSchedule || hasSlot(next, open);
   });
   const rebased: Reminder = { ...next, activeFrom: context.now, openOccurrences };
   return carried.reduce((reminder, slot) => pinOccurrence(reminder, slot), rebased);
