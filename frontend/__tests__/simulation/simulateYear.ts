@@ -54,7 +54,10 @@ class Simulation {
   private store!: AppStore;
   private observation!: Observation;
 
-  constructor(private readonly random: Random) {
+  constructor(
+    private readonly random: Random,
+    private readonly usualGapMin: number,
+  ) {
     this.services.device.createUuid = random.createUuid;
     this.services.notifier.setDropsAlertsWhenUnused(random.nextBoolean(0.5));
   }
@@ -79,8 +82,10 @@ class Simulation {
 
   private advanceClock(): void {
     const { device, notifier } = this.services;
-    // Mostly minutes or hours, and now and then weeks.
-    const maxMinutes = this.random.nextBoolean(0.015) ? 50_000 : this.random.pickElement([20, 240, 2_000, 6_000]);
+    // Mostly minutes, hours or days, and now and then weeks.
+    const maxMinutes = this.random.nextBoolean(0.015)
+      ? 50_000
+      : this.random.pickElement([20, 240, this.usualGapMin, 3 * this.usualGapMin]);
     const deliveredCount = notifier.getState().deliveryLog.length;
     device.advanceClock(this.random.nextInteger(1, maxMinutes) * MINUTE_MS);
     this.log.push(`${new Date(device.getNow()).toISOString()} the app was closed until now`);
@@ -142,9 +147,12 @@ class Simulation {
   }
 }
 
-/** Runs a year of use through the real store and the fakes. Rejects, naming the last steps, when an invariant fails. */
-export async function simulateYear(seed: number): Promise<SimulationResult> {
-  const simulation = new Simulation(createRandom(seed));
+/**
+ * Runs a year of use through the real store and the fakes. Rejects, naming the last steps, when an invariant fails.
+ * A larger `usualGapMin`, the usual time between two uses of the app, gives fewer steps.
+ */
+export async function simulateYear(seed: number, usualGapMin = 2_000): Promise<SimulationResult> {
+  const simulation = new Simulation(createRandom(seed), usualGapMin);
   try {
     await simulation.run();
   } catch (error) {
