@@ -17,8 +17,7 @@ export function LanguageStep({ navigation }: OnboardingStepProps<'LanguageStep'>
   const hasPermission = useAppState((state) => state.permission === 'granted');
   // A backup brings its language and theme, but not the notification permission.
   const restoreFlow = useRestoreFlow({
-    completesOnboarding: hasPermission,
-    onRestored: hasPermission ? undefined : () => navigation.replace('PermissionStep', { isRestored: true }),
+    continueOnboarding: hasPermission ? undefined : () => navigation.replace('PermissionStep', { isRestored: true }),
   });
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { RestoreSheet } from '../../components/backup/RestoreSheet';
 import { SnapshotRestoreRow } from '../../components/backup/SnapshotRestoreRow';
@@ -16,9 +17,13 @@ import { launchStore } from '../../store/startStore';
 import { ResetButton } from './ResetButton';
 import { useSnapshot } from './useSnapshot';
 
+/** In a shorter window, the full illustration pushes the restore options out of view. */
+const MIN_FULL_SIZE_HEIGHT = 800;
+
 /** Replaces the navigator while the stored data is unreadable. */
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const store = useStore();
   const cause = useAppState(({ loadStatus }) => (loadStatus.type === 'unreadable' ? loadStatus.cause : 'corrupt'));
   const snapshot = useSnapshot();
@@ -40,6 +45,7 @@ export function RecoveryScreen(): ReactElement {
       }
     >
       <ErrorState
+        compact={height < MIN_FULL_SIZE_HEIGHT}
         icon={cause === 'corrupt' ? 'database-alert' : 'update'}
         title={t(`recovery.${cause}.title`)}
         message={t(`recovery.${cause}.message`)}

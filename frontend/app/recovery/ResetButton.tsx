@@ -29,7 +29,7 @@ export function ResetButton(): ReactElement {
         title={t('recovery.reset.title')}
         message={t('recovery.reset.message')}
         acknowledgement={t('recovery.reset.acknowledgement')}
-        confirmLabel={t('recovery.reset.action')}
+        confirmLabel={t('recovery.reset.confirm')}
         onConfirm={() => void resetData()}
         onClose={() => setStep('idle')}
       />

@@ -35,8 +35,9 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
     reportProgress(0);
     try {
       await exportBackup(store, reportProgress);
-      // No success message: the share sheet does not report whether the user saved the file.
       setExportStep({ type: 'idle' });
+      // The share sheet does not report whether the user saved the file, so the message claims no success.
+      showToast({ message: t('backup.export.verify') });
     } catch (error) {
       console.warn('Exporting the backup failed', error);
       setExportStep({ type: 'failed' });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AiSettings } from '../../components/ai/AiSettings';
 import { SubscriptionSettings } from '../../components/premium/SubscriptionSettings';
 import { RowGroup } from '../../components/RowGroup';
 import { AlertSettings } from '../../components/settings/AlertSettings';
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
       <AlertSettings />
       <DataSettings />
       <SubscriptionSettings />
+      <AiSettings />
       <RowGroup style={styles.untitledGroup}>
         <ValueRow
           icon="information"

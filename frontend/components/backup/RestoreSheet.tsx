@@ -71,8 +71,8 @@ export function RestoreSheet({ flow }: Props): ReactElement {
           subtitle: t('backup.restore.savedAt', formatInstantParts(step.backup.exportedAt, timeZone, format)),
           children: (
             <>
-              <BackupContents backup={step.backup} />
               <ReplacementNotice />
+              <BackupContents backup={step.backup} />
             </>
           ),
           footer: renderButtons(

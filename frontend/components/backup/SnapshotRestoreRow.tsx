@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Backup, BackupParseResult } from '../../domain/backup/backupFormat';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState } from '../../hooks/useStore';
-import { describeInstant } from '../../i18n/describeOccurrence';
+import { describeInstant, joinDetails } from '../../i18n/describeOccurrence';
 import { ValueRow } from '../ValueRow';
 import { describeRecords } from './describeBackup';
 
@@ -30,8 +30,7 @@ export function SnapshotRestoreRow({ snapshot, disabled, onSelect }: Props): Rea
     <ValueRow
       icon="history"
       label={label}
-      hint={describeRecords(backup.data, t, format)}
-      value={describeInstant(backup.exportedAt, timeZone, format)}
+      hint={joinDetails(describeInstant(backup.exportedAt, timeZone, format), describeRecords(backup.data, t, format))}
       disabled={disabled}
       onPress={() => onSelect(backup)}
     />

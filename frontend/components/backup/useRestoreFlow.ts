@@ -5,7 +5,7 @@ import { setOnboardingCompleted } from '../../domain/backup/setOnboardingComplet
 import { useStore } from '../../hooks/useStore';
 import { getLocalization } from '../../store/localization';
 import { pickBackup, restoreBackup } from '../../store/restoreActions';
-import { showToast } from '../toast';
+import { hideToast, showToast } from '../toast';
 
 export type RejectionReason = 'unreadable' | 'newerVersion' | 'tooLarge' | 'pickerFailed';
 
@@ -29,13 +29,12 @@ export interface RestoreFlow {
 }
 
 interface Options {
-  /** False keeps Onboarding on screen after the restore. */
-  completesOnboarding?: boolean;
-  onRestored?: () => void;
+  /** When set, a restore leaves Onboarding incomplete and calls this function instead of showing the success toast. */
+  continueOnboarding?: () => void;
 }
 
 /** The steps from choosing a backup to restoring it. `RestoreSheet` displays them. */
-export function useRestoreFlow({ completesOnboarding = true, onRestored }: Options = {}): RestoreFlow {
+export function useRestoreFlow({ continueOnboarding }: Options = {}): RestoreFlow {
   const store = useStore();
   const [step, setStep] = useState<RestoreStep>({ type: 'idle' });
 
@@ -55,14 +54,17 @@ export function useRestoreFlow({ completesOnboarding = true, onRestored }: Optio
   async function confirmRestore(backup: Backup): Promise<void> {
     const reportProgress = (progress: number): void => setStep({ type: 'restoring', progress });
     reportProgress(0);
-    if (!(await restoreBackup(store, setOnboardingCompleted(backup, completesOnboarding), reportProgress))) {
+    if (!(await restoreBackup(store, setOnboardingCompleted(backup, !continueOnboarding), reportProgress))) {
+      // The sheet replaces the generic write failure toast.
+      hideToast();
       setStep({ type: 'writeFailed', backup });
       return;
     }
     setStep({ type: 'idle' });
     // The backup may have changed the language since this render.
-    showToast({ message: getLocalization(store.getState()).t('backup.restore.succeeded'), tone: 'success' });
-    onRestored?.();
+    const { t } = getLocalization(store.getState());
+    if (continueOnboarding) continueOnboarding();
+    else showToast({ message: t('backup.restore.succeeded'), tone: 'success' });
   }
 
   return {

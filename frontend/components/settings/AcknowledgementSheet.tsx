@@ -1,6 +1,9 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/tokens';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -23,9 +26,22 @@ export function AcknowledgementSheet({
   ...sheetProps
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useAppTheme();
   const [isChecked, setIsChecked] = useState(false);
   if (isChecked && !sheetProps.visible) setIsChecked(false);
 
+  // The footer keeps the checkbox in view, but at large text sizes it would leave no room for the message.
+  const checkbox = (
+    <Card padded={false} style={styles.checkbox}>
+      <Checkbox
+        variant="choice"
+        label={acknowledgement}
+        checked={isChecked}
+        disabled={loading}
+        onChange={setIsChecked}
+      />
+    </Card>
+  );
   return (
     <BottomSheet
       {...sheetProps}
@@ -33,6 +49,7 @@ export function AcknowledgementSheet({
       dismissible={!loading}
       footer={
         <>
+          {!isLargeText && checkbox}
           <Button
             label={confirmLabel}
             variant="destructive"
@@ -45,15 +62,11 @@ export function AcknowledgementSheet({
       }
     >
       {children}
-      <Card padded={false}>
-        <Checkbox
-          variant="choice"
-          label={acknowledgement}
-          checked={isChecked}
-          disabled={loading}
-          onChange={setIsChecked}
-        />
-      </Card>
+      {isLargeText && checkbox}
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  checkbox: { marginBottom: SPACING.sm },
+});

@@ -1,13 +1,14 @@
 import type { QueuedFile } from '../../dev/fakeFiles';
-import { pressButton, queueCurrentBackup } from '../support/backupSteps';
+import { pressRow, queueCurrentBackup } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
+import { pressButton } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 const WITH_DATA = { sampleData: true, premium: true } as const;
 
 async function pressOnBackupScreen(app: AppDriver, label: string) {
   await app.navigate('Backup');
-  await pressButton(app, label);
+  await pressRow(app, label);
 }
 
 async function pickFile(app: AppDriver, file: QueuedFile) {
@@ -68,7 +69,7 @@ export const scenes: Scene[] = [
     options: WITH_DATA,
     steps: async (app) => {
       await restoreBackup(app);
-      await pressButton(app, app.t('backup.replaced.action'));
+      await pressRow(app, app.t('backup.replaced.action'));
     },
   },
   {

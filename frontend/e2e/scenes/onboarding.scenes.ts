@@ -1,5 +1,6 @@
-import { pressButton, queueCurrentBackup } from '../support/backupSteps';
+import { queueCurrentBackup } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
+import { pressButton } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 const FIRST_LAUNCH = { onboarded: false } as const;

@@ -1,6 +1,7 @@
 import { MANIFEST_KEY } from '../../store/persistence/storageKeys';
-import { pressButton } from '../support/backupSteps';
+import { pressRow } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
+import { pressButton } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 async function restartWithManifest(app: AppDriver, manifest: string) {
@@ -23,7 +24,7 @@ export const scenes: Scene[] = [
     options: { sampleData: true },
     steps: async (app) => {
       await restartWithCorruptStorage(app);
-      await app.page.getByRole('button', { name: app.t('recovery.snapshot.title') }).click();
+      await pressRow(app, app.t('recovery.snapshot.title'));
     },
   },
   { name: 'without-snapshot', steps: restartWithCorruptStorage },

@@ -1,4 +1,4 @@
-import { pressButton } from '../support/backupSteps';
+import { pressRow } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
 import type { Scene } from '../support/Scene';
 
@@ -7,7 +7,7 @@ const openAppearance = (app: AppDriver) => app.navigate('Appearance');
 
 async function openSheet(app: AppDriver, rowLabel: string) {
   await openSettings(app);
-  await pressButton(app, rowLabel);
+  await pressRow(app, rowLabel);
 }
 
 async function openAppearanceInLavender(app: AppDriver) {
@@ -19,7 +19,7 @@ export const scenes: Scene[] = [
   { name: 'overview', options: { sampleData: true }, steps: openSettings },
   {
     name: 'overview-end',
-    options: { sampleData: true, premium: true },
+    options: { sampleData: true, premium: true, signedIn: true },
     steps: async (app) => {
       await openSettings(app);
       await app.page.getByText(app.t('settings.deleteAll.action')).scrollIntoViewIfNeeded();

@@ -1,7 +1,9 @@
 import type { AppDriver } from './openApp';
+import { pressButton } from './reminderSteps';
 
-export function pressButton(app: AppDriver, name: string): Promise<void> {
-  return app.page.getByRole('button', { name }).last().click();
+/** Presses the button whose accessible name starts with `label`; a row's name continues with its value and hint. */
+export function pressRow(app: AppDriver, label: string): Promise<void> {
+  return pressButton(app, new RegExp(`^${label}`));
 }
 
 /** Exports the current data, and makes that file the result of the next pick. */

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { deleteAllData } from '../support/backupScreens';
+import { listAlertTimes, pressControl } from '../support/reminderScreens';
+import { renderApp, type RenderedApp } from '../support/renderApp';
+
+async function readRecords({ store }: RenderedApp) {
+  const database = store.runtime.database!;
+  const history = await database.readPartitions(await database.listPartitionKeys(), async () => undefined);
+  return { data: store.getState().data, history };
+}
+
+test('every record and alert matches the original after an export, a deletion and a restore', async () => {
+  const app = await renderApp({ sampleData: true, premium: true, themeId: 'peach-dark' });
+  const expectedRecords = await readRecords(app);
+  const expectedAlertTimes = listAlertTimes(app);
+  expect(expectedRecords.history).not.toEqual([]);
+
+  await app.navigate('Backup');
+  await pressControl(app, 'Export a backup');
+  await deleteAllData(app);
+  expect(await readRecords(app)).toMatchObject({ data: { expenses: [], trips: [] }, history: [] });
+  expect(listAlertTimes(app)).toEqual([]);
+
+  app.services.files.queuePick(app.services.files.getState().sharedFiles[0]!);
+  await pressControl(app, 'I have a backup');
+  await pressControl(app, 'Restore');
+  expect(screen.getByText('Backup restored')).toBeOnTheScreen();
+  await app.restart();
+
+  expect(await readRecords(app)).toEqual(expectedRecords);
+  expect(listAlertTimes(app)).toEqual(expectedAlertTimes);
+});
