@@ -74,6 +74,7 @@ export function RenewalSection(): ReactElement {
           <ValueRow
             label={t('editor.fields.lastDayToCancel')}
             icon="calendar-remove"
+            hint={nextRenewal.deadline < format.today ? t('editor.noticePeriod.deadlinePassed') : undefined}
             value={format.formatMediumDate(nextRenewal.deadline)}
           />
         )}

@@ -12,13 +12,17 @@ import { ChipRow } from '../ChipRow';
 import { Note } from '../Note';
 import { useDerivedValue, useEditorField } from './useEditorForm';
 
+/** The Premium chips normally come last, beyond the edge of a narrow screen, so a selected one is moved first. */
+function listOrderedTypes(initialType: ReminderType): readonly ReminderType[] {
+  return isPremiumReminderType(initialType) ? [...new Set([initialType, ...REMINDER_TYPES])] : REMINDER_TYPES;
+}
+
 export function TypeChips(): ReactElement {
   const { t } = useTranslation();
   const { canEdit, requirePremium } = usePremiumAccess();
   const { getValues, setValue } = useFormContext<EditorValues>();
   const { field } = useEditorField('type');
-  // The Premium chips come last, where one scrolling line would hide the selected one.
-  const [opensOnPremiumType] = useState(isPremiumReminderType(field.value));
+  const [orderedTypes] = useState(() => listOrderedTypes(field.value));
   const droppedDetails = useDerivedValue(listDroppedDetails);
 
   function changeType(type: ReminderType): void {
@@ -33,8 +37,8 @@ export function TypeChips(): ReactElement {
 
   return (
     <>
-      <ChipRow scrollable={!opensOnPremiumType}>
-        {REMINDER_TYPES.map((type) => (
+      <ChipRow scrollable>
+        {orderedTypes.map((type) => (
           <Chip
             key={type}
             label={t(`editor.types.${type}`)}
