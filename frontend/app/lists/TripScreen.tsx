@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '../../components/ActionSheet';
+import { TripSuggestions } from '../../components/ai/TripSuggestions';
 import { describeTripDates } from '../../components/lists/describeTrip';
 import { ListLayout } from '../../components/lists/ListLayout';
 import { MissingList } from '../../components/lists/MissingList';
 import { TripHero } from '../../components/lists/TripHero';
 import { useList } from '../../components/lists/useList';
+import { getTripTiming } from '../../domain/lists/tripTiming';
 import { useFormat } from '../../hooks/useFormat';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import { joinDetails } from '../../i18n/describeOccurrence';
@@ -21,6 +23,7 @@ export function TripScreen({ navigation, route }: RootScreenProps<'Trip'>): Reac
   if (!trip) return <MissingList />;
 
   const hasItems = trip.items.length > 0;
+  const offersSuggestions = canEdit && getTripTiming(trip, format.today).phase !== 'past';
   const reuseChecklist = (): void => navigation.navigate('TripForm', { sourceTripId: tripId });
   const editActions: SheetAction[] = [
     { icon: 'pencil', label: t('trips.edit'), onPress: () => navigation.navigate('TripForm', { tripId }) },
@@ -42,6 +45,7 @@ export function TripScreen({ navigation, route }: RootScreenProps<'Trip'>): Reac
       emptyState={{ icon: 'bag-suitcase', title: t('trips.noItems.title'), message: t('trips.noItems.message') }}
       shareHeading={joinDetails(trip.destination, describeTripDates(trip, format))}
       editActions={editActions}
+      footer={offersSuggestions ? <TripSuggestions tripId={tripId} /> : undefined}
     />
   );
 }

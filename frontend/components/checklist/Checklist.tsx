@@ -1,16 +1,18 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_CHECKLIST_TEXT_LENGTH } from '../../constants/limits';
+import { SPACING } from '../../constants/tokens';
 import { moveItem } from '../../domain/checklist/checklistRules';
 import type { ChecklistItem } from '../../domain/records/checklist';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { getRowPosition } from '../GroupedRow';
 import { ScreenList } from '../ScreenList';
-import { ChecklistRow, type ChecklistMode, type RowCheckboxProps } from './ChecklistRow';
+import { CheckableRow, type RowCheckboxProps } from './CheckableRow';
 import { DraggedItem } from './DraggedItem';
+import { EditableRow } from './EditableRow';
 import { ItemCheckbox } from './ItemCheckbox';
 import { TextEntrySheet } from './TextEntrySheet';
 import { useChecklistActions, type ChecklistUpdater } from './useChecklistActions';
@@ -20,7 +22,8 @@ interface Props {
   items: ChecklistItem[];
   /** Must keep its identity between renders, or every row renders again. */
   onUpdate: ChecklistUpdater;
-  mode: ChecklistMode;
+  /** `readOnly` still checks and removes; `editing` rewords, reorders and removes, and does not check. */
+  mode: 'checking' | 'editing' | 'readOnly';
   isNumbered?: boolean;
   /** Wraps `ItemCheckbox`, to give it a badge or a control. */
   CheckboxComponent?: ComponentType<RowCheckboxProps>;
@@ -64,25 +67,28 @@ export function Checklist({
     }
   }, [items]);
 
-  const itemCount = items.length;
-  const draggedId = drag?.item.id;
-  const renderItem = useCallback(
-    ({ item, index }: ListRenderItemInfo<ChecklistItem>) => (
-      <ChecklistRow
-        item={item}
-        index={index}
-        position={getRowPosition(index, itemCount)}
-        mode={mode}
-        isNumbered={isNumbered}
-        isDragged={item.id === draggedId}
-        actions={actions}
-        dragHandlers={dragHandlers}
-        CheckboxComponent={CheckboxComponent}
-        onEdit={setEditedItem}
-      />
-    ),
-    [itemCount, mode, isNumbered, draggedId, actions, dragHandlers, CheckboxComponent],
-  );
+  function renderItem({ item, index }: ListRenderItemInfo<ChecklistItem>): ReactElement {
+    const rowProps = {
+      item,
+      actions,
+      number: isNumbered ? index + 1 : undefined,
+      position: getRowPosition(index, items.length),
+    };
+    if (mode === 'editing') {
+      const isDragged = item.id === drag?.item.id;
+      return (
+        <EditableRow
+          {...rowProps}
+          index={index}
+          isDragged={isDragged}
+          dragHandlers={dragHandlers}
+          onEdit={setEditedItem}
+        />
+      );
+    }
+    const onEdit = mode === 'readOnly' ? undefined : setEditedItem;
+    return <CheckableRow {...rowProps} CheckboxComponent={CheckboxComponent} onEdit={onEdit} />;
+  }
 
   return (
     <View style={styles.container}>
@@ -92,10 +98,12 @@ export function Checklist({
         data={displayedItems}
         keyExtractor={getItemKey}
         renderItem={renderItem}
-        scrollEnabled={drag === null}
+        // FlashList does not call `renderItem` again for an item whose index alone has changed.
+        extraData={displayedItems}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        ListFooterComponentStyle={footer && styles.footer}
         ListEmptyComponent={emptyState}
       />
       {drag && (
@@ -122,4 +130,5 @@ export function Checklist({
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
+  footer: { paddingTop: SPACING.md },
 });

@@ -44,6 +44,7 @@ export function ItemComposer({ composer, label, autoFocus }: Props): ReactElemen
           <BareTextInput
             // A single-line input would join pasted lines.
             multiline
+            numberOfLines={text === '' ? 1 : undefined}
             ref={inputRef}
             aria-label={label}
             accessibilityHint={error ?? t('checklist.pasteHint')}

@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useStore';
 const SCROLL_INTERVAL_MS = 16;
 /** The list scrolls while the dragged row is this close to an edge, in dp, and faster the closer it is. */
 const SCROLL_MARGIN = 32;
-const SCROLL_STEP_PER_DP = 0.25;
+const SCROLL_STEP_PER_DP = 0.4;
 
 export interface DragHandlers {
   startDrag: (item: ChecklistItem, index: number) => void;
@@ -63,19 +63,24 @@ export function useDragReorder(
   const [drag, setDrag] = useState<Drag | null>(null);
   // Gesture events can arrive before the render that follows `setDrag`.
   const dragRef = useRef<Drag | null>(null);
+  // A shared value is written asynchronously, so the target is computed from this copy.
+  const topRef = useRef(0);
   const dragTop = useSharedValue(0);
 
   const { dragHandlers, scrollAndRetarget } = useMemo(() => {
-    let top = 0;
-
     function updateDrag(nextDrag: Drag | null): void {
       dragRef.current = nextDrag;
       setDrag(nextDrag);
       if (nextDrag) haptics.playSelection();
     }
 
+    function setTop(top: number): void {
+      topRef.current = top;
+      dragTop.set(top);
+    }
+
     function updateTarget(list: List, current: Drag): void {
-      const dragged = { y: getViewportY(list) + top, height: current.height };
+      const dragged = { y: getViewportY(list) + topRef.current, height: current.height };
       const toIndex = findDropIndex(current.toIndex, dragged, (index) => list.getLayout(index));
       if (toIndex !== current.toIndex) updateDrag({ ...current, toIndex });
     }
@@ -84,14 +89,14 @@ export function useDragReorder(
       startDrag: (item, index) => {
         const layout = listRef.current?.getLayout(index);
         if (!listRef.current || !layout || dragRef.current) return;
-        top = layout.y - getViewportY(listRef.current);
-        dragTop.set(top);
-        updateDrag({ item, fromIndex: index, toIndex: index, startTop: top, height: layout.height });
+        const startTop = layout.y - getViewportY(listRef.current);
+        setTop(startTop);
+        updateDrag({ item, fromIndex: index, toIndex: index, startTop, height: layout.height });
       },
       moveDrag: (translationY) => {
         if (!listRef.current || !dragRef.current) return;
-        top = dragRef.current.startTop + translationY;
-        dragTop.set(top);
+        const { startTop, height } = dragRef.current;
+        setTop(Math.max(0, Math.min(startTop + translationY, listRef.current.getWindowSize().height - height)));
         updateTarget(listRef.current, dragRef.current);
       },
       endDrag: (isDropped) => {
@@ -104,7 +109,7 @@ export function useDragReorder(
       dragHandlers: handlers,
       scrollAndRetarget: (): void => {
         if (!listRef.current || !dragRef.current) return;
-        scrollNearEdges(listRef.current, top, dragRef.current.height);
+        scrollNearEdges(listRef.current, topRef.current, dragRef.current.height);
         updateTarget(listRef.current, dragRef.current);
       },
     };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
-import { SIZES, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import { getListName, type ListCollection, type ListRecord } from '../../domain/lists/listRecords';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import type { SheetAction } from '../ActionSheet';
@@ -63,7 +63,7 @@ export function ListLayout({
       {hasItems && (
         <SectionHeader
           title={sectionTitle}
-          style={styles.sectionHeader}
+          style={canEdit && styles.headerWithButton}
           trailing={
             canEdit && (
               <Button
@@ -84,7 +84,6 @@ export function ListLayout({
       scrollable={false}
       onBack={navigation.goBack}
       actions={<IconButton icon="dots-vertical" label={t('common.actions.more')} onPress={() => setIsMenuOpen(true)} />}
-      footerVariant="plain"
       footer={canEdit && <ListComposer items={list.items} onUpdate={updateItems} label={addLabel} />}
     >
       <Checklist
@@ -113,6 +112,6 @@ export function ListLayout({
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md },
-  sectionHeader: { minHeight: SIZES.mainAction, paddingTop: SPACING.sm, paddingBottom: 0, paddingRight: 0 },
+  headerWithButton: { paddingTop: SPACING.sm, paddingBottom: 0, paddingRight: 0 },
   emptyState: { paddingTop: SPACING.lg },
 });

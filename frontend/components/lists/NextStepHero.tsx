@@ -30,7 +30,6 @@ export function NextStepHero({ procedure, step }: Props): ReactElement {
 
   return (
     <HeroCard
-      testID="next-step"
       overline={t('procedures.hero.next', { number: procedure.items.indexOf(step) + 1 })}
       title={step.text}
       detail={badge?.label}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RowCheckboxProps } from '../checklist/ChecklistRow';
+import type { RowCheckboxProps } from '../checklist/CheckableRow';
 import { ItemCheckbox } from '../checklist/ItemCheckbox';
 import { IconButton } from '../IconButton';
 import { useStepReminder } from './useStepReminder';
