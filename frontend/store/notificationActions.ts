@@ -14,7 +14,7 @@ import { applyRule, pickReminders } from './reminderChanges';
 const MAX_HANDLED_ACTION_COUNT = 100;
 const TEST_ALERT_DELAY_MS = 5_000;
 
-/** An action never overrides a state that the user chose. It does apply to an occurrence that became missed by itself. */
+/** An action never overrides a state that the user chose. It does apply to an automatic miss. */
 function createActionRule(type: NotificationAction['type'], occurrenceId: string, snoozeMin: number): ReminderRule {
   return (reminder, context) => {
     if (type === 'open' || context.history.getRow(occurrenceId)?.actedAt !== undefined) return null;

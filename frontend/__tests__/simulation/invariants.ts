@@ -154,7 +154,7 @@ export function checkState(observation: Observation, state: AppState, notifier: 
   }
 }
 
-/** Checks the notifications that were `delivered` between `observation` and `endedAt`, while the app was not running. */
+/** Checks what was `delivered` while the app was closed, until `endedAt`. Returns the count of due alerts. */
 export function checkDeliveries(observation: Observation, endedAt: number, delivered: DeliveredNotification[]): number {
   const dueAlerts = [...findUnfinished(observation, endedAt + LOOKAHEAD_MS).values()]
     .flatMap(listExpectedAlerts)

@@ -24,7 +24,7 @@ export function getOccurrenceId(reminderId: string, dateTime: string): string {
   return createOccurrenceId(reminderId, parseDateTime(dateTime));
 }
 
-/** The real store on the fakes, without React. Times are `YYYY-MM-DD HH:mm`, or `HH:mm` on `TODAY`, in the device's zone. */
+/** The real store on the fakes. Times are `YYYY-MM-DD HH:mm`, or `HH:mm` on `TODAY`, in the device's zone. */
 export class TestStore {
   /** Replaced by `restart`. */
   store: AppStore;
