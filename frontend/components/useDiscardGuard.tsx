@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 interface DiscardGuard {
   /** Render it anywhere in the screen. */
@@ -13,7 +12,6 @@ interface DiscardGuard {
 
 /** While `hasChanges`, asks before any navigation removes the calling screen: close button, back button or gesture. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -33,14 +31,9 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
       isLeavingAllowedRef.current = true;
     },
     discardSheet: (
-      <ConfirmSheet
-        destructive
+      <DiscardSheet
         visible={blockedAction !== null}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        onConfirm={discardChanges}
+        onDiscard={discardChanges}
         onClose={() => setBlockedAction(null)}
       />
     ),

@@ -50,8 +50,12 @@ export function ChecklistField({ value, onChange, error }: Props): ReactElement 
         visible={isOpen}
         scrollable={false}
         title={t('checklist.title')}
-        headerAction={<Button variant="text" label={t('common.actions.done')} onPress={submitAndClose} />}
-        footer={<ItemComposer composer={composer} label={t('checklist.addItem')} autoFocus={value.length === 0} />}
+        footer={
+          <>
+            <ItemComposer composer={composer} label={t('checklist.addItem')} autoFocus={value.length === 0} />
+            <Button variant="text" label={t('common.actions.done')} onPress={submitAndClose} />
+          </>
+        }
         onClose={submitAndClose}
       >
         <Checklist

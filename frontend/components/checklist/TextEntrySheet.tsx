@@ -8,7 +8,7 @@ import { toSingleLine } from '../../domain/checklist/checklistText';
 import { createTextSchema } from '../../domain/records/fields';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { DiscardSheet } from '../DiscardSheet';
 import { TextField } from '../TextField';
 
 interface Props {
@@ -88,14 +88,9 @@ export function TextEntrySheet({
           )}
         />
       </BottomSheet>
-      <ConfirmSheet
-        destructive
+      <DiscardSheet
         visible={isConfirmingDiscard}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        onConfirm={discardText}
+        onDiscard={discardText}
         onClose={() => setIsConfirmingDiscard(false)}
       />
     </>

@@ -7,21 +7,18 @@ import type { ListRecord } from '../../domain/lists/listRecords';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import { AddRow } from '../AddRow';
 import { EmptyState } from '../EmptyState';
-import { getRowPosition, GroupedRow, type RowPosition } from '../GroupedRow';
+import { GroupedRow } from '../GroupedRow';
 import { IconButton } from '../IconButton';
 import { ReadOnlyBanner } from '../premium/ReadOnlyBanner';
 import { ScreenList } from '../ScreenList';
 import { SectionHeader } from '../SectionHeader';
+import { listSectionItems, type SectionItem } from '../sectionItems';
 import { StackScreen } from '../StackScreen';
 
 interface ListSection<List> {
   title: string;
   lists: readonly List[];
 }
-
-type Item<List> =
-  | { type: 'header'; key: string; section: ListSection<List> }
-  | { type: 'list'; key: string; list: List; position: RowPosition };
 
 interface Props<List> {
   title: string;
@@ -36,13 +33,6 @@ interface Props<List> {
   footer?: ReactElement;
 }
 
-function listSectionItems<List extends ListRecord>(section: ListSection<List>): Item<List>[] {
-  const rows = section.lists.map((list, index): Item<List> => {
-    return { type: 'list', key: list.id, list, position: getRowPosition(index, section.lists.length) };
-  });
-  return rows.length > 0 ? [{ type: 'header', key: section.title, section }, ...rows] : [];
-}
-
 /** The screen that lists the shopping lists, the trips or the procedures. */
 export function OverviewLayout<List extends ListRecord>({
   title,
@@ -55,16 +45,16 @@ export function OverviewLayout<List extends ListRecord>({
 }: Props<List>): ReactElement {
   const { goBack } = useNavigation();
   const { canEdit, requirePremium } = usePremiumAccess();
-  const items = sections.flatMap(listSectionItems);
+  const items = sections.flatMap((section) => listSectionItems(section.title, section.lists, ({ id }) => id));
   const addList = (): void => requirePremium(onAdd);
 
-  function renderItem({ item }: { item: Item<List> }): ReactElement {
+  function renderItem({ item }: { item: SectionItem<string, List> }): ReactElement {
     if (item.type === 'header') {
-      return <SectionHeader title={item.section.title} detail={String(item.section.lists.length)} />;
+      return <SectionHeader title={item.header} detail={String(item.rowCount)} />;
     }
     return (
       <GroupedRow position={item.position}>
-        <RowComponent list={item.list} />
+        <RowComponent list={item.row} />
       </GroupedRow>
     );
   }

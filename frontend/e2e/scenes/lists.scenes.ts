@@ -1,5 +1,5 @@
 import type { ListCollection } from '../../domain/lists/listRecords';
-import { dragFirstHandle, openFirstList, pressLastButton } from '../support/listSteps';
+import { openFirstList, pressLastButton } from '../support/listSteps';
 import type { AppDriver } from '../support/openApp';
 import type { Scene } from '../support/Scene';
 
@@ -85,9 +85,12 @@ export const scenes: Scene[] = [
       await pressLastButton(app, app.t('checklist.create'));
     },
   },
-  createListScene('list-dragging', 'shoppingLists', async (app) => {
+  createListScene('list-item-sheet', 'shoppingLists', async (app) => {
     await pressLastButton(app, app.t('common.actions.edit'));
-    await dragFirstHandle(app, (startY) => startY + 125);
+    await pressLastButton(
+      app,
+      await app.evaluate(({ store }) => store.getState().data.shoppingLists[0]!.items[0]!.text),
+    );
   }),
   createListScene('list-paste-rejected', 'shoppingLists', (app) =>
     app.page.getByRole('textbox').fill(`- Flour\n- Sugar\n- ${'A very long line. '.repeat(12)}`),

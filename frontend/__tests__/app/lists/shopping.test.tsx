@@ -51,6 +51,31 @@ function runAccessibilityAction(role: string, name: string, actionName: string) 
 
 afterEach(() => jest.restoreAllMocks());
 
+describe('a new list', () => {
+  beforeEach(async () => {
+    app = await renderApp({ premium: true });
+    await app.navigate('ShoppingLists');
+    await pressControl(app, 'New list');
+  });
+
+  test('a blank name is refused at its field', async () => {
+    await typeText('Name', '  ');
+
+    await pressControl(app, 'Create');
+
+    expect(screen.getByText('Type at least one character.')).toBeOnTheScreen();
+    expect(getLists()).toEqual([]);
+  });
+
+  test('closing the sheet with a typed name asks first', async () => {
+    await typeText('Name', 'Market');
+
+    await pressControl(app, 'Close panel');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
 describe('adding', () => {
   test('the return key adds the item, empties the field and keeps the keyboard', async () => {
     await openList([]);
@@ -148,6 +173,17 @@ describe('a list', () => {
     await runAccessibilityAction('button', 'Bread', 'moveUp');
 
     expect(describeItems()).toEqual(['Bread', '[x] Milk', 'Eggs']);
+  });
+
+  test('renaming keeps the items', async () => {
+    const [list] = getLists();
+    await pressControl(app, 'More options');
+    await pressControl(app, 'Rename');
+    await typeText('Name', ' Market ');
+
+    await pressControl(app, 'Save');
+
+    expect(getLists()).toEqual([{ ...list, name: 'Market' }]);
   });
 
   test('Undo brings a deleted list back', async () => {
