@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
+import { HistoryExportButton } from '../../components/history/HistoryExportButton';
 import { HistoryList } from '../../components/history/HistoryList';
 import { useHistoryQuery } from '../../components/history/useHistoryQuery';
 import { StackScreen } from '../../components/StackScreen';
@@ -14,7 +15,13 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
   const goBack = (): void => navigation.goBack();
 
   return (
-    <StackScreen testID="history-screen" title={t('history.title')} onBack={goBack} scrollable={isEmpty}>
+    <StackScreen
+      testID="history-screen"
+      title={t('history.title')}
+      onBack={goBack}
+      actions={!isEmpty && <HistoryExportButton query={query} />}
+      scrollable={isEmpty}
+    >
       {isEmpty ? (
         <EmptyState
           icon="history"

@@ -1,3 +1,4 @@
+import * as categoryActions from '../../store/categoryActions';
 import * as commitActions from '../../store/commit';
 import * as deletionActions from '../../store/deletionActions';
 import * as expenseActions from '../../store/expenseActions';
@@ -11,6 +12,7 @@ import * as settingsActions from '../../store/settingsActions';
 
 /** The store actions that a browser test can call in the page. */
 export const storeActions = {
+  ...categoryActions,
   ...commitActions,
   ...deletionActions,
   ...expenseActions,

@@ -10,19 +10,21 @@ export type ReminderStatus =
   | { type: 'paused'; untilDate: string | undefined }
   | { type: 'finished' };
 
-function findOverdueOccurrence(reminder: Reminder, context: OccurrenceContext): Occurrence | undefined {
+function findLeadingOccurrence(reminder: Reminder, context: OccurrenceContext): Occurrence | undefined {
   const oldestMissedId = reminder.unresolvedMissedIds[0];
   if (oldestMissedId) return findOccurrence(reminder, oldestMissedId, context);
-  return listPendingThrough(reminder, context.now, context).find(({ status }) => status === 'overdue');
+  const [first] = listNextOccurrences(reminder, 1, context);
+  if (first?.status !== 'snoozed') return first;
+  // A snoozed occurrence must not hide a later one that is overdue.
+  return listPendingThrough(reminder, context.now, context).find(({ status }) => status === 'overdue') ?? first;
 }
 
 export function getReminderStatus(reminder: Reminder, context: OccurrenceContext): ReminderStatus {
-  const overdueOccurrence = findOverdueOccurrence(reminder, context);
-  if (overdueOccurrence) return { type: 'overdue', occurrence: overdueOccurrence };
-  const [nextOccurrence] = listNextOccurrences(reminder, 1, context);
+  const occurrence = findLeadingOccurrence(reminder, context);
+  if (occurrence?.status === 'overdue' || occurrence?.status === 'missed') return { type: 'overdue', occurrence };
   // A snoozed occurrence stays pending through a pause.
-  if (isPaused(reminder, context.now) && nextOccurrence?.status !== 'snoozed') {
+  if (isPaused(reminder, context.now) && occurrence?.status !== 'snoozed') {
     return { type: 'paused', untilDate: reminder.pause?.untilDate };
   }
-  return nextOccurrence ? { type: 'upcoming', occurrence: nextOccurrence } : { type: 'finished' };
+  return occurrence ? { type: 'upcoming', occurrence } : { type: 'finished' };
 }

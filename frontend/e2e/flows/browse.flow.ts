@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+
+import { chooseOption, openTab, searchFor } from '../support/browseSteps';
+import type { AppDriver } from '../support/openApp';
+import { pressButton } from '../support/reminderSteps';
+import { testFlow } from '../support/testFlow';
+
+async function swipeMonthLeft(app: AppDriver): Promise<void> {
+  const { x, y, width, height } = (await app.page.getByTestId('month-grid').boundingBox())!;
+  await app.page.mouse.move(x + width - 20, y + height / 2);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 20, y + height / 2, { steps: 8 });
+  await app.page.mouse.up();
+  await app.waitUntilSettled();
+}
+
+testFlow('a reminder created in the Calendar is found in Categories, Search and History', {}, async (app) => {
+  await openTab(app, 'calendar');
+  await swipeMonthLeft(app);
+  await chooseOption(app, /14 April|April 14/);
+  await pressButton(app, /^New reminder on/);
+  await app.page.getByRole('textbox', { name: 'Title' }).fill('Vétérinaire');
+  await pressButton(app, 'Save');
+  await app.page.getByRole('radio', { name: /(14 April|April 14), 1 reminder/ }).waitFor();
+  await chooseOption(app, 'Vétérinaire', 'checkbox');
+
+  await openTab(app, 'categories');
+  await pressButton(app, /^Uncategorised, 1/);
+  await app.page.getByRole('button', { name: /^Vétérinaire.*Finished/ }).waitFor();
+
+  await searchFor(app, 'VETE');
+  assert.equal(await app.page.getByTestId('search-match').textContent(), 'Vété');
+
+  await app.navigate('History');
+  await app.page.getByTestId('history-row').click();
+  await chooseOption(app, 'Skipped');
+  await app.page.getByRole('checkbox', { name: '1, Skipped' }).waitFor();
+});
+
+testFlow('scrolling History loads older pages down to the first row', { sampleData: true }, async (app) => {
+  await app.navigate('History');
+  await chooseOption(app, 'Custom');
+  await pressButton(app, 'All time');
+
+  const oldestDay = app.page.getByRole('heading', { name: /30 January|January 30/ });
+  await app.page.getByTestId('history-list').hover();
+  for (let scrollCount = 0; scrollCount < 30 && !(await oldestDay.isVisible()); scrollCount++) {
+    await app.page.mouse.wheel(0, 800);
+    await app.waitUntilSettled();
+  }
+
+  assert.ok(await oldestDay.isVisible());
+});
