@@ -47,6 +47,9 @@ export function DocumentConsentSheet({ visible, preview, error, onSend, onClose 
         {maskedCount > 0 && <Badge icon="eye-off" label={t('scan.consent.masked', { count: maskedCount })} />}
         {isTruncated && <Badge tone="error" icon="content-cut" label={t('scan.consent.truncated')} />}
       </View>
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {t('scan.consent.unmasked')}
+      </AppText>
       <Card variant="filled">
         <AppText testID="document-preview">
           {segments.map((segment, index) =>
@@ -63,9 +66,6 @@ export function DocumentConsentSheet({ visible, preview, error, onSend, onClose 
       {isTruncated && (
         <Note icon="content-cut" message={t('scan.consent.cut', { length: format.formatNumber(text.length) })} />
       )}
-      <AppText variant="secondary" color="onSurfaceVariant">
-        {t('scan.consent.unmasked')}
-      </AppText>
       <RemainingUses />
     </ConfirmSheet>
   );

@@ -10,6 +10,7 @@ import { ChipRow } from '../ChipRow';
 import { MoneyField } from '../money/MoneyField';
 import { Note } from '../Note';
 import { TextField } from '../TextField';
+import { ReviewDateField } from './ReviewDateField';
 import { ReviewScheduleFields } from './ReviewScheduleFields';
 import { SourceLine } from './SourceLine';
 
@@ -53,7 +54,7 @@ export function ReviewFields({ control, proposal }: Props): ReactElement {
           </ChipRow>
         )}
       />
-      <ReviewScheduleFields control={control} proposal={proposal} />
+      <ReviewDateField control={control} proposal={proposal} />
       <Controller
         control={control}
         name="price"
@@ -72,6 +73,7 @@ export function ReviewFields({ control, proposal }: Props): ReactElement {
       {proposal.amount !== null && proposal.currency === null && (
         <Note icon="alert" message={t('scan.review.unknownCurrency')} />
       )}
+      <ReviewScheduleFields control={control} />
       <Controller
         control={control}
         name="notes"

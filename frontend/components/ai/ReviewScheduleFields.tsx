@@ -1,31 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/tokens';
-import type { DocumentProposal } from '../../domain/ai/proposals';
 import type { ReviewValues, ValidReview } from '../../domain/ai/reviewForm';
 import { RECURRENCES } from '../../domain/records/schedule';
 import { useFormat } from '../../hooks/useFormat';
-import { DateRow } from '../editor/DateRow';
 import { SheetRow } from '../editor/SheetRow';
 import { OptionRow } from '../OptionRow';
 import { RowGroup } from '../RowGroup';
 import { TimePicker } from '../TimePicker';
 import { ValueRow } from '../ValueRow';
-import { SourceLine } from './SourceLine';
 
 interface Props {
   control: Control<ReviewValues, unknown, ValidReview>;
-  proposal: DocumentProposal;
 }
 
-export function ReviewScheduleFields({ control, proposal }: Props): ReactElement {
+export function ReviewScheduleFields({ control }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const type = useWatch({ control, name: 'type' });
-  const date = useController({ control, name: 'date' });
   const { field: time } = useController({ control, name: 'time' });
   const { field: recurrence } = useController({ control, name: 'recurrence' });
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
@@ -49,21 +42,6 @@ export function ReviewScheduleFields({ control, proposal }: Props): ReactElement
   return (
     <>
       <RowGroup>
-        <>
-          <DateRow
-            icon="calendar"
-            label={t(`scan.review.date.${type}`)}
-            value={date.field.value}
-            placeholder={t('scan.review.notFound')}
-            error={date.fieldState.invalid ? t('scan.review.errors.date') : undefined}
-            onSelect={date.field.onChange}
-          />
-          {proposal.date !== null && (
-            <View style={styles.sourceLine}>
-              <SourceLine line={proposal.dateSourceLine} />
-            </View>
-          )}
-        </>
         <ValueRow
           icon="clock-outline"
           label={t('scan.review.time')}
@@ -90,7 +68,3 @@ export function ReviewScheduleFields({ control, proposal }: Props): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sourceLine: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-});

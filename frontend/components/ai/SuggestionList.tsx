@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countFreeSlots } from '../../domain/checklist/checklistRules';
 import type { TripSuggestion } from '../../domain/ai/proposals';
 import { listNewSuggestions } from '../../domain/ai/tripSuggestions';
+import { countFreeSlots } from '../../domain/checklist/checklistRules';
 import type { Trip } from '../../domain/records/lists';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import { useStore } from '../../hooks/useStore';
@@ -50,7 +50,7 @@ export function SuggestionList({ trip, suggestions, onDismiss }: Props): ReactEl
             key={text}
             title={text}
             detail={reason}
-            badge={{ label: t('ai.trip.verify'), icon: 'help-circle-outline', tone: 'primary' }}
+            trailingBadge={{ label: t('ai.trip.verify'), icon: 'help-circle-outline', tone: 'primary' }}
             control={
               <IconButton
                 icon="plus-circle"

@@ -42,7 +42,10 @@ export function createReviewSchema(locale: string): z.ZodType<ValidReview, Revie
 /** Never rounds: an `amount` with more decimals than `currency` has keeps them, and the form refuses it. */
 function toAmountText(amount: string, currency: string, locale: string): string {
   const [units = '', decimals = ''] = amount.split('.');
-  const fraction = decimals.replace(/0+$/, '').padEnd(getCurrencyDigits(currency), '0');
+  const significantDecimals = decimals.replace(/0+$/, '');
+  const digitCount = getCurrencyDigits(currency);
+  // Three decimals of a currency that has none would be read as a group of thousands; four cannot be.
+  const fraction = significantDecimals.padEnd(significantDecimals.length > digitCount ? 4 : digitCount, '0');
   return fraction ? `${units}${getDecimalSeparator(locale)}${fraction}` : units;
 }
 

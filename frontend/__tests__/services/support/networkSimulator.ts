@@ -9,7 +9,8 @@ export const netInfoModule = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
 };
-NativeModules.RNCNetInfo = netInfoModule;
+// The preset defines `RNCNetInfo` with a getter, so it cannot be replaced.
+Object.assign(NativeModules.RNCNetInfo, netInfoModule);
 
 export const keychain = { items: new Map<string, string>(), isLocked: false };
 

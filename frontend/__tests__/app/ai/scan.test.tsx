@@ -1,0 +1,169 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { navigationRef } from '../../../app/navigation/navigationRef';
+import { createFailingPdf, createFakePdf, createFakePhoto, createStalledPdf } from '../../../dev/documents/fakeFiles';
+import { SAMPLE_DOCUMENTS } from '../../../dev/documents/sampleDocuments';
+import { MAX_DOCUMENT_BYTES } from '../../../domain/documents/documentLimits';
+import { REQUEST_TIMEOUT_MS } from '../../../store/account/requests';
+import { INVOICE_PHOTO, listReminders, pressButton, scanFile, SIGNED_IN } from '../../support/aiScreens';
+import { renderApp } from '../../support/renderApp';
+
+const MASKED_INVOICE = SAMPLE_DOCUMENTS.en.invoice
+  .replace('GB29 NWBK 6016 1331 9268 19', '[IBAN hidden]')
+  .replace('020 7946 0958', '[phone hidden]')
+  .replace('billing@brightwell.example', '[email hidden]');
+
+const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
+
+async function renderConsent() {
+  const app = await renderApp(SIGNED_IN);
+  await scanFile(app);
+  return app;
+}
+
+async function renderReview() {
+  const app = await renderConsent();
+  await pressButton(app, 'Send');
+  return app;
+}
+
+describe('reading', () => {
+  test.each([
+    ['This file is damaged', createFailingPdf('corrupt')],
+    ['This PDF has a password', createFailingPdf('passwordProtected')],
+    ['This PDF has too many pages', createFakePdf(Array(31).fill('Page'))],
+    ['This file is too large', { ...INVOICE_PHOTO, sizeBytes: MAX_DOCUMENT_BYTES + 1 }],
+    ['This type of file isn’t supported', { ...INVOICE_PHOTO, name: 'bill.zip', mimeType: 'application/zip' }],
+    ['Couldn’t read this document', createFakePhoto('Total 12')],
+  ])('says "%s" and deletes the copy', async (title, file) => {
+    const app = await renderApp(SIGNED_IN);
+    await scanFile(app, file);
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(app.services.documents.countTemporaryFiles()).toBe(0);
+  });
+
+  test('offers the system settings when the camera is refused', async () => {
+    const app = await renderApp({
+      ...SIGNED_IN,
+      beforeLaunch: ({ documents }) => documents.setCameraPermission(false),
+    });
+    const openAppSettings = jest.spyOn(app.services.links, 'openAppSettings');
+    await scanFile(app);
+    await pressButton(app, 'Open settings');
+    expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('opens the Editor from a medical block', async () => {
+    const app = await renderApp(SIGNED_IN);
+    await scanFile(app, createFakePhoto(SAMPLE_DOCUMENTS.en.prescription));
+    await pressButton(app, 'Create it by hand');
+    expect(listRouteNames()).toEqual(['Tabs', 'Editor']);
+  });
+
+  test('shows the page being read, and Cancel deletes the copy', async () => {
+    const app = await renderApp(SIGNED_IN);
+    await scanFile(app, createStalledPdf(8));
+    expect(screen.getByText('Page 1 of 8')).toBeOnTheScreen();
+    await pressButton(app, 'Cancel');
+    expect(screen.getByRole('button', { name: /^Take a photo/ })).toBeOnTheScreen();
+    expect(app.services.documents.countTemporaryFiles()).toBe(0);
+  });
+
+  test('continues with the photo of a destroyed activity, before any pending sync', async () => {
+    const app = await renderApp(SIGNED_IN);
+    await app.restart(() => {
+      app.services.billing.expireSubscription();
+      app.services.documents.setPendingFile(INVOICE_PHOTO);
+    });
+    expect(screen.getByTestId('document-preview')).toHaveTextContent(MASKED_INVOICE);
+    expect(app.services.api.listRoutes()).toEqual([]);
+  });
+});
+
+describe('consent', () => {
+  test('sends exactly the previewed text', async () => {
+    const app = await renderConsent();
+    expect(screen.getByTestId('document-preview')).toHaveTextContent(MASKED_INVOICE);
+    await pressButton(app, 'Send');
+    expect(app.services.api.getState().requests).toMatchObject([{ body: { text: MASKED_INVOICE, language: 'en' } }]);
+  });
+
+  test('shows where a long text is cut', async () => {
+    const app = await renderApp(SIGNED_IN);
+    await scanFile(app, createFakePhoto(`${SAMPLE_DOCUMENTS.en.invoice}\n`.repeat(90)));
+    expect(screen.getByText(/^The text is cut here/)).toBeOnTheScreen();
+  });
+
+  test('keeps the receipt of a renewal until Send', async () => {
+    const app = await renderConsent();
+    const { api, billing, device } = app.services;
+    await app.advanceTime(60_000);
+    await app.act(() => {
+      billing.grantSubscription();
+      device.enterForeground();
+    });
+    expect(api.listRoutes()).toEqual([]);
+    await pressButton(app, 'Send');
+    expect(api.listRoutes()).toEqual(['PUT /account/receipt', 'POST /ai/document']);
+  });
+
+  test('sends once for a double tap', async () => {
+    const app = await renderConsent();
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+    await app.act(() => [fireEvent.press(sendButton), fireEvent.press(sendButton)]);
+    expect(app.services.api.listRoutes()).toEqual(['POST /ai/document']);
+  });
+
+  test('keeps the preview after a timeout', async () => {
+    const app = await renderConsent();
+    app.services.api.setDelay(2 * REQUEST_TIMEOUT_MS);
+    await pressButton(app, 'Send');
+    await app.advanceTime(REQUEST_TIMEOUT_MS);
+    expect(screen.getByText('Service unavailable, try later')).toBeOnTheScreen();
+    expect(screen.getByTestId('document-preview')).toHaveTextContent(MASKED_INVOICE);
+  });
+
+  test('aborts the request when the user leaves', async () => {
+    const app = await renderConsent();
+    app.services.api.setDelay(5_000);
+    await pressButton(app, 'Send');
+    await pressButton(app, 'Back');
+    await app.advanceTime(5_000);
+    expect(app.services.api.getState().abortedCount).toBe(1);
+    expect(listRouteNames()).toEqual(['Tabs']);
+  });
+});
+
+describe('review', () => {
+  test('shows the source line of the date and of the amount', async () => {
+    await renderReview();
+    expect(screen.getByText('Payment due by 30 March 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Total to pay: £84.60')).toBeOnTheScreen();
+  });
+
+  test('saves the corrections, offers the amount as an expense, and leaves the stack', async () => {
+    const app = await renderReview();
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Brightwell bill');
+    fireEvent.changeText(screen.getByLabelText('Amount (optional)'), '48.60');
+    await pressButton(app, 'Create reminder');
+    await pressButton(app, 'Save');
+    expect(listReminders(app)).toMatchObject([{ title: 'Brightwell bill' }]);
+    expect(screen.getByText('Add £48.60 to your expenses?')).toBeOnTheScreen();
+    expect(listRouteNames()).toEqual(['Tabs', 'Editor']);
+  });
+
+  test('is still there when the Editor is closed without saving', async () => {
+    const app = await renderReview();
+    await pressButton(app, 'Create reminder');
+    await pressButton(app, 'Close');
+    await pressButton(app, 'Discard');
+    expect(listRouteNames()).toEqual(['Tabs', 'ScanReview']);
+  });
+
+  test('asks before the proposal is discarded', async () => {
+    const app = await renderReview();
+    await pressButton(app, 'Close');
+    await pressButton(app, 'Discard');
+    expect(listRouteNames()).toEqual(['Tabs']);
+  });
+});

@@ -1,0 +1,169 @@
+import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
+import { pressButton, scanText } from '../support/aiSteps';
+import type { AppDriver } from '../support/openApp';
+import type { Scene } from '../support/Scene';
+
+const SIGNED_IN = { premium: true, signedIn: true };
+const WITH_TRIP = { ...SIGNED_IN, sampleData: true };
+
+async function getSamples(app: AppDriver) {
+  return SAMPLE_DOCUMENTS[await app.evaluate(({ store }) => store.getState().data.settings.language)];
+}
+
+async function scanInvoice(app: AppDriver) {
+  await scanText(app, (await getSamples(app)).invoice);
+}
+
+async function sendInvoice(app: AppDriver) {
+  await scanInvoice(app);
+  await pressButton(app, app.t('ai.send'));
+}
+
+async function openCodeStep(app: AppDriver) {
+  await app.navigate('SignIn');
+  await app.page.getByLabel(app.t('ai.signIn.email.label')).fill('alice.fenwick@example.com');
+  await pressButton(app, app.t('ai.signIn.email.submit'));
+}
+
+async function askForSuggestions(app: AppDriver) {
+  await app.navigate('Trip', { tripId: await app.evaluate(({ store }) => store.getState().data.trips[0]!.id) });
+  await pressButton(app, app.t('ai.trip.suggest'));
+}
+
+async function openAiSettings(app: AppDriver) {
+  await app.navigate('Settings');
+  await app.page
+    .getByRole('heading', { name: app.t('ai.settings.title') })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
+}
+
+export const scenes: Scene[] = [
+  { name: 'age-gate', options: { premium: true }, steps: (app) => app.navigate('AgeGate') },
+  { name: 'sign-in-email', options: { premium: true }, steps: (app) => app.navigate('SignIn') },
+  {
+    name: 'sign-in-code',
+    options: { premium: true },
+    async steps(app) {
+      await openCodeStep(app);
+      await app.page.getByLabel(app.t('ai.signIn.code.label')).fill('481');
+    },
+  },
+  {
+    name: 'sign-in-wrong-code',
+    options: { premium: true },
+    async steps(app) {
+      await openCodeStep(app);
+      await app.page.getByLabel(app.t('ai.signIn.code.label')).fill('000000');
+      await app.evaluate(({ services }) => services.device.advanceClock(60_000));
+      await app.page.getByRole('button', { name: app.t('ai.signIn.code.resend') }).waitFor();
+    },
+  },
+  { name: 'scan-sources', options: SIGNED_IN, steps: (app) => app.navigate('Scan') },
+  {
+    name: 'scan-quota-exhausted',
+    options: SIGNED_IN,
+    async steps(app) {
+      await app.evaluate(({ store, actions }) => {
+        actions.updateLocalState(store, { aiUsage: { ...store.getState().local.aiUsage!, used: 30 } });
+      });
+      await app.navigate('Scan');
+    },
+  },
+  {
+    name: 'scan-reading',
+    options: SIGNED_IN,
+    async steps(app) {
+      await app.navigate('Scan');
+      await app.evaluate(({ services }) => {
+        services.documents.queueFile({
+          name: 'contract.pdf',
+          mimeType: 'application/pdf',
+          sizeBytes: 1,
+          extractText: ({ onProgress }) => new Promise(() => onProgress({ pageNumber: 3, pageCount: 8 })),
+        });
+      });
+      await pressButton(app, app.t('scan.sources.file.title'));
+    },
+  },
+  {
+    name: 'scan-medical',
+    options: SIGNED_IN,
+    steps: async (app) => scanText(app, (await getSamples(app)).prescription),
+  },
+  { name: 'scan-unreadable', options: SIGNED_IN, steps: (app) => scanText(app, SAMPLE_DOCUMENTS.en.unreadable) },
+  {
+    name: 'scan-camera-denied',
+    options: SIGNED_IN,
+    async steps(app) {
+      await app.evaluate(({ services }) => services.documents.setCameraPermission(false));
+      await scanInvoice(app);
+    },
+  },
+  { name: 'consent', options: SIGNED_IN, steps: scanInvoice },
+  {
+    name: 'consent-cut',
+    options: SIGNED_IN,
+    async steps(app) {
+      await scanText(app, `${(await getSamples(app)).invoice}\n`.repeat(90));
+      await app.page
+        .getByTestId('document-preview')
+        .evaluate((preview) => preview.parentElement?.nextElementSibling?.scrollIntoView());
+    },
+  },
+  {
+    name: 'consent-offline',
+    options: SIGNED_IN,
+    async steps(app) {
+      await app.evaluate(({ services }) => services.connectivity.setOffline(true));
+      await sendInvoice(app);
+    },
+  },
+  {
+    name: 'scan-sending',
+    options: SIGNED_IN,
+    async steps(app) {
+      await app.evaluate(({ services }) => services.api.setDelay(60_000));
+      await sendInvoice(app);
+    },
+  },
+  { name: 'review', options: SIGNED_IN, steps: sendInvoice },
+  {
+    name: 'review-incomplete',
+    options: SIGNED_IN,
+    async steps(app) {
+      const unknownFields = { title: null, type: null, date: null, time: null, recurrence: null, notes: null };
+      const amountFields = { amount: '129.9', currency: null, amountSourceLine: null };
+      await app.navigate('ScanReview', { proposal: { ...unknownFields, ...amountFields, dateSourceLine: null } });
+      await pressButton(app, app.t('scan.review.create'));
+    },
+  },
+  { name: 'trip-consent', options: WITH_TRIP, steps: askForSuggestions },
+  {
+    name: 'trip-suggestions',
+    options: WITH_TRIP,
+    async steps(app) {
+      await askForSuggestions(app);
+      await pressButton(app, app.t('ai.send'));
+      await app.page.getByRole('button', { name: app.t('ai.trip.dismiss') }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'trip-offline',
+    options: WITH_TRIP,
+    async steps(app) {
+      await app.evaluate(({ services }) => services.connectivity.setOffline(true));
+      await askForSuggestions(app);
+      await app.page.getByRole('button', { name: app.t('ai.trip.suggest') }).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'settings-signed-out', steps: openAiSettings },
+  { name: 'settings-signed-in', options: SIGNED_IN, steps: openAiSettings },
+  {
+    name: 'settings-deletion',
+    options: SIGNED_IN,
+    async steps(app) {
+      await openAiSettings(app);
+      await pressButton(app, app.t('ai.settings.deletion.label'));
+    },
+  },
+];
