@@ -46,7 +46,7 @@ testFlow('holding a dragged item at the edge scrolls it to the end of a long lis
 
   await dragFirstHandle(app, (startY) => startY + 420);
   await app.page.waitForFunction(() => {
-    const scrollers = [...document.querySelectorAll('div')].filter((element) => element.scrollTop > 0);
+    const scrollers = Array.from(document.querySelectorAll('div')).filter((element) => element.scrollTop > 0);
     return scrollers.some(({ scrollTop, clientHeight, scrollHeight }) => scrollHeight - scrollTop - clientHeight < 30);
   });
   await app.waitUntilSettled();
