@@ -11,7 +11,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { summarizeCategory } from '../../domain/categories/summarizeCategory';
 import type { Category } from '../../domain/records/category';
 import { useCategorizedData } from '../../hooks/useCategorizedData';
-import { useOccurrenceContext } from '../../hooks/useStore';
+import { useAppState, useOccurrenceContext } from '../../hooks/useStore';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function CategoryScreen({ navigation, route }: RootScreenProps<'Category'>): ReactElement {
@@ -19,12 +19,12 @@ export function CategoryScreen({ navigation, route }: RootScreenProps<'Category'
   const data = useCategorizedData();
   const context = useOccurrenceContext();
   const [menuCategory, setMenuCategory] = useState<Category | null>(null);
+  const { categoryId } = route.params;
   // A deleted category resolves to "Uncategorised", which now holds its reminders.
-  const category = data.categories.find(({ id }) => id === route.params.categoryId);
-  const categoryId = category?.id;
+  const category = useAppState((state) => state.data.categories.find(({ id }) => id === categoryId));
   const { reminderCount, groups } = useMemo(
-    () => summarizeCategory(data, categoryId ?? null, context),
-    [data, categoryId, context],
+    () => summarizeCategory(data, category?.id ?? null, context),
+    [data, category, context],
   );
   const { name, icon } = getCategoryAppearance(category, t);
 
@@ -49,7 +49,7 @@ export function CategoryScreen({ navigation, route }: RootScreenProps<'Category'
           <Button
             icon="plus"
             label={t('categories.addReminder')}
-            onPress={() => navigation.navigate('Editor', { draft: { categoryId } })}
+            onPress={() => navigation.navigate('Editor', { draft: { categoryId: category?.id } })}
           />
         }
       >

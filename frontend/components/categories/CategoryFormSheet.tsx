@@ -15,7 +15,7 @@ import { useAppState, useStore } from '../../hooks/useStore';
 import { saveCategory } from '../../store/categoryActions';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { DiscardSheet } from '../DiscardSheet';
 import { IconTile } from '../IconTile';
 import { TextField } from '../TextField';
 import { CategoryColorPicker } from './CategoryColorPicker';
@@ -96,14 +96,9 @@ export function CategoryFormSheet({ visible, category, onClose, onSaved }: Props
         <CategoryColorPicker value={color} onChange={setColor} />
         <CategoryIconPicker value={icon} color={color} onChange={setIcon} />
       </BottomSheet>
-      <ConfirmSheet
-        destructive
+      <DiscardSheet
         visible={isConfirmingDiscard}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        onConfirm={discardChanges}
+        onDiscard={discardChanges}
         onClose={() => setIsConfirmingDiscard(false)}
       />
     </>

@@ -25,7 +25,7 @@ function HistoryEntryRowContent({ row, onCorrect }: Props): ReactElement | null 
   if (!reminder) return null;
 
   const occurrence = toFinishedOccurrence(reminder, row, timeZone);
-  const { id, title, doseLabel, localDate, localTime } = occurrence;
+  const { id, title, localDate, localTime } = occurrence;
   // Rows are grouped by their date in the reminder's zone, which can be another day in the device's.
   const dueText =
     localDate === row.date ? format.formatTime(localTime) : describeDateTime(localDate, localTime, format);
@@ -33,7 +33,7 @@ function HistoryEntryRowContent({ row, onCorrect }: Props): ReactElement | null 
     <ListRow
       testID="history-row"
       title={title}
-      detail={joinDetails(dueText, doseLabel, describeAction(occurrence, timeZone, t, format))}
+      detail={joinDetails(dueText, describeAction(occurrence, timeZone, t, format))}
       icon={icon}
       iconColor={color}
       trailingBadge={getStatusBadge(occurrence, format.today, t)}

@@ -1,9 +1,12 @@
 import { getOrCreate } from '../getOrCreate';
 import type { HistoryRow } from '../records/historyRow';
-import { getMonthRange, type DateRange } from '../time/dates';
+import type { DateRange } from '../time/dates';
 import type { HistoryReader, MonthSummary } from './HistoryReader';
 
+/** The range runs from the month's first date with a row to its last. */
 export interface HistoryMonth extends DateRange {
+  /** `YYYY-MM`. */
+  yearMonth: string;
   /** One for each reminder that has rows in the month. */
   summaries: MonthSummary[];
 }
@@ -14,6 +17,21 @@ export interface HistoryScope {
   months: HistoryMonth[];
   /** Reads the partition of `date`. The rows are in no particular order. */
   listRows(date: string): HistoryRow[];
+}
+
+export function toDateInMonth(yearMonth: string, day: number): string {
+  return `${yearMonth}-${String(day).padStart(2, '0')}`;
+}
+
+function createMonth(yearMonth: string, summaries: MonthSummary[]): HistoryMonth {
+  const firstDay = Math.min(...summaries.map(({ days }) => days[0]!));
+  const lastDay = Math.max(...summaries.map(({ days }) => days[days.length - 1]!));
+  return {
+    yearMonth,
+    summaries,
+    fromDate: toDateInMonth(yearMonth, firstDay),
+    toDate: toDateInMonth(yearMonth, lastDay),
+  };
 }
 
 /** Reads the indexes of `reminderIds` and no partition. */
@@ -29,7 +47,7 @@ export function createHistoryScope(history: HistoryReader, reminderIds: readonly
     months: [...summariesByMonth.keys()]
       .sort()
       .reverse()
-      .map((month) => ({ ...getMonthRange(`${month}-01`), summaries: summariesByMonth.get(month)! })),
+      .map((month) => createMonth(month, summariesByMonth.get(month)!)),
     listRows: (date) => history.listRows(date).filter(({ reminderId }) => idSet.has(reminderId)),
   };
 }

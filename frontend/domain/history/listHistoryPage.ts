@@ -1,6 +1,6 @@
 import type { FinishedState, HistoryRow } from '../records/historyRow';
 import type { DateRange } from '../time/dates';
-import { listOverlappingMonths, type HistoryMonth, type HistoryScope } from './historyScope';
+import { listOverlappingMonths, toDateInMonth, type HistoryMonth, type HistoryScope } from './historyScope';
 
 export const HISTORY_PAGE_ROW_COUNT = 50;
 
@@ -29,7 +29,7 @@ function listCandidateDates(month: HistoryMonth, { range, state }: RowFilter): s
   }
   return [...dayNumbers]
     .sort((first, second) => second - first)
-    .map((day) => month.fromDate.slice(0, -2) + String(day).padStart(2, '0'))
+    .map((day) => toDateInMonth(month.yearMonth, day))
     .filter((date) => date >= range.fromDate && date <= range.toDate);
 }
 

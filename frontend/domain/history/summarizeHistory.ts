@@ -52,7 +52,7 @@ function countRowsByDate(scope: HistoryScope, range: DateRange): StateCounts {
   return counts;
 }
 
-/** A whole month is counted from the indexes, so only the partitions of a partial month are read. */
+/** A month whose rows all lie in `range` is counted from the indexes, without reading its partitions. */
 function countRows(scope: HistoryScope, range: DateRange): StateCounts {
   return sumCounts(
     listOverlappingMonths(scope, range).map((month) => {

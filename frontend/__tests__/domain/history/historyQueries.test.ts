@@ -90,6 +90,10 @@ describe('summary', () => {
     expect(buckets.at(-1)).toMatchObject({ fromDate: expectedDate, toDate: TODAY });
   });
 
+  test('all time starts on the date of the oldest row', () => {
+    expect(createQuery([buildRow('2027-01-30 09:00')], ALL_TIME).summarize().buckets[0]?.fromDate).toBe('2027-01-30');
+  });
+
   test('whole months are counted without reading their partitions', () => {
     const query = createQuery([buildRow('2022-04-15 09:00'), buildRow('2027-02-28 09:00')], ALL_TIME);
 
