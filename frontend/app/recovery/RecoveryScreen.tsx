@@ -12,6 +12,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { showToast } from '../../components/toast';
 import { ValueRow } from '../../components/ValueRow';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useAppState, useStore } from '../../hooks/useStore';
 import { launchStore } from '../../store/startStore';
 import { ResetButton } from './ResetButton';
@@ -24,6 +25,7 @@ const MIN_FULL_SIZE_HEIGHT = 800;
 export function RecoveryScreen(): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const { isLargeText } = useAppTheme();
   const store = useStore();
   const cause = useAppState(({ loadStatus }) => (loadStatus.type === 'unreadable' ? loadStatus.cause : 'corrupt'));
   const snapshot = useSnapshot();
@@ -45,7 +47,7 @@ export function RecoveryScreen(): ReactElement {
       }
     >
       <ErrorState
-        compact={height < MIN_FULL_SIZE_HEIGHT}
+        compact={isLargeText || height < MIN_FULL_SIZE_HEIGHT}
         icon={cause === 'corrupt' ? 'database-alert' : 'update'}
         title={t(`recovery.${cause}.title`)}
         message={t(`recovery.${cause}.message`)}

@@ -13,6 +13,8 @@ import { StackScreen } from '../../components/StackScreen';
 import { SPACING } from '../../constants/tokens';
 import type { RootScreenProps } from '../navigation/routes';
 
+const SECTIONS = ['storage', 'sharing'] as const;
+
 const TOPICS_BY_SECTION = {
   storage: [
     { name: 'phone', icon: 'cellphone' },
@@ -38,7 +40,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
         title={t('settings.about.appName')}
         message={version && t('settings.about.version', { version })}
       />
-      {(['storage', 'sharing'] as const).map((section) => (
+      {SECTIONS.map((section) => (
         <Section key={section} title={t(`settings.about.${section}`)}>
           <RowGroup>
             {TOPICS_BY_SECTION[section].map(({ name, icon }) => (

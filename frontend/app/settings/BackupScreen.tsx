@@ -16,6 +16,8 @@ import { showToast } from '../../components/toast';
 import { ValueRow } from '../../components/ValueRow';
 import { useAppState, useStore } from '../../hooks/useStore';
 import { exportBackup } from '../../store/exportActions';
+import { reportUnreadableData } from '../../store/loadStore';
+import { UnreadableDataError } from '../../store/persistence/storedValues';
 import type { RootScreenProps } from '../navigation/routes';
 
 type ExportStep = { type: 'idle' | 'failed' } | { type: 'exporting'; progress: number };
@@ -41,6 +43,8 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
     } catch (error) {
       console.warn('Exporting the backup failed', error);
       setExportStep({ type: 'failed' });
+      // History is read on demand, so an export can be the first to meet unreadable data.
+      if (error instanceof UnreadableDataError) reportUnreadableData(store, error);
     }
   }
 

@@ -8,7 +8,7 @@ import { Banner } from '../Banner';
 import { Note } from '../Note';
 import { describeRecords } from './describeBackup';
 
-/** Says what a restore would replace. Renders nothing on a fresh install. */
+/** Says what a restore would replace. Empty on a fresh install. */
 export function ReplacementNotice(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

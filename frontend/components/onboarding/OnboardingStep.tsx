@@ -40,7 +40,7 @@ export function OnboardingStep({
   const { isLargeText } = useAppTheme();
   const { height } = useWindowDimensions();
   const freeHeight = height - (children ? RESERVED_HEIGHT.withChoices : RESERVED_HEIGHT.withoutChoices);
-  const hasIllustration = freeHeight >= ILLUSTRATION_SIZE.min && !(isLargeText && children);
+  const hasIllustration = freeHeight >= ILLUSTRATION_SIZE.min && !isLargeText;
 
   const footer = (
     <>

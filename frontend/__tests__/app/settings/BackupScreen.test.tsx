@@ -7,7 +7,7 @@ import { writeSnapshotIfDue } from '../../../store/exportActions';
 import { runExclusively } from '../../../store/longTasks';
 import { createBackupFile, listReminderTitles } from '../../support/backupScreens';
 import { pressControl, renderWithReminders } from '../../support/reminderScreens';
-import type { RenderedApp } from '../../support/renderApp';
+import { renderApp, type RenderedApp } from '../../support/renderApp';
 
 async function openBackupScreen(): Promise<RenderedApp> {
   const app = await renderWithReminders([{ title: 'Rent' }]);
@@ -37,6 +37,18 @@ test('a failed export is reported, and only a successful one is dated', async ()
 
   expect(screen.queryByText('The backup wasn’t exported')).toBeNull();
   expect(screen.getByText('Today 07:00')).toBeOnTheScreen();
+});
+
+test('an export that meets corrupt History opens the recovery screen', async () => {
+  const app = await renderApp({ sampleData: true });
+  await app.navigate('Backup');
+  const [partitionKey] = await app.store.runtime.database!.listPartitionKeys();
+  app.services.storage.corrupt(partitionKey!);
+
+  await pressControl(app, 'Export a backup');
+
+  expect(screen.getByText('Aviso can’t read your data')).toBeOnTheScreen();
+  expect(app.services.files.getState().sharedFiles).toEqual([]);
 });
 
 test('the review shows the file’s contents and the data to replace, and Cancel changes nothing', async () => {
