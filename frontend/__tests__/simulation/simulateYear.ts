@@ -87,10 +87,12 @@ class Simulation {
       ? 50_000
       : this.random.pickElement([20, 240, this.usualGapMin, 3 * this.usualGapMin]);
     const deliveredCount = notifier.getState().deliveryLog.length;
+    // An alert that a time zone change fired at once took one of the 60 requests of the last refresh.
+    const lateAlerts = notifier.getState().deliveryLog.filter(({ deliveredAt }) => deliveredAt === device.getNow());
     device.advanceClock(this.random.nextInteger(1, maxMinutes) * MINUTE_MS);
     this.log.push(`${new Date(device.getNow()).toISOString()} the app was closed until now`);
     const delivered = notifier.getState().deliveryLog.slice(deliveredCount);
-    this.result.dueAlertCount += checkDeliveries(this.observation, device.getNow(), delivered);
+    this.result.dueAlertCount += checkDeliveries(this.observation, device.getNow(), delivered, lateAlerts.length);
   }
 
   /** Brings the process to the foreground, or starts a new one: by a launch, or headless by a tap on an alert. */

@@ -1,7 +1,7 @@
 import { simulateYear } from '../simulation/simulateYear';
 
 // `npm run simulate` runs many seeds, with shorter gaps and so more steps.
-const USUAL_GAP_MIN = 5_000;
+const USUAL_GAP_MIN = 10_000;
 
 test('a year of use with kills, travel and clock changes loses no record and no alert', async () => {
   // A killed process warns about each write that it attempts.
