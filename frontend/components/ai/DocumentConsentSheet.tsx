@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import type { DocumentPreview } from '../../domain/documents/prepareDocumentText';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormat } from '../../hooks/useFormat';
 import type { ApiError } from '../../services/api/Api';
 import { AppText } from '../AppText';
@@ -13,6 +12,7 @@ import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Note } from '../Note';
 import { ApiErrorBanner } from './ApiErrorBanner';
+import { PreviewText } from './PreviewText';
 import { RemainingUses } from './RemainingUses';
 
 interface Props {
@@ -27,9 +27,7 @@ interface Props {
 export function DocumentConsentSheet({ visible, preview, error, onSend, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { colors } = useAppTheme();
   const { segments, text, maskedCount, isTruncated } = preview;
-  const maskStyle = [styles.mask, { backgroundColor: colors.primaryContainer }];
 
   return (
     <ConfirmSheet
@@ -51,17 +49,7 @@ export function DocumentConsentSheet({ visible, preview, error, onSend, onClose 
         {t('scan.consent.unmasked')}
       </AppText>
       <Card variant="filled">
-        <AppText testID="document-preview">
-          {segments.map((segment, index) =>
-            segment.maskKind === null ? (
-              segment.text
-            ) : (
-              <AppText key={index} weight="bold" color="onPrimaryContainer" style={maskStyle}>
-                {segment.text}
-              </AppText>
-            ),
-          )}
-        </AppText>
+        <PreviewText segments={segments} />
       </Card>
       {isTruncated && (
         <Note icon="content-cut" message={t('scan.consent.cut', { length: format.formatNumber(text.length) })} />
@@ -73,5 +61,4 @@ export function DocumentConsentSheet({ visible, preview, error, onSend, onClose 
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  mask: { borderRadius: RADIUS.sm / 2 },
 });

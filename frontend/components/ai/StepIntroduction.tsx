@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
 import { SPACING } from '../../constants/tokens';
@@ -7,10 +7,13 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../AppText';
 import { IconIllustration } from '../IconIllustration';
 
+/** In a lower window, the illustration shrinks so that the screen's controls show without scrolling. */
+const MIN_TALL_WINDOW_HEIGHT = 720;
+
 interface Props {
   icon: IconName;
   satellites?: readonly IconName[];
-  /** A smaller illustration, which leaves room for a keyboard. */
+  /** Leaves room for a keyboard: the illustration is smaller, or absent when space is limited. */
   compact?: boolean;
   title: string;
   message: string;
@@ -18,9 +21,12 @@ interface Props {
 
 export function StepIntroduction({ icon, satellites, compact, title, message }: Props): ReactElement {
   const { isLargeText } = useAppTheme();
+  const isSpaceLimited = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT || isLargeText;
   return (
     <View style={styles.container}>
-      <IconIllustration icon={icon} satellites={satellites} size={compact || isLargeText ? 120 : 176} />
+      {!(compact && isSpaceLimited) && (
+        <IconIllustration icon={icon} satellites={satellites} size={compact || isSpaceLimited ? 120 : 176} />
+      )}
       <AppText role="heading" variant="headline" align="center">
         {title}
       </AppText>

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
+import { createPdf } from '../documents/createPdf';
 import { pressButton, scanText } from '../support/aiSteps';
 import { startApiServer } from '../support/startApiServer';
 import { testFlow } from '../support/testFlow';
@@ -52,4 +53,22 @@ testFlow('signs in to the real server and turns an invoice into a saved reminder
   } finally {
     await server.close();
   }
+});
+
+const BROWSER_OPTIONS = { premium: true, signedIn: true, usesBrowserServices: true };
+
+testFlow('previews the masked text of a real PDF without a request', BROWSER_OPTIONS, async (app) => {
+  const lines = [
+    'Your water bill for March',
+    'Please pay the total by 30 March 2027',
+    'Write to billing@water.example',
+  ];
+  await app.navigate('Scan');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await pressButton(app, app.t('scan.sources.file.title'));
+  await (await fileChooser).setFiles({ name: 'bill.pdf', mimeType: 'application/pdf', buffer: createPdf([{ lines }]) });
+
+  const previewedText = await app.page.getByTestId('document-preview').textContent();
+  assert.equal(previewedText, lines.join('\n').replace('billing@water.example', '[email hidden]'));
+  assert.deepEqual(await app.evaluate(({ services }) => services.api.listRoutes()), []);
 });
