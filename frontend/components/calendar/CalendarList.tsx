@@ -7,6 +7,7 @@ import { buildCalendarMonth } from '../../domain/calendar/buildCalendarMonth';
 import { compareByLocalTime } from '../../domain/occurrences/findOccurrences';
 import type { Occurrence } from '../../domain/occurrences/Occurrence';
 import { getMonthRange } from '../../domain/time/dates';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useCategorizedData } from '../../hooks/useCategorizedData';
 import { useFormat } from '../../hooks/useFormat';
 import { useOccurrenceContext } from '../../hooks/useStore';
@@ -27,6 +28,7 @@ interface Props {
 export function CalendarList({ selectedDate, onSelectDate, onSwipe }: Props): ReactElement {
   const { t } = useTranslation();
   const { today, capitalize, formatLongDate, formatNumber } = useFormat();
+  const { isLargeText } = useAppTheme();
   const data = useCategorizedData();
   const context = useOccurrenceContext();
   const listRef = useRef<FlashListRef<Occurrence>>(null);
@@ -41,6 +43,11 @@ export function CalendarList({ selectedDate, onSelectDate, onSwipe }: Props): Re
 
   // The header's arrows also work while the grid is scrolled out of view.
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [firstDate]);
+
+  // With large text the count wraps under the date, where a bare number would be unclear.
+  function describeCount(count: number): string {
+    return isLargeText ? t('calendar.reminderCount', { count }) : formatNumber(count);
+  }
 
   return (
     <ScreenList
@@ -57,7 +64,7 @@ export function CalendarList({ selectedDate, onSelectDate, onSwipe }: Props): Re
           <MonthGrid month={month} selectedDate={selectedDate} onSelectDate={onSelectDate} onSwipe={onSwipe} />
           <SectionHeader
             title={capitalize(formatLongDate(selectedDate))}
-            detail={occurrences.length > 0 ? formatNumber(occurrences.length) : undefined}
+            detail={occurrences.length > 0 ? describeCount(occurrences.length) : undefined}
           />
         </>
       }

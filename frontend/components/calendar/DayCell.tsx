@@ -33,6 +33,8 @@ export function DayCell({ date, marking = {}, onPress }: Props): ReactElement | 
     return color ? getCategoryColors(color, mode).foreground : colors.onSurfaceVariant;
   }
 
+  // A count of three digits leaves room for one dot on a narrow phone.
+  const shownDotColors = count > 99 ? dotColors.slice(0, 1) : dotColors;
   const restingColor = inactive ? 'onSurfaceVariant' : 'onSurface';
   return (
     <Pressable
@@ -56,7 +58,7 @@ export function DayCell({ date, marking = {}, onPress }: Props): ReactElement | 
         {date.day}
       </AppText>
       <View style={styles.markers}>
-        {dotColors.map((color) => (
+        {shownDotColors.map((color) => (
           <View key={color} style={[styles.dot, { backgroundColor: getDotColor(color) }]} />
         ))}
         {count > 0 && (

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { CategoryEntry } from '../../domain/categories/summarizeCategory';
 import type { Formatters } from '../../i18n/createFormatters';
-import { describeDateTime, joinDetails } from '../../i18n/describeOccurrence';
+import { describeDateTime, describeDeadline, joinDetails } from '../../i18n/describeOccurrence';
 import { describeRecurrence } from '../../i18n/describeSchedule';
 import { getStatusBadge, type StatusBadge } from '../occurrences/statusBadges';
 
@@ -36,6 +36,8 @@ export function describeReminderStatus(
   }
   const { occurrence } = status;
   const dueText = describeDateTime(occurrence.localDate, occurrence.localTime, format);
-  if (occurrence.status === 'upcoming') return { detail: joinDetails(dueText, recurrenceText) };
+  if (occurrence.status === 'upcoming') {
+    return { detail: joinDetails(dueText, describeDeadline(reminder, occurrence, t, format) ?? recurrenceText) };
+  }
   return { detail: dueText, badge: getStatusBadge(occurrence, format.today, t) };
 }

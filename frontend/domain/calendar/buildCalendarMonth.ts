@@ -6,7 +6,7 @@ import type { CategoryColor } from '../records/category';
 import { indexById } from '../records/recordLists';
 import { getMonthRange } from '../time/dates';
 
-export const MAX_DOT_COUNT = 2;
+const MAX_DOT_COUNT = 2;
 
 /** Null stands for uncategorised reminders. */
 export type DotColor = CategoryColor | null;
