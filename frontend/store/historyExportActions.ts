@@ -1,4 +1,3 @@
-import { BYTE_ORDER_MARK, getCsvDelimiter, serializeCsv } from '../domain/export/serializeCsv';
 import type { HistoryRow } from '../domain/records/historyRow';
 import { indexById } from '../domain/records/recordLists';
 import { toLocalDateTime } from '../domain/time/timeZones';
@@ -8,6 +7,12 @@ import { createProgressCallback } from './longTasks';
 
 const COLUMNS = ['date', 'time', 'title', 'category', 'state', 'recordedAt', 'dose', 'checklist'] as const;
 const ROWS_PER_CHUNK = 200;
+
+/** A `require` at the point of use keeps papaparse off the start-up path. */
+function loadCsvSerializer(): typeof import('../domain/export/serializeCsv') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('../domain/export/serializeCsv');
+}
 
 /** Returns a function that gives the cells of a row in the order of `COLUMNS`. */
 function createRowFormatter(state: AppState): (row: HistoryRow) => string[] {
@@ -36,6 +41,7 @@ function createRowFormatter(state: AppState): (row: HistoryRow) => string[] {
 
 /** Opens the share sheet with `rows` as a CSV file, in their order. Rejects when the file cannot be written. */
 export async function exportHistoryCsv(store: AppStore, rows: readonly HistoryRow[]): Promise<void> {
+  const { BYTE_ORDER_MARK, getCsvDelimiter, serializeCsv } = loadCsvSerializer();
   const state = store.getState();
   const { t, format } = getLocalization(state);
   const delimiter = getCsvDelimiter(format.formatNumber(0.5));

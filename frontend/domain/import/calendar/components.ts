@@ -1,0 +1,71 @@
+import ICAL from 'ical.js';
+
+/** A property in jCal form (RFC 7265), which is what `ICAL.parse` returns. */
+export type Property = [
+  name: string,
+  parameters: Record<string, string | undefined>,
+  type: string,
+  ...values: unknown[],
+];
+export type Component = [name: string, properties: Property[], components: Component[]];
+
+export interface ComponentText {
+  isTimeZone: boolean;
+  text: string;
+}
+
+const FOLD = /\n[ \t]/g;
+const COMPONENT_START = /^BEGIN:(VEVENT|VTODO|VTIMEZONE)[ \t]*$/gim;
+const COMPONENT_END = /^END:(VEVENT|VTODO|VTIMEZONE)[ \t]*$/im;
+const SPACE_AFTER_DELIMITER = /^((?:BEGIN|END):\w+)[ \t]+$/gim;
+
+/** Splits `calendarText`, whose lines end in LF, so that a malformed component cannot spoil the others. */
+export function splitComponents(calendarText: string): ComponentText[] {
+  const text = calendarText.replace(FOLD, '');
+  const starts = [...text.matchAll(COMPONENT_START)];
+  return starts.map((start, index) => ({
+    isTimeZone: start[1]?.toUpperCase() === 'VTIMEZONE',
+    text: text.slice(start.index, starts[index + 1]?.index),
+  }));
+}
+
+/** Returns null when the component is malformed or cut short. */
+export function parseComponent({ text }: ComponentText): Component | null {
+  const end = COMPONENT_END.exec(text);
+  if (!end) return null;
+  try {
+    return ICAL.parse(text.slice(0, end.index + end[0].length).replace(SPACE_AFTER_DELIMITER, '$1')) as Component;
+  } catch {
+    // ical.js throws ParserError, Error or TypeError, depending on the line.
+    return null;
+  }
+}
+
+/** Returns the raw title of a component that `parseComponent` refused. */
+export function findRawSummary({ text }: ComponentText): string {
+  return /^SUMMARY[^:\n]*:(.*)$/im.exec(text)?.[1] ?? '';
+}
+
+export function findProperty(component: Component, name: string): Property | undefined {
+  return component[1].find((property) => property[0] === name);
+}
+
+export function listProperties(component: Component, name: string): Property[] {
+  return component[1].filter((property) => property[0] === name);
+}
+
+export function listValues(property: Property): unknown[] {
+  return property.slice(3);
+}
+
+/** Returns an empty string when the property is absent. */
+export function getText(component: Component, name: string): string {
+  return String(findProperty(component, name)?.[3] ?? '').trim();
+}
+
+/** Returns null when `value` is not an iCalendar duration. */
+export function parseDurationMin(value: unknown): number | null {
+  const text = String(value).trim().toUpperCase();
+  const isDuration = /^[+-]?P(?=.*\d)(\d+W)?(\d+D)?(T(\d+H)?(\d+M)?(\d+S)?)?$/.test(text);
+  return isDuration ? Math.round(ICAL.Duration.fromString(text).toSeconds() / 60) : null;
+}

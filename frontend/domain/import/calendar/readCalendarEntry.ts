@@ -1,0 +1,132 @@
+import { MINUTE_MS } from '../../time/dates';
+import { toInstant, toLocalDate, toLocalDateTime } from '../../time/timeZones';
+import { buildEntry, toEntryTitle, type SourceEntry } from '../buildEntry';
+import { EntryError, type Adaptation, type ImportEntry, type OmissionReason } from '../ImportEntry';
+import { readTime, type CalendarTime } from './calendarTimes';
+import { findProperty, getText, listProperties, listValues, parseDurationMin, type Component } from './components';
+import { readAlerts } from './readAlerts';
+import {
+  createSingleSeries,
+  isRecurring,
+  readRecurringSeries,
+  type CalendarContext,
+  type Override,
+} from './readSeries';
+
+const NOTE_PROPERTIES = ['description', 'location', 'url'];
+
+/** A VEVENT or VTODO with the components that belong to it. */
+export interface CalendarItem {
+  component: Component;
+  /** Components with the same UID and a RECURRENCE-ID. */
+  overrides: Component[];
+  subtasks: Component[];
+}
+
+type Timing = Pick<SourceEntry, 'seriesList' | 'adaptations'>;
+
+export function findOmissionReason(component: Component): OmissionReason | undefined {
+  const status = getText(component, 'status').toUpperCase();
+  if (status === 'CANCELLED') return 'cancelled';
+  const isFinished = status === 'COMPLETED' || (status === '' && getText(component, 'completed') !== '');
+  return isFinished ? 'finished' : undefined;
+}
+
+/** Tells whether `override` has text that a moved occurrence of `series` could not keep. */
+export function hasOwnText(override: Component, series: Component): boolean {
+  return ['summary', ...NOTE_PROPERTIES].some((name) => ![getText(series, name), ''].includes(getText(override, name)));
+}
+
+/** An event is due at its start; a task at its DUE, or at the end of its DURATION. */
+function readDueTime(component: Component, context: CalendarContext): CalendarTime | undefined {
+  const start = readTime(findProperty(component, 'dtstart'), context.resolveZone);
+  if (component[0] !== 'vtodo') return start;
+  const due = readTime(findProperty(component, 'due'), context.resolveZone);
+  const lengthMin = parseDurationMin(getText(component, 'duration'));
+  if (due || !start || !lengthMin) return due ?? start;
+  return { ...start, ...toLocalDateTime(toInstant(start, 'UTC') + lengthMin * MINUTE_MS, 'UTC') };
+}
+
+function readOverride(override: Component, series: Component, context: CalendarContext): Override {
+  const original = readTime(findProperty(override, 'recurrence-id'), context.resolveZone);
+  if (!original) throw new EntryError('malformed', 'An override has no RECURRENCE-ID');
+  const leavesSeries = findOmissionReason(override) !== undefined || hasOwnText(override, series);
+  return { original, movedTo: leavesSeries ? undefined : (readDueTime(override, context) ?? original) };
+}
+
+function isPast(due: CalendarTime, { now, timeZone }: CalendarContext): boolean {
+  return due.isAllDay ? due.date < toLocalDate(now, timeZone) : toInstant(due, due.timeZone ?? timeZone) < now;
+}
+
+/** `seriesList` is empty when nothing is left to remind of. An overdue task is never dropped. */
+function readTiming({ component, overrides }: CalendarItem, due: CalendarTime, context: CalendarContext): Timing {
+  const isTask = component[0] === 'vtodo';
+  if (!isRecurring(component)) {
+    return { seriesList: isTask || !isPast(due, context) ? [createSingleSeries(due, context)] : [], adaptations: [] };
+  }
+
+  const changes = overrides.map((override) => readOverride(override, component, context));
+  const { seriesList, adaptations } = readRecurringSeries(component, due, changes, context);
+  if (overrides.some((override) => findProperty(override, 'recurrence-id')?.[1].range)) {
+    adaptations.push({ type: 'laterChangesIgnored' });
+  }
+  if (!isTask) return { seriesList, adaptations };
+
+  if (seriesList.length === 0) return { seriesList: [createSingleSeries(due, context)], adaptations: [] };
+  const start = readTime(findProperty(component, 'dtstart'), context.resolveZone);
+  if (start && start.date !== due.date) adaptations.push({ type: 'repeatsFromDueDate' });
+  if (due.date < toLocalDate(context.now, context.timeZone)) adaptations.push({ type: 'resumesAtNextDate' });
+  return { seriesList, adaptations };
+}
+
+function getImportKey(component: Component): string {
+  const uid = getText(component, 'uid');
+  const names = uid === '' ? ['summary', 'dtstart', 'due', 'location'] : ['uid', 'recurrence-id'];
+  return ['ics', ...names.map((name) => getText(component, name))].join('|');
+}
+
+function listParagraphs(component: Component): string[] {
+  return NOTE_PROPERTIES.map((name) => getText(component, name)).filter(Boolean);
+}
+
+function convertItem(item: CalendarItem, context: CalendarContext): ImportEntry {
+  const { component, subtasks } = item;
+  const title = getText(component, 'summary') || getText(component, 'description');
+  const omissionReason = findOmissionReason(component);
+  if (omissionReason) return { status: 'omitted', title: toEntryTitle(title), reason: omissionReason };
+
+  const due = readDueTime(component, context);
+  if (!due && component[0] === 'vevent') throw new EntryError('invalidDate', 'The event has no DTSTART');
+  if (!due && isRecurring(component)) throw new EntryError('invalidDate', 'The recurring task has no DUE or DTSTART');
+  const timing: Timing = due ? readTiming(item, due, context) : { seriesList: [], adaptations: [] };
+  if (due && timing.seriesList.length === 0) return { status: 'omitted', title: toEntryTitle(title), reason: 'past' };
+
+  const alerts = due ? readAlerts(component, due, context) : { alertOffsetsMin: [], adaptations: [] };
+  const zoneAdaptations: Adaptation[] = due?.unknownZoneId
+    ? [{ type: 'unknownTimeZone', text: due.unknownZoneId }]
+    : [];
+  const subtaskParagraphs = subtasks.flatMap((subtask) =>
+    listParagraphs(subtask).map((paragraph) => `${getText(subtask, 'summary')}: ${paragraph}`),
+  );
+  const source = {
+    importKey: getImportKey(component),
+    title,
+    paragraphs: [...listParagraphs(component), ...subtaskParagraphs],
+    checklistTexts: subtasks.map((subtask) => getText(subtask, 'summary')),
+    categoryNames: listProperties(component, 'categories').flatMap(listValues).map(String),
+    alertOffsetsMin: alerts.alertOffsetsMin,
+    seriesList: timing.seriesList,
+    adaptations: [...timing.adaptations, ...zoneAdaptations, ...alerts.adaptations],
+  };
+  return buildEntry(source, context);
+}
+
+export function readCalendarEntry(item: CalendarItem, context: CalendarContext): ImportEntry {
+  try {
+    return convertItem(item, context);
+  } catch (error) {
+    // Whatever one entry holds, the others are still imported.
+    const reason = error instanceof EntryError ? error.reason : 'malformed';
+    return { status: 'rejected', title: toEntryTitle(getText(item.component, 'summary')), reason };
+  }
+}

@@ -1,0 +1,53 @@
+import { pressRow } from '../support/backupSteps';
+import { pickImportFile, readFixture } from '../support/importSteps';
+import type { AppDriver } from '../support/openApp';
+import { pressButton } from '../support/reminderSteps';
+import type { Scene } from '../support/Scene';
+
+async function previewFixture(app: AppDriver, name: string) {
+  await pickImportFile(app, readFixture(name));
+  await app.page.getByTestId('import-preview').waitFor();
+}
+
+async function importOutlookFixture(app: AppDriver) {
+  await previewFixture(app, 'outlook.ics');
+  await pressButton(app, app.t('import.preview.confirm', { count: 2 }));
+  await app.page.getByText(app.t('import.done.title', { count: 2 })).waitFor();
+}
+
+export const scenes: Scene[] = [
+  { name: 'start', steps: (app) => app.navigate('Import') },
+  {
+    name: 'source-steps',
+    steps: async (app) => {
+      await app.navigate('Import');
+      await pressRow(app, app.t('import.sources.google.name'));
+    },
+  },
+  {
+    name: 'reading',
+    steps: async (app) => {
+      await app.evaluate(({ services }) => {
+        const file = { name: 'calendar.ics', sizeBytes: 1, readText: () => new Promise<string>(() => undefined) };
+        services.files.pickFile = async () => ({ ...file, dispose: () => undefined });
+      });
+      await app.navigate('Import');
+      await pressButton(app, app.t('import.start.action'));
+    },
+  },
+  { name: 'preview-calendar', steps: (app) => previewFixture(app, 'google.ics') },
+  { name: 'preview-todoist', steps: (app) => previewFixture(app, 'todoist.csv') },
+  { name: 'done', steps: importOutlookFixture },
+  {
+    name: 'nothing-new',
+    steps: async (app) => {
+      await importOutlookFixture(app);
+      await app.evaluate(({ services }, pick) => services.files.queuePick(pick), readFixture('outlook.ics'));
+      await pressButton(app, app.t('import.done.another'));
+      await app.page.getByTestId('import-preview').waitFor();
+    },
+  },
+  { name: 'unknown-format', steps: (app) => pickImportFile(app, { name: 'notes.txt', text: 'Milk' }) },
+  { name: 'archive', steps: (app) => pickImportFile(app, { name: 'calendars.zip', text: '' }) },
+  { name: 'too-large', steps: (app) => pickImportFile(app, { name: 'all.ics', text: '', sizeBytes: 2 ** 30 }) },
+];
