@@ -6,13 +6,15 @@ import { NUMBER_TOKEN, tokenizeText } from './tokenizeText';
 
 export type DocumentClassification = 'allowed' | 'medical' | 'unreadable';
 
-/** One ambiguous term or four weak ones block, unless ordinary terms nearby explain them. */
-const BLOCKING_SCORE = 4;
-const AMBIGUOUS_WEIGHT = 4;
+/** What each distinct term adds to the score of its window. */
+const AMBIGUOUS_WEIGHT = 5;
+const SUGGESTIVE_WEIGHT = 3;
 const WEAK_WEIGHT = 1;
-const ORDINARY_WEIGHT = 3;
-/** Limits how much evidence an ordinary subject can outweigh. */
-const MAX_ORDINARY_TERM_COUNT = 5;
+/** What is subtracted, indexed by the number of distinct terms: one may be chance, and several name a subject. */
+const ORDINARY_DISCOUNTS = [0, 4, 10, 14];
+const INCIDENTAL_DISCOUNTS = [0, 1, 3, 5];
+
+const BLOCKING_SCORE = 3;
 
 /** Evidence is weighed per window, so that an ordinary page never excuses a medical one. Windows overlap by half. */
 const WINDOW_TOKEN_COUNT = 160;
@@ -25,11 +27,22 @@ function countDistinctTerms(matches: TermMatch[], kind: TermKind): number {
   return new Set(matches.filter((match) => match.kind === kind).map((match) => match.key)).size;
 }
 
-function isWindowMedical(matches: TermMatch[]): boolean {
-  const score =
+/** The last entry of `discounts` limits how much evidence a subject can outweigh. */
+function getDiscount(discounts: number[], termCount: number): number {
+  return discounts[Math.min(termCount, discounts.length - 1)] ?? 0;
+}
+
+function isWindowMedical(matches: TermMatch[], hasOrdinarySubject: boolean): boolean {
+  const specificScore =
     AMBIGUOUS_WEIGHT * countDistinctTerms(matches, 'ambiguous') +
-    WEAK_WEIGHT * countDistinctTerms(matches, 'weak') -
-    ORDINARY_WEIGHT * Math.min(countDistinctTerms(matches, 'ordinary'), MAX_ORDINARY_TERM_COUNT);
+    SUGGESTIVE_WEIGHT * countDistinctTerms(matches, 'suggestive');
+  // The small print of any contract has a few weak terms. Alone, they block only a document of no known subject.
+  if (specificScore === 0 && hasOrdinarySubject) return false;
+
+  const discount =
+    getDiscount(ORDINARY_DISCOUNTS, countDistinctTerms(matches, 'ordinary')) +
+    getDiscount(INCIDENTAL_DISCOUNTS, countDistinctTerms(matches, 'incidental'));
+  const score = specificScore + WEAK_WEIGHT * countDistinctTerms(matches, 'weak') - discount;
   return score >= BLOCKING_SCORE;
 }
 
@@ -60,6 +73,8 @@ export function classifyDocumentText(text: string): DocumentClassification {
   const tokens = tokenizeText(foldedText);
   const matches = findTerms(tokens);
   if (matches.some((match) => match.kind === 'clinical')) return 'medical';
-  if (groupIntoWindows(matches, tokens.length).some(isWindowMedical)) return 'medical';
+  const hasOrdinarySubject = matches.some((match) => match.kind === 'ordinary');
+  const windows = groupIntoWindows(matches, tokens.length);
+  if (windows.some((windowMatches) => isWindowMedical(windowMatches, hasOrdinarySubject))) return 'medical';
   return hasEnoughKnownWords(matches, tokens) ? 'allowed' : 'unreadable';
 }

@@ -1,3 +1,4 @@
+import { classifyWordFormation } from './classifyWordFormation';
 import {
   getTermIndex,
   MIN_FUZZY_LENGTH,
@@ -19,9 +20,6 @@ export interface TermMatch {
 const MIN_SPLIT_WORD_LENGTH = 7;
 const MIN_SPLIT_STEM_LENGTH = 9;
 const MIN_PLURAL_LENGTH = 4;
-const MIN_SUFFIX_LENGTH = 4;
-const MAX_SUFFIX_LENGTH = 11;
-const MIN_LENGTH_BEFORE_SUFFIX = 2;
 
 function findSingular(index: TermIndex, text: string): Term | undefined {
   if (text.length <= MIN_PLURAL_LENGTH || !text.endsWith('s')) return undefined;
@@ -35,7 +33,10 @@ function findStem(group: PrefixGroup | undefined, text: string): Term | undefine
 }
 
 function isSpacingValid({ key, isStem, wordCount }: Term, tokenCount: number): boolean {
-  return tokenCount === wordCount || key.length >= (isStem ? MIN_SPLIT_STEM_LENGTH : MIN_SPLIT_WORD_LENGTH);
+  if (tokenCount === wordCount) return true;
+  // One stray space at most, or "period on the" would contain the stem "periodont". Letter spacing is exempt.
+  if (isStem && tokenCount > wordCount + 1 && tokenCount < key.length - 1) return false;
+  return key.length >= (isStem ? MIN_SPLIT_STEM_LENGTH : MIN_SPLIT_WORD_LENGTH);
 }
 
 /** Tokens are joined before the lookup, so words that OCR split or merged still match. */
@@ -48,21 +49,14 @@ function findLongestTerm(index: TermIndex, tokens: string[], tokenIndex: number)
     const group = index.groupsByPrefix.get(joinedText.slice(0, PREFIX_LENGTH));
     if (!group && joinedText.length >= PREFIX_LENGTH) break;
 
-    const term = index.termsByKey.get(joinedText) ?? findSingular(index, joinedText) ?? findStem(group, joinedText);
+    const entry = index.termsByKey.get(joinedText) ?? findSingular(index, joinedText) ?? findStem(group, joinedText);
+    const term = entry?.homograph?.wordCount === tokenCount ? entry.homograph : entry;
     if (term && term.key.length > lastTokenOffset && isSpacingValid(term, tokenCount)) {
       match = { key: term.key, kind: term.kind, tokenIndex, tokenCount };
     }
     if (joinedText.length >= Math.max(PREFIX_LENGTH, group?.maxKeyLength ?? 0)) break;
   }
   return match;
-}
-
-function hasClinicalSuffix(index: TermIndex, token: string): boolean {
-  const maxLength = Math.min(MAX_SUFFIX_LENGTH, token.length - MIN_LENGTH_BEFORE_SUFFIX);
-  for (let length = MIN_SUFFIX_LENGTH; length <= maxLength; length += 1) {
-    if (index.clinicalSuffixes.has(token.slice(-length))) return true;
-  }
-  return false;
 }
 
 /** True when one substituted, inserted or deleted character separates `token` from `term`. */
@@ -75,9 +69,10 @@ function isOneEditAway(token: string, { key, isStem }: Term): boolean {
   return hasTail(offset + 1, offset + 1) || hasTail(offset + 1, offset) || hasTail(offset, offset + 1);
 }
 
-/** Matches a word that is in no list: a drug or procedure by its suffix, or a listed word with one misread character. */
+/** Matches a word that is in no list: a medical word by its formation, or a listed word with one misread character. */
 function matchUnlistedWord(index: TermIndex, token: string, tokenIndex: number): TermMatch | undefined {
-  if (hasClinicalSuffix(index, token)) return { key: token, kind: 'clinical', tokenIndex, tokenCount: 1 };
+  const kind = classifyWordFormation(index, token);
+  if (kind) return { key: token, kind, tokenIndex, tokenCount: 1 };
   if (token.length < MIN_FUZZY_LENGTH) return undefined;
   for (const fragment of [token.slice(0, PREFIX_LENGTH), token.slice(PREFIX_LENGTH, MIN_FUZZY_LENGTH)]) {
     const term = index.longWordsByFragment.get(fragment)?.find((candidate) => isOneEditAway(token, candidate));

@@ -1,9 +1,10 @@
 import { foldText } from '../text/foldText';
 import { ENGLISH_TERMS } from './terms/english';
 import { FRENCH_TERMS } from './terms/french';
-import { CLINICAL_SUFFIXES, INTERNATIONAL_TERMS } from './terms/international';
+import { INTERNATIONAL_TERMS } from './terms/international';
 import { SPANISH_TERMS } from './terms/spanish';
 import type { TermKind } from './terms/TermLists';
+import { AMBIGUOUS_SUFFIXES, CLINICAL_SUFFIXES, MEDICAL_ROOTS, ROOT_ENDINGS } from './terms/wordParts';
 import { mergeConfusableCharacters } from './tokenizeText';
 
 export interface Term {
@@ -13,6 +14,8 @@ export interface Term {
   wordCount: number;
   /** True when the term matches with any ending. */
   isStem: boolean;
+  /** A term with the same key and another word count: "de pression" for "dépression". */
+  homograph?: Term;
 }
 
 /** What is known of the terms whose keys share their first `PREFIX_LENGTH` characters. */
@@ -22,19 +25,34 @@ export interface PrefixGroup {
   stems: Term[];
 }
 
+/** Roots by their first `AFFIX_KEY_LENGTH` characters, or suffixes by their last. */
+export type AffixTable = Map<string, string[]>;
+
 export interface TermIndex {
   termsByKey: Map<string, Term>;
   groupsByPrefix: Map<string, PrefixGroup>;
   /** Long medical words by their first and by their second `PREFIX_LENGTH` characters; one misread leaves either intact. */
   longWordsByFragment: Map<string, Term[]>;
-  clinicalSuffixes: Set<string>;
+  clinicalSuffixes: AffixTable;
+  ambiguousSuffixes: AffixTable;
+  rootEndings: AffixTable;
+  medicalRoots: AffixTable;
 }
 
+export const AFFIX_KEY_LENGTH = 3;
 export const PREFIX_LENGTH = 4;
 export const MIN_FUZZY_LENGTH = 2 * PREFIX_LENGTH;
 
 /** When two languages list the same word, the later kind wins. */
-const KINDS_BY_PRECEDENCE: TermKind[] = ['neutral', 'ordinary', 'weak', 'ambiguous', 'clinical'];
+const KINDS_BY_PRECEDENCE: TermKind[] = [
+  'neutral',
+  'ordinary',
+  'incidental',
+  'weak',
+  'suggestive',
+  'ambiguous',
+  'clinical',
+];
 
 function splitTermList(list: string): string[] {
   return mergeConfusableCharacters(foldText(list)).replace(/['-]/g, '_').trim().split(/,\s*/).filter(Boolean);
@@ -60,6 +78,8 @@ function parseTerm(phrase: string, kind: TermKind): Term {
 function addTerm(index: TermIndex, term: Term): void {
   const { key, kind } = term;
   const prefix = key.slice(0, PREFIX_LENGTH);
+  const previous = index.termsByKey.get(key);
+  if (previous) term.homograph = previous.wordCount === term.wordCount ? previous.homograph : previous;
   index.termsByKey.set(key, term);
 
   const group = index.groupsByPrefix.get(prefix) ?? { maxKeyLength: 0, stems: [] };
@@ -75,13 +95,32 @@ function addTerm(index: TermIndex, term: Term): void {
   }
 }
 
+function buildAffixTable(affixes: string[], getKey: (affix: string) => string): AffixTable {
+  const table: AffixTable = new Map();
+  for (const affix of affixes) {
+    const group = table.get(getKey(affix));
+    if (group) group.push(affix);
+    else table.set(getKey(affix), [affix]);
+  }
+  return table;
+}
+
+function buildSuffixTable(list: string): AffixTable {
+  const suffixes = splitTermList(list).flatMap((suffix) =>
+    /[aeosy]$/.test(suffix) ? [suffix] : ['', 'e', 'a', 'o'].map((vowel) => suffix + vowel),
+  );
+  return buildAffixTable(suffixes, (suffix) => suffix.slice(-AFFIX_KEY_LENGTH));
+}
+
 function buildTermIndex(): TermIndex {
-  const suffixes = splitTermList(CLINICAL_SUFFIXES);
   const index: TermIndex = {
     termsByKey: new Map(),
     groupsByPrefix: new Map(),
     longWordsByFragment: new Map(),
-    clinicalSuffixes: new Set(suffixes.flatMap((suffix) => ['', 'e', 'a', 'o'].map((ending) => suffix + ending))),
+    clinicalSuffixes: buildSuffixTable(CLINICAL_SUFFIXES),
+    ambiguousSuffixes: buildSuffixTable(AMBIGUOUS_SUFFIXES),
+    rootEndings: buildSuffixTable(ROOT_ENDINGS),
+    medicalRoots: buildAffixTable(splitTermList(MEDICAL_ROOTS), (root) => root.slice(0, AFFIX_KEY_LENGTH)),
   };
   for (const kind of KINDS_BY_PRECEDENCE) {
     for (const lists of [INTERNATIONAL_TERMS, ENGLISH_TERMS, FRENCH_TERMS, SPANISH_TERMS]) {
