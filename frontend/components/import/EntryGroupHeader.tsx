@@ -38,6 +38,6 @@ export function EntryGroupHeader({ group, entryCount, action }: Props): ReactEle
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
-  headerWithAction: { paddingTop: SPACING.md, paddingBottom: 0, paddingRight: 0 },
+  headerWithAction: { paddingTop: SPACING.md, paddingBottom: 0, paddingRight: 0, marginBottom: -SPACING.xs },
   hint: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
 });

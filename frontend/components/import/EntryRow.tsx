@@ -76,7 +76,7 @@ export const EntryRow = memo(function EntryRow({ entry, index, position, isSelec
 });
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingVertical: SPACING.md },
+  row: { alignItems: 'flex-start', paddingVertical: 14 },
   texts: { flex: 1, gap: 2 },
   change: { flexDirection: 'row', gap: 6, marginTop: SPACING.xs },
   changeText: { flex: 1 },

@@ -15,7 +15,11 @@ export function describeAdaptation(adaptation: Adaptation, t: TFunction, format:
 }
 
 function describeSeries(series: Series, deviceZone: string, t: TFunction, format: Formatters): string {
-  const schedule = describeSchedule(series, t, format);
+  const description = describeSchedule(series, t, format);
+  const startsLater = series.recurrence !== 'none' && series.startDate > format.today;
+  const schedule = startsLater
+    ? t('import.preview.startsOn', { schedule: description, date: format.formatMediumDate(series.startDate) })
+    : description;
   return series.timezone === deviceZone ? schedule : `${schedule} (${getTimeZoneCity(series.timezone)})`;
 }
 
@@ -30,6 +34,6 @@ export function describeEntry(entry: ImportEntry, deviceZone: string, t: TFuncti
   return [
     ...datedSeries.map((series) => describeSeries(series, deviceZone, t, format)),
     seriesList.length > MAX_DESCRIBED_SERIES_COUNT ? '…' : '',
-    [categoryName, itemCount].filter(Boolean).join(' · '),
+    [categoryName && t('import.preview.category', { name: categoryName }), itemCount].filter(Boolean).join(' · '),
   ].filter(Boolean);
 }

@@ -17,7 +17,6 @@ export interface ComponentText {
 const FOLD = /\n[ \t]/g;
 const COMPONENT_START = /^BEGIN:(VEVENT|VTODO|VTIMEZONE)[ \t]*$/gim;
 const COMPONENT_END = /^END:(VEVENT|VTODO|VTIMEZONE)[ \t]*$/im;
-const SPACE_AFTER_DELIMITER = /^((?:BEGIN|END):\w+)[ \t]+$/gim;
 
 /** Splits `calendarText`, whose lines end in LF, so that a malformed component cannot spoil the others. */
 export function splitComponents(calendarText: string): ComponentText[] {
@@ -33,8 +32,9 @@ export function splitComponents(calendarText: string): ComponentText[] {
 export function parseComponent({ text }: ComponentText): Component | null {
   const end = COMPONENT_END.exec(text);
   if (!end) return null;
+  const lines = text.slice(0, end.index + end[0].length).split('\n');
   try {
-    return ICAL.parse(text.slice(0, end.index + end[0].length).replace(SPACE_AFTER_DELIMITER, '$1')) as Component;
+    return ICAL.parse(lines.map((line) => line.trimEnd()).join('\n')) as Component;
   } catch {
     // ical.js throws ParserError, Error or TypeError, depending on the line.
     return null;

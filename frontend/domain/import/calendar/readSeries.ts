@@ -1,4 +1,5 @@
 import { MAX_DATE } from '../../../constants/limits';
+import { addDays, maxDate } from '../../time/dates';
 import { isSameDateTime, toLocalDate, type LocalDateTime } from '../../time/timeZones';
 import { createOneOff } from '../buildEntry';
 import { EntryError, type Adaptation, type ImportContext, type Series } from '../ImportEntry';
@@ -78,6 +79,11 @@ export function readRecurringSeries(
     seriesList = takesAddedSlots ? [addSlot(first, slot), ...others] : [...seriesList, createOneOff(slot, zone)];
   }
 
+  // An old series can have thousands of past overrides. A date in another zone is up to two days apart.
+  const oldestDate = addDays(today, -2);
+  const moves = overrides.filter(
+    ({ original, movedTo }) => movedTo && maxDate(original.date, movedTo.date) >= oldestDate,
+  );
   const removedTimes = [
     ...readAllTimes('exdate'),
     ...overrides.filter(({ movedTo }) => !movedTo).map(({ original }) => original),
@@ -87,7 +93,7 @@ export function readRecurringSeries(
       series,
       removedTimes.flatMap((value) => listMatchingSlots(value, series)),
     );
-    for (const { original, movedTo } of overrides) {
+    for (const { original, movedTo } of moves) {
       if (movedTo) result = moveSlot(result, original, toStorableSlot(movedTo, timezone));
     }
     return dropPastExceptions(result, today);

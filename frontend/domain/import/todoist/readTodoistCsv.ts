@@ -54,9 +54,14 @@ function listParagraphs({ row, comments }: Task): string[] {
   return [row.description, ...comments].filter(Boolean);
 }
 
-/** Todoist exports no IDs. */
-function getImportKey({ row, sectionName, parentTitle }: Task): string {
-  const parts = [sectionName, parentTitle, row.content, row.date, row.deadline, row.description];
+/** Todoist exports no IDs. A calendar date counts by its value, since a spreadsheet rewrites its text. */
+function getImportKey({ row, sectionName, parentTitle }: Task, date: DatePhraseResult | undefined): string {
+  const isCalendarDate =
+    date?.status === 'understood' &&
+    date.series.recurrence === 'none' &&
+    !date.adaptations.some(({ type }) => type === 'relativeDate');
+  const dateKey = isCalendarDate ? `${date.series.startDate} ${date.series.times.join()}` : row.date || row.deadline;
+  const parts = [sectionName, parentTitle, row.content, dateKey, row.description];
   return ['todoist', ...parts.map((part) => toSingleLine(part).slice(0, MAX_KEY_PART_LENGTH))].join('|');
 }
 
@@ -93,7 +98,7 @@ function convertTask(
   }
 
   const source = {
-    importKey: getImportKey(task),
+    importKey: getImportKey(task, date),
     title,
     paragraphs,
     checklistTexts: subtasks.map((subtask) => getTitle(subtask.row)),
