@@ -78,7 +78,7 @@ it('boots a fresh install into onboarding, behind the splash screen', async () =
 
   await renderRegisteredComponent();
 
-  expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Onboarding' }]);
+  expect(navigationRef.getRootState()?.routes).toMatchObject([{ name: 'Onboarding' }]);
   expect(splashScreenModule.hide).toHaveBeenCalled();
 });
 

@@ -13,7 +13,7 @@ const MASKED_INVOICE = SAMPLE_DOCUMENTS.en.invoice
   .replace('020 7946 0958', '[phone hidden]')
   .replace('billing@brightwell.example', '[email hidden]');
 
-const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
+const listRouteNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name);
 
 async function renderConsent() {
   const app = await renderApp(SIGNED_IN);
