@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getOrCreate } from '../../domain/getOrCreate';
 import { addRowToIndex, removeRowFromIndex } from '../../domain/history/historyIndex';
-import type { HistoryIndex, HistoryReader } from '../../domain/history/HistoryReader';
+import type { HistoryIndex, HistoryReader, MonthSummary } from '../../domain/history/HistoryReader';
 import { getOccurrenceDate, getRowId } from '../../domain/occurrences/occurrenceIds';
 import { historyRowSchema, type HistoryRow } from '../../domain/records/historyRow';
 import { getHistoryIndexKey, getPartitionKey } from './storageKeys';
@@ -10,10 +10,13 @@ import { parseStoredValue, type StorageEntries } from './storedValues';
 
 export const partitionSchema = z.array(historyRowSchema);
 
-const indexSchema = z.record(
-  z.string(),
-  z.strictObject({ days: z.array(z.number()), done: z.number(), skipped: z.number(), missed: z.number() }),
-);
+function isMonthSummary(value: unknown): value is MonthSummary {
+  const { days, done, skipped, missed } = Object(value) as Record<string, unknown>;
+  return Array.isArray(days) && days.every(Number.isInteger) && [done, skipped, missed].every(Number.isInteger);
+}
+
+// History reads every index when it opens, and a schema for each day number would take most of that time.
+const indexSchema = z.record(z.string(), z.custom<MonthSummary>(isMonthSummary));
 
 type Partition = ReadonlyMap<string, HistoryRow>;
 
