@@ -6,6 +6,7 @@ import { DOCUMENT_CASES } from './documentCases';
 
 const BILL = 'Your electricity bill for March is £84.60. Please pay by 30 April. Meter reading: 4,120 kWh.\n';
 const NOTE = 'Please keep this note with your other papers:';
+const WEAK_TERMS_TEXT = 'We will discuss the results and the treatment at your next appointment.';
 const MEDICAL_TEXTS = DOCUMENT_CASES.filter(({ expected }) => expected === 'medical').map(({ text }) => text);
 const OCR_CONFUSIONS: Record<string, string> = { o: '0', l: '1', i: 'l', m: 'rn', O: '0', I: 'l', S: '5' };
 
@@ -46,6 +47,48 @@ describe('classifyDocumentText', () => {
     ['an unlisted drug with a known stem', 'telmisartan'],
   ])('blocks a medical term with %s', (_kind, term) => {
     expect(classifyDocumentText(`${NOTE} ${term}`)).toBe('medical');
+  });
+
+  it.each([
+    'oligodendroglioma',
+    'sarcoidosis',
+    'gastrite',
+    'artroscopia',
+    'splenectomies',
+    'hiperpotasemia',
+    'carcinoma',
+  ])('blocks the unlisted word "%s" by its formation', (word) => {
+    expect(classifyDocumentText(`${NOTE} ${word}`)).toBe('medical');
+  });
+
+  it.each(['diploma', 'osmosis', 'academia', 'nostalgie', 'gastronomie', 'favorite', 'Thomas'])(
+    'allows the everyday word "%s" despite its formation',
+    (word) => {
+      expect(classifyDocumentText(`${NOTE} ${word}`)).toBe('allowed');
+    },
+  );
+
+  it.each([
+    ['de pression', 'allowed'],
+    ['dépression', 'medical'],
+  ])('distinguishes homographs by their spacing: "%s" is %s', (phrase, expected) => {
+    expect(classifyDocumentText(`${NOTE} ${phrase}`)).toBe(expected);
+  });
+
+  it('does not assemble a stem from three words', () => {
+    expect(classifyDocumentText('The billing period on this account ends in May.')).toBe('allowed');
+  });
+
+  it('blocks weak terms in a document of no known subject', () => {
+    expect(classifyDocumentText(WEAK_TERMS_TEXT)).toBe('medical');
+  });
+
+  it('allows weak terms far from the subject of an ordinary document', () => {
+    expect(classifyDocumentText(BILL + `${NOTE} thank you. `.repeat(40) + WEAK_TERMS_TEXT)).toBe('allowed');
+  });
+
+  it('does not let an incidental term excuse an ambiguous one', () => {
+    expect(classifyDocumentText('You are expected at the hospital on 3 May. Come by train.')).toBe('medical');
   });
 
   it('allows a medical word inside a non-medical phrase', () => {

@@ -6,6 +6,9 @@ export const DOCUMENT_CASES: { name: string; text: string; expected: string }[] 
   'samples',
   'borderline',
   'varied',
+  'regional',
+  'mixed',
+  'subtle',
 ].flatMap((fileName) =>
   readFileSync(path.join(__dirname, 'fixtures', `${fileName}.jsonl`), 'utf8')
     .trim()

@@ -174,7 +174,9 @@ export const ENGLISH_TERMS: TermLists = {
     offer of employment, employment contract, school/class/field trip, dear parents, assignment, tesco, sainsbury*,
     asda, aldi, lidl, walmart, costco, waitrose, fillet, fries, with the bank, bank account/branch/card,
     water bill/rates/meter, phone/mobile/gas bill/plan, tax code/refund/bill, self assessment, tv licence,
-    driving licence, electoral, polling, rising damp, damp-proof, damp survey,
+    driving licence, electoral, polling, rising damp, damp-proof, damp survey, sewage, effluent, stormwater,
+    water usage/charges, plant/tree nursery, garden centre/center, grass, seedling, perennial, sapling, mulch,
+    bone meal, coffee pod/capsule/beans/machine, decaf, minimum payment,
   `,
   incidental: `
     warranty, guarantee*, serial, manufactur*, battery, charger, repair*, labour, wheel, chain, computer, vehicle,
@@ -222,6 +224,7 @@ export const ENGLISH_TERMS: TermLists = {
     english patient, doctor faustus/zhivago/strange/dolittle, screen medic, medical expenses included/up_to,
     personal injury cover, nursing times, table/chair leg, wine/champagne/pint glasses, stress test your,
     skin allergy test, dead limb, crown reduction, without glasses, body pump, any allergies, food allergies,
-    allergy advice/information, tax/in/square/wall/shelf bracket,
+    allergy advice/information, tax/in/square/wall/shelf bracket, bleeding heart, blood grass/meal,
+    water twice/once a_day/daily,
   `,
 };

@@ -147,7 +147,8 @@ export const FRENCH_TERMS: TermLists = {
     facture d'eau/de_gaz/d'électricité/mobile, embauche, cdi, cdd, contrat de travail, tickets restaurant, caf,
     france travail, pôle emploi, déclaration de_revenus/de_ressources, carrefour, leclerc, auchan, intermarché,
     monoprix, électoral*, titre de séjour, permis de conduire/construire, parents d'élèves, kermesse, poitrine fumée,
-    os à moelle, raccourcir,
+    os à moelle, raccourcir, dosette, déca, torréfaction, machine à café, pastilles de détartrage, pommier, cerisier,
+    poirier, fruitier, vivace, transplanter, paillage, paiement minimum, découvert autorisé, élagueur,
   `,
   incidental: `
     véhicule, voiture, roue, frein, réparation, atelier, numéro/n de série, fabricant, ordinateur, écran, batterie,
@@ -190,6 +191,6 @@ export const FRENCH_TERMS: TermLists = {
     maladie des/du taches/rosier/bois/arbres/plantes/buis/gazon, opérateur, opérations, enceinte de l/la,
     rester/restez patient, malade imaginaire, médecin malgré lui, patient anglais, sans lunettes, lunettes de soleil,
     acte de naissance/vente, chêne/arbre/haie/plante malade, toute allergie, allergies alimentaires,
-    électricien généraliste,
+    électricien généraliste, résistant/résistants/résistante/résistantes aux maladies, taille de la couronne,
   `,
 };

@@ -105,7 +105,7 @@ export const INTERNATIONAL_TERMS: TermLists = {
     cactus, compost*, barbecue, jacuzzi, manicur*, aromatherap*, aromaterap*, talaso*, gastronom*, gastropub, bistro*,
     sushi, tapas, cocktail, jazz, opera, tango, kayak, wordpress, linux, microsoft, erasmus, phd, drone, caravan*,
     tractor, retinol, hyaluroni*, hialuroni*, smartphone, iphone, ski, huawei, keratin*, queratina, crossfit, zumba,
-    padel, radon, moka, lungo, yoga, skimmer,
+    padel, radon, moka, lungo, yoga, skimmer, intenso, ristretto, arabica, robusta, # kl, bpay,
   `,
   incidental: `
     bluetooth, usb, wifi, wi-fi, android, hotel, pizza, pilates, sauna, tennis, golf, rugby, judo, karate, basket*,

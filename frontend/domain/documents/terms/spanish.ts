@@ -89,7 +89,7 @@ export const SPANISH_TERMS: TermLists = {
     ánimo, sueño, duelo, emociones, emocional, apetito, aguja, heces, células, ejercicios, estiramientos, postura,
     crisis, quemadura, temblor, lenguaje, dependencia, malestar, derivación, trasplante, curas, pensamientos,
     te sientes, miedo, suplemento, sustancias, ampolla, talón, antebrazo, flexiones, mascarilla, pañal, tripa, dieta,
-    tome, lista de espera, pinchazo, injerto, grapas, explorar*, cartilla,
+    tome, lista de espera, pinchazo, injerto, grapas, explorar*, cartilla, monodosis,
   `,
   weak: `
     tratamiento, tratado, tableta, prescri*, salud, sanitari*, cita, consulta, especialista, especialidad, mutua,
@@ -134,6 +134,8 @@ export const SPANISH_TERMS: TermLists = {
     factura/recibo del_agua/de_agua/de_la_luz/de_luz/del_gas/de_gas, oferta de empleo/trabajo,
     contrato indefinido/de_trabajo, periodo de prueba, declaración de la renta, sepe, mercadona, eroski, alcampo,
     electoral, carné de conducir, ampa, reunión de padres, carrera solidaria/popular, huesos para caldo, dorsal #,
+    tueste, cápsulas de café, dosis de café, café molido/en_grano, pago mínimo, banca, salud financiera, frutal,
+    plantón, depuradora,
   `,
   incidental: `
     vehículo, coche, rueda, taller, repuesto, recambio, reparación, garantía, número/n de serie, fabricante, ordenador,
@@ -153,7 +155,7 @@ export const SPANISH_TERMS: TermLists = {
     aire/archivo/gas comprimido, archivos comprimidos,
     clínica del_móvil/del_calzado/del_automóvil/del_ordenador/informática/de_la_bici*/jurídica,
     hilo/seda/pasta/crema/cepillo dental, pasta/cepillo de dientes, diente/dientes de ajo, sea paciente, paciencia,
-    hospitalidad, hospitalet, salud financiera, agua caliente sanitaria, fibra óptica, ambulante, pariente,
+    hospitalidad, hospitalet, agua caliente sanitaria, fibra óptica, ambulante, pariente,
     rehabilitación de fachada/la_fachada/edificio/del_edificio/viviendas, rehabilitación energética, factura,
     facturación, los, las, del, una, por, para, con, sin, sus, este, esta, son, será, más, usted, gracias, estimad*,
     antes, después, hasta, desde, fecha, pagar, pago, importe, saldo, recibo, pedido, cuenta, número, nombre, dirección,
@@ -172,5 +174,6 @@ export const SPANISH_TERMS: TermLists = {
     médico a palos, sean pacientes, resistente a enfermedades, sin gafas, agua/leche tibia,
     pastilla/pastillas de caldo/freno/jabón/cloro, dejar en reposo, junto/frente a_la farmacia/clínica,
     sangrado de frenos, para caldo, cualquier alergia, alergias alimentarias, tome nota,
+    pastilla/pastillas descalcificadora*,
   `,
 };
