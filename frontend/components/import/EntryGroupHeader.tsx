@@ -23,7 +23,7 @@ export function EntryGroupHeader({ group, entryCount, action }: Props): ReactEle
   return (
     <View>
       <SectionHeader
-        title={`${title} · ${formatNumber(entryCount)}`}
+        title={`${title}\u00a0·\u00a0${formatNumber(entryCount)}`}
         trailing={
           action && <Button {...action} accessibilityLabel={`${action.label}, ${title}`} variant="text" compact />
         }

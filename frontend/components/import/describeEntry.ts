@@ -30,10 +30,10 @@ export function describeEntry(entry: ImportEntry, deviceZone: string, t: TFuncti
 
   const { seriesList, categoryName, checklistTexts } = entry;
   const datedSeries = entry.isUndated ? [] : seriesList.slice(0, MAX_DESCRIBED_SERIES_COUNT);
-  const itemCount = checklistTexts.length > 0 && t('import.preview.checklist', { count: checklistTexts.length });
   return [
     ...datedSeries.map((series) => describeSeries(series, deviceZone, t, format)),
     seriesList.length > MAX_DESCRIBED_SERIES_COUNT ? '…' : '',
-    [categoryName && t('import.preview.category', { name: categoryName }), itemCount].filter(Boolean).join(' · '),
+    categoryName ? t('import.preview.category', { name: categoryName }) : '',
+    checklistTexts.length > 0 ? t('import.preview.checklist', { count: checklistTexts.length }) : '',
   ].filter(Boolean);
 }

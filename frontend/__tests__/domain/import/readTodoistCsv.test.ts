@@ -66,6 +66,10 @@ test.each([
   ['every 15th', 'en', '2027-03-15 09:00', []],
   ['every 14 May', 'en', '2027-05-14 09:00', []],
   ['every 2 weeks starting 2027-03-01', 'en', '2027-03-15 09:00', []],
+  ['every day starting 1 Mar', 'en', '2027-03-10 09:00', ['yearAssumed']],
+  ['every day starting 3 Aug', 'en', '2027-08-03 09:00', []],
+  ['every day until 1 Mar', 'en', '2027-03-10 09:00', ['yearAssumed']],
+  ['every day for 3 weeks', 'en', '2027-03-10 09:00', ['startAssumed']],
   ['every month', 'en', '2027-03-10 09:00', ['startAssumed']],
   ['every other friday', 'en', '2027-03-12 09:00', ['startAssumed']],
   ['tous les lundis à 8h', 'fr', '2027-03-15 08:00', []],
@@ -90,6 +94,7 @@ test.each([
 test.each([
   'every hour',
   'every last workday',
+  'every 3 workdays',
   'after 3 days',
   'jeden Montag',
   'every 1, 15',

@@ -24,6 +24,7 @@ function listOffsetsMs(definition: Component, dates: string[]): number[] | null 
     const zone = new ICAL.Timezone(new ICAL.Component(definition));
     return dates.map((date) => zone.utcOffset(ICAL.Time.fromDateString(date)) * 1000);
   } catch {
+    // The entries in this zone are then listed with `unknownTimeZone`.
     return null;
   }
 }

@@ -10,6 +10,7 @@ import { toKnownZone } from '../toKnownZone';
 /** Not a whole number of weeks, months or years, so a date that depends on the day of reading changes. */
 const COMPARISON_DAY_COUNT = 397;
 const HALF_YEAR_DAY_COUNT = 183;
+const WORKDAY_COUNT = 5;
 const NUMERIC_DATE = /(?:^|\s)(\d{1,2})[/.-](\d{1,2})(?:[/.-]\d{2,4})?(?=\s|$)/;
 const ISO_DATE_TIME = /(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::\d\d(?:\.\d+)?)?(Z?)$/;
 const YEAR = /\d{4}/;
@@ -32,39 +33,65 @@ function isAmbiguousNumericDate(text: string): boolean {
   return Number(first) <= 12 && Number(second) <= 12 && Number(first) !== Number(second);
 }
 
-/**
- * Todoist exports the phrase as it was typed, without the date that it stood for. `earlier` is the same phrase read
- * `COMPARISON_DAY_COUNT` days ago, which shows what the phrase leaves open.
- */
-function resolveStartDate(
-  text: string,
-  parsed: ParsedPhrase & { startDate: string },
-  earlier: ParsedPhrase,
-  today: string,
-): { startDate: string; adaptation?: Adaptation } {
-  const { startDate } = parsed;
-  const earlierDate = earlier.startDate ?? startDate;
-  if (earlierDate === startDate) return { startDate };
+type DatedPhrase = ParsedPhrase & { startDate: string };
 
-  if (parsed.recurrence !== 'none') {
-    const earlierRule = { ...earlier, startDate: earlierDate, endDate: undefined };
-    const hasSameDates = listScheduleDates(earlierRule, { fromDate: startDate, toDate: startDate }).length > 0;
-    const isAnchored = hasSameDates && (parsed.interval === 1 || YEAR.test(text));
-    return { startDate, adaptation: isAnchored ? undefined : { type: 'startAssumed' } };
-  }
+/** Reads one phrase as if `date` were today. */
+type PhraseParser = (date: string) => ParsedPhrase;
 
-  const isSameDayOfYear = earlierDate.slice(5) === startDate.slice(5);
-  if (!isSameDayOfYear) return { startDate, adaptation: { type: 'relativeDate', text } };
-  if (startDate.slice(0, 4) === today.slice(0, 4) && countDaysBetween(today, startDate) <= HALF_YEAR_DAY_COUNT) {
-    return { startDate };
-  }
-  // "5 Mar", read on 10 March, is an overdue task rather than one due in a year.
-  const isOverdue =
-    countDaysBetween(today, startDate) > HALF_YEAR_DAY_COUNT && startDate.slice(0, 4) > today.slice(0, 4);
-  return { startDate: isOverdue ? addMonths(startDate, -12) : startDate, adaptation: { type: 'yearAssumed' } };
+interface ResolvedStart {
+  startDate: string;
+  adaptation?: Adaptation;
 }
 
-/** Reads the DATE or DEADLINE of a task. A phrase of which a word is left over is not understood. */
+function isDistant(date: string, today: string): boolean {
+  return countDaysBetween(today, date) > HALF_YEAR_DAY_COUNT;
+}
+
+/** "5 Mar", read on 10 March, has just passed rather than being a year away. */
+function isRecentlyPassed(date: string, today: string): boolean {
+  return isDistant(date, today) && date.slice(0, 4) > today.slice(0, 4);
+}
+
+function resolveOneOffStart(
+  text: string,
+  { startDate }: DatedPhrase,
+  parseOn: PhraseParser,
+  today: string,
+): ResolvedStart {
+  if (text.includes(startDate.slice(0, 4))) return { startDate };
+  const earlierDate = parseOn(addDays(today, -COMPARISON_DAY_COUNT)).startDate;
+  if (earlierDate === startDate) return { startDate };
+  if (earlierDate?.slice(5) !== startDate.slice(5)) return { startDate, adaptation: { type: 'relativeDate', text } };
+  if (startDate.slice(0, 4) === today.slice(0, 4) && !isDistant(startDate, today)) return { startDate };
+  return {
+    startDate: isRecentlyPassed(startDate, today) ? addMonths(startDate, -12) : startDate,
+    adaptation: { type: 'yearAssumed' },
+  };
+}
+
+function resolveSeriesStart(text: string, parsed: DatedPhrase, parseOn: PhraseParser, today: string): ResolvedStart {
+  const { startDate, endDate } = parsed;
+  const hasYear = YEAR.test(text);
+  if (!hasYear && parsed.recurrence !== 'yearly' && isDistant(startDate, today)) {
+    const pastStartDate = isRecentlyPassed(startDate, today) ? parseOn(addMonths(startDate, -12)).startDate : null;
+    return { startDate: pastStartDate ?? startDate, adaptation: { type: 'yearAssumed' } };
+  }
+
+  const earlier = parseOn(addDays(today, -COMPARISON_DAY_COUNT));
+  const earlierRule = { ...earlier, startDate: earlier.startDate ?? startDate, endDate: undefined };
+  const isAnchored =
+    listScheduleDates(earlierRule, { fromDate: startDate, toDate: startDate }).length > 0 &&
+    earlier.endDate?.slice(5) === endDate?.slice(5) &&
+    (parsed.interval === 1 || hasYear);
+  if (!isAnchored) return { startDate, adaptation: { type: 'startAssumed' } };
+  const hasUncertainEnd = !hasYear && endDate !== undefined && isDistant(endDate, today);
+  return { startDate, adaptation: hasUncertainEnd ? { type: 'yearAssumed' } : undefined };
+}
+
+/**
+ * Reads the DATE or DEADLINE of a task. A phrase of which a word is left over is not understood. Todoist exports the
+ * phrase as it was typed, without the date that it stood for; reading it on an earlier day too shows what it leaves open.
+ */
 export function readDatePhrase({ text, languageCode, zoneName }: DatePhrase, context: ImportContext): DatePhraseResult {
   const language = LANGUAGES.find((code) => languageCode.toLowerCase().startsWith(code)) ?? context.language;
   const today = toLocalDate(context.now, context.timeZone);
@@ -75,10 +102,12 @@ export function readDatePhrase({ text, languageCode, zoneName }: DatePhrase, con
   const parsed = parseOn(today);
   const { title, ranges, times, startDate: parsedStartDate, ...rule } = parsed;
   if (title !== '' || parsedStartDate === null) return { status: 'notUnderstood' };
+  // "every 3 workdays" would read as Monday to Friday of every third week.
+  if (rule.interval > 1 && rule.weekdays?.length === WORKDAY_COUNT) return { status: 'notUnderstood' };
   if (rule.endDate !== undefined && rule.endDate < parsedStartDate) return { status: 'ended' };
 
-  const earlier = parseOn(addDays(today, -COMPARISON_DAY_COUNT));
-  const { startDate, adaptation } = resolveStartDate(text, { ...parsed, startDate: parsedStartDate }, earlier, today);
+  const resolveStart = rule.recurrence === 'none' ? resolveOneOffStart : resolveSeriesStart;
+  const { startDate, adaptation } = resolveStart(text, { ...parsed, startDate: parsedStartDate }, parseOn, today);
   const adaptations = adaptation ? [adaptation] : [];
   if (text.includes('!') && rule.recurrence !== 'none') adaptations.unshift({ type: 'completionBased' });
   if (isAmbiguousNumericDate(text)) adaptations.push({ type: 'ambiguousDate', text });
