@@ -13,7 +13,9 @@ export const instantSchema = z.int().min(Date.UTC(1899, 0)).max(Date.UTC(2201, 0
 
 export const dateSchema = z.iso.date().refine((date) => date >= MIN_DATE && date <= MAX_DATE, 'dateOutOfRange');
 
-export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+export const timeSchema = z.string().regex(TIME_PATTERN);
 
 export const timeZoneSchema = z.string().max(64).refine(isValidTimeZone, 'unknownTimeZone');
 

@@ -1,14 +1,16 @@
 import type { ProgressCallback } from '../../domain/backup/backupFormat';
 import type { AppData } from '../../domain/records/appData';
-import type { HistoryRow } from '../../domain/records/historyRow';
+import { historyRowSchema, type HistoryRow } from '../../domain/records/historyRow';
 import { localStateSchema, type LocalState } from '../../domain/records/localState';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { readData, serializeData } from './dataEntries';
-import { HistoryTable, partitionSchema } from './HistoryTable';
+import { HistoryTable } from './HistoryTable';
 import { JournaledStorage } from './JournaledStorage';
 import type { Manifest } from './manifest';
 import { getKeyGeneration, getPartitionKey, LOCAL_STATE_KEY } from './storageKeys';
 import { parseStoredValue } from './storedValues';
+
+const partitionSchema = historyRowSchema.array();
 
 export interface Transaction {
   data: AppData;

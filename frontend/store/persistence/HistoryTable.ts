@@ -2,21 +2,15 @@ import { z } from 'zod';
 
 import { getOrCreate } from '../../domain/getOrCreate';
 import { addRowToIndex, removeRowFromIndex } from '../../domain/history/historyIndex';
-import type { HistoryIndex, HistoryReader, MonthSummary } from '../../domain/history/HistoryReader';
+import type { HistoryIndex, HistoryReader } from '../../domain/history/HistoryReader';
 import { getOccurrenceDate, getRowId } from '../../domain/occurrences/occurrenceIds';
-import { historyRowSchema, type HistoryRow } from '../../domain/records/historyRow';
+import type { HistoryRow } from '../../domain/records/historyRow';
+import { isHistoryIndex, isPartition } from './historyGuards';
 import { getHistoryIndexKey, getPartitionKey } from './storageKeys';
 import { parseStoredValue, type StorageEntries } from './storedValues';
 
-export const partitionSchema = z.array(historyRowSchema);
-
-function isMonthSummary(value: unknown): value is MonthSummary {
-  const { days, done, skipped, missed } = Object(value) as Record<string, unknown>;
-  return Array.isArray(days) && days.every(Number.isInteger) && [done, skipped, missed].every(Number.isInteger);
-}
-
-// History reads every index when it opens, and a schema for each day number would take most of that time.
-const indexSchema = z.record(z.string(), z.custom<MonthSummary>(isMonthSummary));
+const partitionSchema = z.custom<HistoryRow[]>(isPartition);
+const indexSchema = z.custom<HistoryIndex>(isHistoryIndex);
 
 type Partition = ReadonlyMap<string, HistoryRow>;
 
@@ -100,7 +94,9 @@ export class HistoryTable {
       const key = getPartitionKey(this.generation, date);
       const text = this.read(key);
       if (text === null) return EMPTY_PARTITION;
-      return new Map(parseStoredValue(key, text, partitionSchema).map((row) => [getRowId(row), row]));
+      const partition = new Map<string, HistoryRow>();
+      for (const row of parseStoredValue(key, text, partitionSchema)) partition.set(getRowId(row), row);
+      return partition;
     });
   }
 
