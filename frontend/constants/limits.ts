@@ -15,5 +15,6 @@ export const MAX_NOTICE_AMOUNT = 365;
 export const MAX_AMOUNT = 999_999_999;
 export const MIN_DATE = '1900-01-01';
 export const MAX_DATE = '2199-12-31';
-export const MAX_BACKUP_SIZE_BYTES = 100 * 1024 * 1024;
+export const MAX_BACKUP_SIZE_MB = 100;
+export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1024 * 1024;
 export const UNDO_DURATION_MS = 6_000;

@@ -1,3 +1,4 @@
+import { MAX_BACKUP_SIZE_BYTES } from '../constants/limits';
 import { serializeBackup, type ProgressCallback } from '../domain/backup/backupFormat';
 import { hasUserRecords } from '../domain/records/appData';
 import { DAY_MS } from '../domain/time/dates';
@@ -19,13 +20,18 @@ async function createBackupText(store: AppStore, onProgress: ProgressCallback): 
   return serializeBackup({ exportedAt, data, history: await database.readPartitions(partitionKeys, onProgress) });
 }
 
-/** Opens the share sheet with a backup file. Rejects when the data is unreadable or the file cannot be written. */
-export async function exportBackup(store: AppStore, listener?: ProgressListener): Promise<void> {
+/**
+ * Opens the share sheet with a backup file. Rejects when the data is unreadable or the file cannot be written. A file
+ * above `MAX_BACKUP_SIZE_BYTES` is shared too, but is not restorable and leaves `lastExportAt` unchanged.
+ */
+export async function exportBackup(store: AppStore, listener?: ProgressListener): Promise<{ isRestorable: boolean }> {
   const { files, device } = store.services;
   const text = await runExclusively(store, () => createBackupText(store, createProgressCallback(listener)));
   const name = `aviso-backup-${toLocalDate(device.getNow(), store.getState().timeZone)}.json`;
   await files.shareFile({ name, mimeType: 'application/json', text });
-  updateLocalState(store, { lastExportAt: device.getNow() });
+  const isRestorable = new TextEncoder().encode(text).length <= MAX_BACKUP_SIZE_BYTES;
+  if (isRestorable) updateLocalState(store, { lastExportAt: device.getNow() });
+  return { isRestorable };
 }
 
 function isSnapshotDue(store: AppStore): boolean {

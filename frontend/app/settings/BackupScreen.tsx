@@ -14,13 +14,14 @@ import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
 import { showToast } from '../../components/toast';
 import { ValueRow } from '../../components/ValueRow';
+import { MAX_BACKUP_SIZE_MB } from '../../constants/limits';
 import { useAppState, useStore } from '../../hooks/useStore';
 import { exportBackup } from '../../store/exportActions';
 import { reportUnreadableData } from '../../store/loadStore';
 import { UnreadableDataError } from '../../store/persistence/storedValues';
 import type { RootScreenProps } from '../navigation/routes';
 
-type ExportStep = { type: 'idle' | 'failed' } | { type: 'exporting'; progress: number };
+type ExportStep = { type: 'idle' | 'failed' | 'tooLarge' } | { type: 'exporting'; progress: number };
 
 export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactElement {
   const { t } = useTranslation();
@@ -36,10 +37,10 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
     const reportProgress = (progress: number): void => setExportStep({ type: 'exporting', progress });
     reportProgress(0);
     try {
-      await exportBackup(store, reportProgress);
-      setExportStep({ type: 'idle' });
+      const { isRestorable } = await exportBackup(store, reportProgress);
+      setExportStep({ type: isRestorable ? 'idle' : 'tooLarge' });
       // The share sheet does not report whether the user saved the file, so the message claims no success.
-      showToast({ message: t('backup.export.verify') });
+      if (isRestorable) showToast({ message: t('backup.export.verify') });
     } catch (error) {
       console.warn('Exporting the backup failed', error);
       setExportStep({ type: 'failed' });
@@ -55,12 +56,12 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
         disabled={isBusy}
         onExport={() => void exportFile()}
       />
-      {exportStep.type === 'failed' && (
+      {(exportStep.type === 'failed' || exportStep.type === 'tooLarge') && (
         <Banner
           tone="error"
           icon="alert"
-          title={t('backup.export.failedTitle')}
-          message={t('backup.export.failedMessage')}
+          title={t(`backup.export.${exportStep.type}Title`)}
+          message={t(`backup.export.${exportStep.type}Message`, { size: MAX_BACKUP_SIZE_MB })}
         />
       )}
       <Note icon="lock-open-variant" message={t('backup.export.privacy')} />

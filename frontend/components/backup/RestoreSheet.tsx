@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MAX_BACKUP_SIZE_BYTES } from '../../constants/limits';
+import { MAX_BACKUP_SIZE_MB } from '../../constants/limits';
 import { SPACING } from '../../constants/tokens';
 import { hasUserRecords } from '../../domain/records/appData';
 import { useFormat } from '../../hooks/useFormat';
@@ -17,8 +17,6 @@ import { BackupContents } from './BackupContents';
 import { formatInstantParts } from './describeBackup';
 import { ReplacementNotice } from './ReplacementNotice';
 import type { RejectionReason, RestoreFlow, RestoreStep } from './useRestoreFlow';
-
-const MAX_BACKUP_SIZE_MB = Math.round(MAX_BACKUP_SIZE_BYTES / 1024 ** 2);
 
 type VisibleStep = Exclude<RestoreStep, { type: 'idle' | 'picking' }>;
 type SheetContent = Pick<SheetProps, 'title' | 'subtitle' | 'footer' | 'children'>;
