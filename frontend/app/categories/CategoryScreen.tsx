@@ -5,10 +5,11 @@ import { Button } from '../../components/Button';
 import { getCategoryAppearance } from '../../components/categories/categoryAppearance';
 import { CategoryMenu } from '../../components/categories/CategoryMenu';
 import { CategoryReminderList } from '../../components/categories/CategoryReminderList';
+import { MoveRemindersSheet } from '../../components/categories/MoveRemindersSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/StackScreen';
-import { summarizeCategory } from '../../domain/categories/summarizeCategory';
+import { canMoveReminders, summarizeCategory } from '../../domain/categories/summarizeCategory';
 import type { Category } from '../../domain/records/category';
 import { useCategorizedData } from '../../hooks/useCategorizedData';
 import { useAppState, useOccurrenceContext } from '../../hooks/useStore';
@@ -19,6 +20,7 @@ export function CategoryScreen({ navigation, route }: RootScreenProps<'Category'
   const data = useCategorizedData();
   const context = useOccurrenceContext();
   const [menuCategory, setMenuCategory] = useState<Category | null>(null);
+  const [isMoveSheetVisible, setIsMoveSheetVisible] = useState(false);
   const { categoryId } = route.params;
   // A deleted category resolves to "Uncategorised", which now holds its reminders.
   const category = useAppState((state) => state.data.categories.find(({ id }) => id === categoryId));
@@ -35,12 +37,20 @@ export function CategoryScreen({ navigation, route }: RootScreenProps<'Category'
         title={name}
         onBack={() => navigation.goBack()}
         actions={
-          category && (
+          category ? (
             <IconButton
               icon="dots-vertical"
               label={t('common.actions.more')}
               onPress={() => setMenuCategory(category)}
             />
+          ) : (
+            canMoveReminders(data, null) && (
+              <IconButton
+                icon="folder-move"
+                label={t('categories.move.action')}
+                onPress={() => setIsMoveSheetVisible(true)}
+              />
+            )
           )
         }
         scrollable={reminderCount === 0}
@@ -68,6 +78,11 @@ export function CategoryScreen({ navigation, route }: RootScreenProps<'Category'
         category={menuCategory}
         onClose={() => setMenuCategory(null)}
         onDeleted={() => navigation.goBack()}
+      />
+      <MoveRemindersSheet
+        visible={isMoveSheetVisible}
+        sourceId={undefined}
+        onClose={() => setIsMoveSheetVisible(false)}
       />
     </>
   );

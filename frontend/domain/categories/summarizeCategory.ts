@@ -29,6 +29,11 @@ export function listCategoryReminders(
   return Object.values(reminders).filter((reminder) => !categoryIds.has(reminder.categoryId ?? ''));
 }
 
+/** True when the category `categoryId` has reminders, and another category exists to move them to. */
+export function canMoveReminders(data: CategorizedData, categoryId: string | null): boolean {
+  return data.categories.some(({ id }) => id !== categoryId) && listCategoryReminders(data, categoryId).length > 0;
+}
+
 function getSortKey({ reminder, status }: CategoryEntry): number {
   return 'occurrence' in status ? status.occurrence.dueAt : -reminder.updatedAt;
 }

@@ -64,5 +64,10 @@ export const scenes: Scene[] = [
     await pressButton(app, app.t('common.actions.save'));
   }),
   createScene('form-edit', (app) => chooseMenuAction(app, app.t('categories.edit'))),
+  createScene('menu', async (app) => {
+    await openBills(app);
+    await pressButton(app, app.t('common.actions.more'));
+  }),
+  createScene('move', (app) => chooseMenuAction(app, app.t('categories.move.action'))),
   createScene('deletion', (app) => chooseMenuAction(app, app.t('categories.deletion.action'))),
 ];
