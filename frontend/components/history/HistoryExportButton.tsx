@@ -6,6 +6,8 @@ import { ActivityIndicator } from 'react-native-paper';
 import { SIZES } from '../../constants/tokens';
 import { useStore } from '../../hooks/useStore';
 import { exportHistoryCsv } from '../../store/historyExportActions';
+import { reportUnreadableData } from '../../store/loadStore';
+import { UnreadableDataError } from '../../store/persistence/storedValues';
 import { readHistoryRows } from '../../store/readHistoryRows';
 import { IconButton } from '../IconButton';
 import { showToast } from '../toast';
@@ -29,7 +31,8 @@ export function HistoryExportButton({ query: { scope, rowFilter } }: Props): Rea
       else showToast({ message: t('history.export.empty') });
     } catch (error) {
       console.warn('Exporting History failed', error);
-      showToast({ tone: 'error', message: t('history.export.failed') });
+      if (error instanceof UnreadableDataError) reportUnreadableData(store, error);
+      else showToast({ tone: 'error', message: t('history.export.failed') });
     } finally {
       setIsExporting(false);
     }
