@@ -30,8 +30,8 @@ export function RecoveryScreen(): ReactElement {
   const cause = useAppState(({ loadStatus }) => (loadStatus.type === 'unreadable' ? loadStatus.cause : 'corrupt'));
   const snapshot = useSnapshot();
   const restoreFlow = useRestoreFlow();
-  // The next snapshot would overwrite a usable one with the empty data.
-  const canReset = snapshot?.status !== 'valid' && snapshot?.status !== 'reading';
+  // An app update makes newer data readable, and the next snapshot would overwrite a usable one with the empty data.
+  const canReset = cause === 'corrupt' && snapshot?.status !== 'valid' && snapshot?.status !== 'reading';
 
   async function retryLoad(): Promise<void> {
     await launchStore(store);

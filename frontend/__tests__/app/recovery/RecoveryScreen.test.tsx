@@ -68,6 +68,16 @@ test('a reset opens Onboarding and keeps the unreadable records stored', async (
   expect(app.services.storage.getEntries()).toMatchObject(unreadableEntries);
 });
 
+test('data of a newer version cannot be reset, also without a usable snapshot', async () => {
+  await restartWithFault(({ storage, snapshotFile }) => {
+    storage.setItem(MANIFEST_KEY, '{"version":2}');
+    snapshotFile.corrupt();
+  });
+
+  expect(screen.getByText('This copy can’t be read either.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start afresh' })).toBeNull();
+});
+
 test('data of a newer version asks for an app update', async () => {
   await restartWithFault(({ storage }) => storage.setItem(MANIFEST_KEY, '{"version":2}'));
 
