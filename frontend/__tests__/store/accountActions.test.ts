@@ -86,6 +86,16 @@ describe('background sync', () => {
     expect(app.services.api.listRoutes()).toEqual(['PUT /account/receipt']);
   });
 
+  test('reads a renewal when the cached entitlement expires', async () => {
+    const { store, services } = await launchSignedIn();
+    const expiresAt = store.getState().local.entitlement!.expiresAt!;
+    services.device.advanceClock(expiresAt - services.device.getNow());
+    services.billing.grantSubscription();
+    store.setState({ now: expiresAt });
+    await settleRequests();
+    expect(store.getState().local.entitlement?.expiresAt).toBeGreaterThan(expiresAt);
+  });
+
   test('sends a declaration withdrawn offline at the next launch', async () => {
     const app = await launchSignedIn();
     app.services.connectivity.setOffline(true);
@@ -111,8 +121,10 @@ describe('background sync', () => {
 
   test('a pause stops a running sync before its next request', async () => {
     const app = await launchSignedIn();
+    app.services.billing.expireSubscription();
+    const entitlement = await app.services.billing.getEntitlement();
     app.services.billing.setDelay(1_000);
-    app.store.setState(({ local }) => ({ local: { ...local, entitlement: { premium: false, checkedAt: 0 } } }));
+    app.store.setState(({ local }) => ({ local: { ...local, entitlement } }));
     await settleRequests();
     const resumeSync = pauseBackgroundSync(app.store);
     await jest.advanceTimersByTimeAsync(2_000);

@@ -5,6 +5,7 @@ import type { Plan } from '../../services/billing/Billing';
 import {
   loadPlans,
   purchasePlan,
+  refreshEntitlement,
   restorePurchases,
   type PurchaseOutcome,
   type RestoreOutcome,
@@ -34,6 +35,8 @@ export function usePaywall(onSuccess: (outcome: SuccessOutcome) => void): Paywal
 
   useEffect(() => {
     if (!isLoading) return;
+    // The cache may predate a renewal, and a subscriber must not be offered a second purchase.
+    void refreshEntitlement(store);
     void loadPlans(store).then((plans) =>
       setPlansState(plans.length > 0 ? { type: 'ready', plans } : { type: 'unreachable' }),
     );

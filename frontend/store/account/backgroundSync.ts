@@ -1,4 +1,6 @@
-import type { AppStore } from '../AppStore';
+import { isEntitlementExpired } from '../../domain/premium/entitlement';
+import type { AppState, AppStore } from '../AppStore';
+import { refreshEntitlement } from '../billingActions';
 import { runWithTimeout } from './requests';
 import { endSession } from './session';
 import { getEntitlementKey, syncAccount } from './syncAccount';
@@ -18,7 +20,7 @@ function getSyncState(store: AppStore): SyncState {
 }
 
 /** A failure is not reported: what was not sent stays pending for the next run. */
-function runSync(store: AppStore): void {
+function runAccountSync(store: AppStore): void {
   const syncState = getSyncState(store);
   if (syncState.pauseCount > 0 || store.getState().local.accountEmail === undefined) return;
   syncState.controller?.abort();
@@ -26,7 +28,18 @@ function runSync(store: AppStore): void {
   void runWithTimeout(syncState.controller.signal, (signal) => syncAccount(store, signal));
 }
 
-/** Aborts the running sync and prevents others, until the returned function is called, once. */
+/** Reads the entitlement from the app store and sends the server what it lacks. */
+function runSync(store: AppStore): void {
+  if (getSyncState(store).pauseCount > 0) return;
+  void refreshEntitlement(store);
+  runAccountSync(store);
+}
+
+function hasExpired({ local, now }: AppState): boolean {
+  return isEntitlementExpired(local.entitlement, now);
+}
+
+/** Aborts the running account sync and prevents every background request, until the returned function is called, once. */
 export function pauseBackgroundSync(store: AppStore): () => void {
   const syncState = getSyncState(store);
   syncState.pauseCount += 1;
@@ -37,7 +50,10 @@ export function pauseBackgroundSync(store: AppStore): () => void {
   };
 }
 
-/** Syncs now, on return to the foreground, and when the declaration or the entitlement changes. Returns its stop function. */
+/**
+ * Syncs now, on return to the foreground, when the entitlement expires (it may have renewed), and when the declaration
+ * or the entitlement changes. Returns its stop function.
+ */
 export function startBackgroundSync(store: AppStore): () => void {
   // Deletes a token that an earlier installation left in the iOS keychain.
   if (store.getState().local.accountEmail === undefined) void endSession(store);
@@ -45,7 +61,8 @@ export function startBackgroundSync(store: AppStore): () => void {
   const unsubscribeFromForeground = store.services.device.subscribeToForeground(() => runSync(store));
   const unsubscribeFromState = store.subscribe((state, previous) => {
     const hasAgeChanged = state.data.settings.ageDeclared16 !== previous.data.settings.ageDeclared16;
-    if (hasAgeChanged || getEntitlementKey(state) !== getEntitlementKey(previous)) runSync(store);
+    if (hasExpired(state) && !hasExpired(previous)) runSync(store);
+    else if (hasAgeChanged || getEntitlementKey(state) !== getEntitlementKey(previous)) runAccountSync(store);
   });
   return () => {
     unsubscribeFromForeground();

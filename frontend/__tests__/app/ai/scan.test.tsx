@@ -69,13 +69,14 @@ describe('reading', () => {
     expect(app.services.documents.countTemporaryFiles()).toBe(0);
   });
 
-  test('continues with the photo of a destroyed activity, before any pending sync', async () => {
+  test('continues with the photo of a destroyed activity, before any sync', async () => {
     const app = await renderApp(SIGNED_IN);
+    const getEntitlement = jest.spyOn(app.services.billing, 'getEntitlement');
     await app.restart(() => {
-      app.services.billing.expireSubscription();
       app.services.documents.setPendingFile(INVOICE_PHOTO);
     });
     expect(screen.getByTestId('document-preview')).toHaveTextContent(MASKED_INVOICE);
+    expect(getEntitlement).not.toHaveBeenCalled();
     expect(app.services.api.listRoutes()).toEqual([]);
   });
 });
@@ -94,17 +95,21 @@ describe('consent', () => {
     expect(screen.getByText(/^The text is cut here/)).toBeOnTheScreen();
   });
 
-  test('keeps the receipt of a renewal until Send', async () => {
+  test('calls neither the app store nor the server on return from the camera', async () => {
     const app = await renderConsent();
-    const { api, billing, device } = app.services;
+    const getEntitlement = jest.spyOn(app.services.billing, 'getEntitlement');
+    await app.act(() => app.services.device.enterForeground());
+    expect(getEntitlement).not.toHaveBeenCalled();
+    expect(app.services.api.listRoutes()).toEqual([]);
+  });
+
+  test('sends the receipt of a renewal once the screen has closed', async () => {
+    const app = await renderConsent();
     await app.advanceTime(60_000);
-    await app.act(() => {
-      billing.grantSubscription();
-      device.enterForeground();
-    });
-    expect(api.listRoutes()).toEqual([]);
-    await pressButton(app, 'Send');
-    expect(api.listRoutes()).toEqual(['PUT /account/receipt', 'POST /ai/document']);
+    app.services.billing.grantSubscription();
+    await pressButton(app, 'Cancel');
+    await pressButton(app, 'Back');
+    expect(app.services.api.listRoutes()).toEqual(['PUT /account/receipt']);
   });
 
   test('sends once for a double tap', async () => {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { setRecoveredDocument } from '../../components/ai/recoveredDocument';
 import { useStore } from '../../hooks/useStore';
-import { pauseBackgroundSync, startBackgroundSync } from '../../store/account/backgroundSync';
+import { pauseBackgroundSync } from '../../store/account/backgroundSync';
 import type { AppStore } from '../../store/AppStore';
 import { navigationRef } from '../navigation/navigationRef';
 
@@ -15,10 +15,10 @@ async function resumeInterruptedScan(store: AppStore): Promise<void> {
   navigationRef.navigate('Scan');
 }
 
-export function useAiStartup(): void {
+/** Call it before `useBackgroundSync`, so that its pause precedes the first sync. */
+export function useInterruptedScan(): void {
   const store = useStore();
   useEffect(() => {
     void resumeInterruptedScan(store);
-    return startBackgroundSync(store);
   }, [store]);
 }
