@@ -31,6 +31,16 @@ test('a check mark survives a restart', async () => {
   expect(getData().shoppingLists).toMatchObject([{ items: [{ text: 'Milk', done: true }] }]);
 });
 
+test('an item that an edit makes invalid is not stored', () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const list = buildShoppingList({ items: buildItems(0, 'Milk', 'Eggs') });
+  saveList(app.store, 'shoppingLists', list);
+
+  updateListItems(app.store, 'shoppingLists', list.id, ([milk, eggs]) => [milk!, { ...eggs!, text: '' }]);
+
+  expect(getData().shoppingLists).toEqual([list]);
+});
+
 test('a deleted list returns to its index', () => {
   const lists = [buildShoppingList(), buildShoppingList(), buildShoppingList()];
   lists.forEach((list) => saveList(app.store, 'shoppingLists', list));

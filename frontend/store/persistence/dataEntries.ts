@@ -21,6 +21,19 @@ export function readData(generation: string, read: (key: string) => string | nul
   return { ...values, reminders: indexById(reminders) };
 }
 
+function hasItems(record: unknown): record is { items: { id: string }[] } {
+  return typeof record === 'object' && record !== null && 'items' in record;
+}
+
+/** When a list's item IDs are those of `previous`, its item count and their uniqueness need no second validation. */
+function omitUnchangedItems(record: unknown, previous: unknown): unknown {
+  if (!hasItems(record) || !hasItems(previous) || record.items.length !== previous.items.length) return record;
+  const hasSameIds = record.items.every(({ id }, index) => id === previous.items[index]?.id);
+  return hasSameIds
+    ? { ...record, items: record.items.filter((item, index) => item !== previous.items[index]) }
+    : record;
+}
+
 /** Throws for an invalid `value`, so that nothing is stored that the next launch would refuse. */
 function validateChangedValue(schema: z.ZodType, value: unknown, previousValue: unknown): void {
   if (!Array.isArray(value) || !Array.isArray(previousValue)) {
@@ -30,7 +43,11 @@ function validateChangedValue(schema: z.ZodType, value: unknown, previousValue: 
   const ids = value.map((record: string | { id: string }) => (typeof record === 'string' ? record : record.id));
   if (!hasUniqueValues(ids)) throw new Error('A collection to store has duplicate IDs');
   const previousRecords = new Set<unknown>(previousValue);
-  schema.parse(value.filter((record) => !previousRecords.has(record)));
+  schema.parse(
+    value.flatMap((record, index) =>
+      previousRecords.has(record) ? [] : [omitUnchangedItems(record, previousValue[index])],
+    ),
+  );
 }
 
 function addReminderEntries(
