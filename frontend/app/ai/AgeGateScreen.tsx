@@ -34,6 +34,7 @@ export function AgeGateScreen({ navigation }: RootScreenProps<'AgeGate'>): React
   return (
     <StackScreen testID="age-gate" onClose={navigation.goBack} footer={footer}>
       <StepIntroduction
+        compact
         icon="creation"
         satellites={['file-document', 'bag-suitcase', 'shield-check']}
         title={t('ai.age.title')}

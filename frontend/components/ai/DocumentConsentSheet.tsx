@@ -46,7 +46,7 @@ export function DocumentConsentSheet({ visible, preview, error, onSend, onClose 
         {isTruncated && <Badge tone="error" icon="content-cut" label={t('scan.consent.truncated')} />}
       </View>
       <AppText variant="secondary" color="onSurfaceVariant">
-        {t('scan.consent.unmasked')}
+        {t('scan.consent.limits')}
       </AppText>
       <Card variant="filled">
         <PreviewText segments={segments} />

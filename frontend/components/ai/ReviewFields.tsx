@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import { Controller, type Control, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { PROPOSAL_TYPES, type DocumentProposal } from '../../domain/ai/proposals';
 import type { ReviewValues, ValidReview } from '../../domain/ai/reviewForm';
+import { useFormat } from '../../hooks/useFormat';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { MoneyField } from '../money/MoneyField';
@@ -21,6 +22,13 @@ interface Props {
 
 export function ReviewFields({ control, proposal }: Props): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+
+  function describeTextError(error: FieldError | undefined, text: string, limit: number): string | undefined {
+    if (error?.type !== 'too_big') return error && t('editor.errors.required');
+    return t('editor.errors.tooLong', { length: formatNumber(text.trim().length), limit: formatNumber(limit) });
+  }
+
   return (
     <>
       <Controller
@@ -31,7 +39,7 @@ export function ReviewFields({ control, proposal }: Props): ReactElement {
             ref={field.ref}
             prominent
             label={t('editor.fields.title')}
-            error={fieldState.invalid ? t('scan.review.errors.title', { limit: MAX_TITLE_LENGTH }) : undefined}
+            error={describeTextError(fieldState.error, field.value, MAX_TITLE_LENGTH)}
             value={field.value}
             onChangeText={field.onChange}
             onBlur={field.onBlur}
@@ -82,7 +90,7 @@ export function ReviewFields({ control, proposal }: Props): ReactElement {
             ref={field.ref}
             multiline
             label={t('scan.review.notes')}
-            error={fieldState.invalid ? t('scan.review.errors.notes', { limit: MAX_NOTES_LENGTH }) : undefined}
+            error={describeTextError(fieldState.error, field.value, MAX_NOTES_LENGTH)}
             value={field.value}
             onChangeText={field.onChange}
             onBlur={field.onBlur}

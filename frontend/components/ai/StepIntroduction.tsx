@@ -13,7 +13,7 @@ const MIN_TALL_WINDOW_HEIGHT = 720;
 interface Props {
   icon: IconName;
   satellites?: readonly IconName[];
-  /** Leaves room for a keyboard: the illustration is smaller, or absent when space is limited. */
+  /** Leaves room for a keyboard or a tall footer: the illustration is smaller, or absent when space is limited. */
   compact?: boolean;
   title: string;
   message: string;

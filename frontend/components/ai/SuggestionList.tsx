@@ -50,7 +50,7 @@ export function SuggestionList({ trip, suggestions, onDismiss }: Props): ReactEl
             key={text}
             title={text}
             detail={reason}
-            badge={{ label: t('ai.trip.verify'), icon: 'help-circle-outline', tone: 'primary' }}
+            badge={{ label: t('checklist.verify'), icon: 'creation', tone: 'accent' }}
             control={
               <IconButton
                 icon="plus-circle"

@@ -29,17 +29,13 @@ export function TripConsentSheet({ visible, trip, onSend, onClose }: Props): Rea
       onClose={onClose}
     >
       <RowGroup>
-        <ValueRow icon="map-marker" label={t('ai.trip.consent.destination')} value={trip.destination} />
+        <ValueRow icon="map-marker" label={t('trips.form.destination')} value={trip.destination} />
         <ValueRow
           icon="calendar-start"
-          label={t('ai.trip.consent.startDate')}
+          label={t('trips.form.startDate')}
           value={format.formatDateWithYear(trip.startDate)}
         />
-        <ValueRow
-          icon="calendar-end"
-          label={t('ai.trip.consent.endDate')}
-          value={format.formatDateWithYear(trip.endDate)}
-        />
+        <ValueRow icon="calendar-end" label={t('trips.form.endDate')} value={format.formatDateWithYear(trip.endDate)} />
       </RowGroup>
       <RemainingUses />
     </ConfirmSheet>
