@@ -12,11 +12,12 @@ export function TripsScreen({ navigation }: RootScreenProps<'Trips'>): ReactElem
   const { t } = useTranslation();
   const { today } = useFormat();
   const trips = useAppState(({ data }) => data.trips);
-  const { upcoming, past } = useMemo(() => groupTrips(trips, today), [trips, today]);
+  const { ongoing, upcoming, past } = useMemo(() => groupTrips(trips, today), [trips, today]);
   return (
     <OverviewLayout
       title={t('trips.title')}
       sections={[
+        { title: t('trips.ongoing'), lists: ongoing },
         { title: t('trips.upcoming'), lists: upcoming },
         { title: t('trips.past'), lists: past },
       ]}

@@ -7,6 +7,7 @@ import { getNextDueDate } from '../../domain/expenses/dueDates';
 import type { ExpenseFormValues, ReminderChoice, ValidExpenseForm } from '../../domain/expenses/expenseForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState } from '../../hooks/useStore';
+import { describeRecurrence } from '../../i18n/describeSchedule';
 import { BottomSheet } from '../BottomSheet';
 import { DatePicker } from '../DatePicker';
 import { RowGroup } from '../RowGroup';
@@ -21,7 +22,7 @@ interface Props {
   editable: boolean;
 }
 
-/** The first due date and the linked reminder, with their sheets. */
+/** The first due date and the linked reminder, with their sheets. The reminder shows its recurrence, which may differ. */
 export function ExpenseScheduleRows({ control, expenseId, editable }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -31,8 +32,8 @@ export function ExpenseScheduleRows({ control, expenseId, editable }: Props): Re
   const { field: reminderField } = useController({ control, name: 'reminder' });
   const firstDueDate = dateField.value;
   const choice = reminderField.value;
-  const linkedTitle = useAppState(({ data }) =>
-    choice.type === 'existing' ? data.reminders[choice.reminderId]?.title : undefined,
+  const linkedReminder = useAppState(({ data }) =>
+    choice.type === 'existing' ? data.reminders[choice.reminderId] : undefined,
   );
   const nextDueDate = period ? getNextDueDate({ period, firstDueDate }, format.today) : firstDueDate;
 
@@ -66,7 +67,8 @@ export function ExpenseScheduleRows({ control, expenseId, editable }: Props): Re
         <ValueRow
           icon="bell"
           label={t('expenses.reminder.label')}
-          value={choice.type === 'new' ? t('expenses.reminder.new') : linkedTitle}
+          value={choice.type === 'new' ? t('expenses.reminder.new') : linkedReminder?.title}
+          hint={linkedReminder && describeRecurrence(linkedReminder, t, format)}
           placeholder={t('expenses.reminder.none')}
           onPress={editable ? () => showSheet('reminder') : undefined}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { getProgress } from '../../domain/checklist/checklistRules';
 import type { ShoppingList } from '../../domain/records/lists';
@@ -11,6 +12,9 @@ import { HeroProgress } from './HeroProgress';
 import { useChecklistSharing } from './useChecklistSharing';
 import { useListUpdater } from './useListUpdater';
 
+/** In a narrower window, two French buttons would stack and push the items down. The menu still offers Share. */
+const MIN_TWO_BUTTON_WIDTH = 390;
+
 interface Props {
   list: ShoppingList;
 }
@@ -21,6 +25,7 @@ export function ShoppingHero({ list }: Props): ReactElement {
   const { formatNumber } = useFormat();
   const { uncheckItems } = useChecklistActions(useListUpdater('shoppingLists', list.id));
   const shareChecklist = useChecklistSharing();
+  const showsShare = useWindowDimensions().width >= MIN_TWO_BUTTON_WIDTH;
   const progress = getProgress(list.items);
   const { doneCount, totalCount, isComplete } = progress;
   const count = isComplete ? totalCount : totalCount - doneCount;
@@ -38,12 +43,14 @@ export function ShoppingHero({ list }: Props): ReactElement {
             disabled={doneCount === 0}
             onPress={() => uncheckItems(list.items)}
           />
-          <HeroButton
-            icon="share-variant"
-            label={t('common.actions.share')}
-            variant={isComplete ? 'secondary' : 'accent'}
-            onPress={() => shareChecklist(list.name, list.items)}
-          />
+          {showsShare && (
+            <HeroButton
+              icon="share-variant"
+              label={t('common.actions.share')}
+              variant={isComplete ? 'secondary' : 'accent'}
+              onPress={() => shareChecklist(list.name, list.items)}
+            />
+          )}
         </>
       }
     >

@@ -24,7 +24,7 @@ export function SourceTripRow({ trips, value, onChange }: Props): ReactElement {
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const options = [
-    { tripId: null, label: t('trips.form.emptyChecklist'), hint: undefined },
+    { tripId: null, label: t('trips.form.noSource'), hint: undefined },
     ...trips.map((trip) => ({
       tripId: trip.id,
       label: trip.destination,

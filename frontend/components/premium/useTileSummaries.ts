@@ -34,13 +34,14 @@ export function useTileSummaries(): TileSummaries {
 
   function describeShopping(): string {
     const count = countItemsToBuy(shoppingLists);
-    return count > 0 ? t('premium.hub.shopping.toBuy', { count }) : t('premium.hub.shopping.complete');
+    return count > 0 ? t('shopping.toBuy', { count }) : t('premium.hub.shopping.complete');
   }
 
   function describeTrips(): string {
     const nextTrip = findNextTrip(trips, format.today);
     if (!nextTrip) return t('premium.hub.trips.complete');
     const destination = truncateName(nextTrip.trip.destination);
+    if (nextTrip.daysUntilStart === 0) return t('premium.hub.trips.startsToday', { destination });
     return nextTrip.daysUntilStart > 0
       ? t('premium.hub.trips.startsIn', { destination, count: nextTrip.daysUntilStart })
       : t('premium.hub.trips.ongoing', { destination });

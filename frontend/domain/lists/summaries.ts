@@ -22,7 +22,8 @@ export function countItemsToBuy(lists: readonly ShoppingList[]): number {
 
 /** Returns the ongoing trip, or else the one that starts soonest. */
 export function findNextTrip(trips: readonly Trip[], today: string): NextTrip | undefined {
-  const [trip] = groupTrips(trips, today).upcoming;
+  const { ongoing, upcoming } = groupTrips(trips, today);
+  const trip = ongoing[0] ?? upcoming[0];
   return trip && { trip, daysUntilStart: countDaysBetween(today, trip.startDate) };
 }
 

@@ -21,11 +21,11 @@ export function getTripTiming(trip: TripDates, today: string): TripTiming {
   return { phase: 'ongoing', dayNumber: 1 - daysUntilStart, dayCount: countTripDays(trip) };
 }
 
-/** `upcoming` includes ongoing trips and is sorted soonest first; `past` is sorted latest first. */
-export function groupTrips(trips: readonly Trip[], today: string): { upcoming: Trip[]; past: Trip[] } {
+/** `past` is sorted latest first, and the other groups soonest first. */
+export function groupTrips(trips: readonly Trip[], today: string): Record<TripTiming['phase'], Trip[]> {
+  const groups: Record<TripTiming['phase'], Trip[]> = { ongoing: [], upcoming: [], past: [] };
   const sortedTrips = [...trips].sort((first, second) => countDaysBetween(second.startDate, first.startDate));
-  return {
-    upcoming: sortedTrips.filter(({ endDate }) => endDate >= today),
-    past: sortedTrips.filter(({ endDate }) => endDate < today).reverse(),
-  };
+  for (const trip of sortedTrips) groups[getTripTiming(trip, today).phase].push(trip);
+  groups.past.reverse();
+  return groups;
 }

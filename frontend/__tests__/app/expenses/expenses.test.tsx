@@ -97,6 +97,16 @@ test('a bill offered for a one-off reminder asks for its period', async () => {
   expect(screen.getByText('Choose how often you pay it.')).toBeOnTheScreen();
 });
 
+test('a monthly bill shows that its linked reminder does not repeat', async () => {
+  await app.act(() => addReminder(app.store, buildDraft()));
+  const expense = buildExpense({ period: 'monthly', reminderId: Object.keys(getData().reminders)[0] });
+  await app.act(() => saveExpense(app.store, expense));
+
+  await app.navigate('ExpenseForm', { expenseId: expense.id });
+
+  expect(screen.getByRole('button', { name: new RegExp(`^Reminder.*${app.t('schedule.once')}`) })).toBeOnTheScreen();
+});
+
 test('Undo brings a deleted bill back', async () => {
   const expense = buildExpense();
   await app.act(() => saveExpense(app.store, expense));

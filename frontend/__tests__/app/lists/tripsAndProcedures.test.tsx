@@ -47,7 +47,7 @@ describe('a new trip', () => {
   });
 
   test('an earlier checklist is copied unchecked', async () => {
-    await pressControl(app, /^Start from/);
+    await pressControl(app, /^Copy from/);
     await pressControl(app, /^Lisbon/, 'radio');
 
     await pressControl(app, 'Save');

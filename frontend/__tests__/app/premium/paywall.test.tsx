@@ -3,9 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../app/navigation/navigationRef';
 import { DAY_MS } from '../../../domain/time/dates';
 import { saveExpense } from '../../../store/expenseActions';
+import { saveList } from '../../../store/listActions';
 import { addReminder } from '../../../store/reminderActions';
 import { updateSettings } from '../../../store/settingsActions';
-import { buildDraft, buildExpense } from '../../support/builders';
+import { buildDraft, buildExpense, TODAY } from '../../support/builders';
+import { buildTripRecord } from '../../support/listBuilders';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '../../support/renderApp';
 
 let app: RenderedApp;
@@ -92,6 +94,14 @@ test('the hub has no Scan row once the age declaration is declined', async () =>
   expect(screen.queryByRole('button', { name: /^Scan/ })).toBeNull();
 });
 
+test('the hub says that a trip leaves today, as the trip does', async () => {
+  const trip = buildTripRecord({ destination: 'Oviedo', startDate: TODAY });
+
+  await renderHub({ premium: true, seed: (store) => saveList(store, 'trips', trip) });
+
+  expect(screen.getByText('Oviedo today')).toBeOnTheScreen();
+});
+
 test('Buy is offered only once the store has given its prices', async () => {
   await renderHub({ beforeLaunch: ({ billing }) => billing.setReachable(false) });
   await pressButton('See the plans');
@@ -118,6 +128,15 @@ describe('after a lapse', () => {
     await pressButton(/^Trips/);
 
     expect(getRouteName()).toBe('Paywall');
+  });
+
+  test('the Paywall offers no purchase after a renewal that the cache lacks', async () => {
+    app.services.billing.grantSubscription();
+
+    await pressButton(/^Trips/);
+
+    expect(screen.getByText('You already have Premium')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
   });
 
   test('a renewal made in the store applies on return to the foreground', async () => {

@@ -21,9 +21,16 @@ test('upcoming trips are sorted soonest first, and past trips latest first', () 
   );
 
   expect(groupTrips([june!, january!, today!, february!], TODAY)).toEqual({
+    ongoing: [],
     upcoming: [today, june],
     past: [february, january],
   });
+});
+
+test('a trip under way is not grouped as upcoming', () => {
+  const trip = buildTripRecord({ startDate: '2027-03-09', endDate: '2027-03-12' });
+
+  expect(groupTrips([trip], TODAY)).toMatchObject({ ongoing: [trip], upcoming: [] });
 });
 
 test.each([
