@@ -13,7 +13,10 @@ export function describeRange({ fromDate, toDate }: DateRange, t: TFunction, for
   return t('history.period.range', { from: format.formatShortDate(fromDate), to: format.formatShortDate(toDate) });
 }
 
-/** "done at 08:04" on the day itself, otherwise "done on 12 March". Undefined for a missed occurrence. */
+/**
+ * "done at 08:04" on the day itself, otherwise "recorded on 12 March": `actedAt` may be the time of a correction.
+ * Undefined for a missed occurrence.
+ */
 export function describeAction(
   { status, actedAt, localDate }: Occurrence,
   timeZone: string,
@@ -24,7 +27,7 @@ export function describeAction(
   const { date, time } = toLocalDateTime(actedAt, timeZone);
   return date === localDate
     ? t(`history.actedAt.${status}`, { time: format.formatTime(time) })
-    : t(`history.actedOn.${status}`, { date: format.formatShortDate(date) });
+    : t('history.actedOn', { date: format.formatShortDate(date) });
 }
 
 /** The chart's text alternative: its span, then the highest bar of each of `states`. */

@@ -78,6 +78,15 @@ test('a correction updates the counts', async () => {
   expect(screen.getByRole('checkbox', { name: '0, Missed' })).toBeOnTheScreen();
 });
 
+test('a later correction is dated as a record, not as the time of the dose', async () => {
+  const { app } = await openHistory();
+
+  await pressControl(app, IRON_MISSED);
+  await pressControl(app, 'Done', 'radio');
+
+  expect(listHistoryLabels()).toContain('Iron, 09:00 · recorded on 10 Mar, Done');
+});
+
 test('the chart has a text alternative', async () => {
   await openHistory();
 
