@@ -1,9 +1,10 @@
-import type { ReactElement, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { applyOpacity } from '../constants/themeColors';
 import { getTypeProps, type FontWeight, type TextVariant } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useAutoFocus } from './useAutoFocus';
 
 interface Props extends TextInputProps {
   'aria-label': string;
@@ -13,8 +14,11 @@ interface Props extends TextInputProps {
 }
 
 /** A themed input without a frame, for a container that draws its own and shows the focus. */
-export function BareTextInput({ variant = 'body', weight, style, ...inputProps }: Props): ReactElement {
+export function BareTextInput({ variant = 'body', weight, style, autoFocus, ref, ...inputProps }: Props): ReactElement {
   const { colors, mode } = useAppTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  const focusesOnMount = useAutoFocus(inputRef, autoFocus);
   const type = getTypeProps(variant, weight);
   // On iOS a line height shifts a single-line input's text off centre.
   const { lineHeight, ...fontStyle } = type.style;
@@ -27,6 +31,8 @@ export function BareTextInput({ variant = 'body', weight, style, ...inputProps }
       selectionColor={applyOpacity(colors.primary, 0.5)}
       maxFontSizeMultiplier={type.maxFontSizeMultiplier}
       {...inputProps}
+      ref={inputRef}
+      autoFocus={focusesOnMount}
       style={[
         styles.input,
         fontStyle,

@@ -2,13 +2,19 @@ import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DURATIONS } from '../constants/tokens';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { SheetLayer } from './SheetLayer';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 import { ToastViewport } from './ToastViewport';
 
-/** Children are mounted only while the sheet is open or sliding out, so their state resets between openings. */
+/**
+ * Children are mounted only while the sheet is open or sliding out, so their state resets between openings. An open
+ * sheet is hidden while another screen is above its own, such as the one that a tapped alert opens.
+ */
 export function BottomSheet(props: SheetProps): ReactElement | null {
-  const { visible, title, onClose, dismissible = true } = props;
+  const { title, onClose, dismissible = true } = props;
+  // The layer would cover the other screen on iOS. Android would dismiss it and not show it again.
+  const visible = useIsScreenFocused() && props.visible;
   const [isMounted, setIsMounted] = useState(false);
 
   useLayoutEffect(() => {
@@ -31,7 +37,7 @@ export function BottomSheet(props: SheetProps): ReactElement | null {
   if (!isMounted) return null;
   return (
     <SheetLayer label={title} onRequestClose={requestClose}>
-      <SheetPanel {...props} onClose={requestClose} />
+      <SheetPanel {...props} visible={visible} onClose={requestClose} />
       {visible && <ToastViewport position="top" />}
     </SheetLayer>
   );

@@ -11,6 +11,7 @@ import { DURATIONS, GUTTER, RADIUS, SPACING } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { BodyBottomPaddingContext } from './ScreenLayout';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const DISMISS_DISTANCE = 96;
 /** dp per second. */
@@ -53,6 +54,7 @@ export function SheetPanel({
   const { height: windowHeight } = useWindowDimensions();
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const scrollProps = useFocusedInputScroll();
 
   useEffect(() => {
     const duration = visible ? DURATIONS.slow : DURATIONS.normal;
@@ -65,8 +67,8 @@ export function SheetPanel({
     .enabled(dismissible)
     .activeOffsetY(SPACING.sm)
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      if (isCompleted && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY)) scheduleOnRN(onClose);
       // The owner may keep the sheet open, for example to ask about unsaved text.
       dragOffset.set(withTiming(0, { duration: DURATIONS.slow, easing: Easing.in(Easing.cubic) }));
     });
@@ -114,6 +116,7 @@ export function SheetPanel({
           </GestureDetector>
           {scrollable ? (
             <ScrollView
+              {...scrollProps}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               style={styles.scroll}
