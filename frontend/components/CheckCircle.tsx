@@ -5,6 +5,7 @@ import { DISABLED_OPACITY, RADIUS, SIZES } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { CheckMark } from './CheckMark';
 import { usePressUnlessSwiped } from './swipeActions';
+import { useDoubleTapFilter } from './useDoubleTapFilter';
 
 interface Props {
   checked: boolean;
@@ -18,14 +19,14 @@ interface Props {
 /** Completes the item of a row; pass it as the `control` of a `ListRow`. */
 export function CheckCircle({ checked, label, onPress, disabled, testID }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const handlePress = usePressUnlessSwiped(onPress);
+  const pressHandlers = useDoubleTapFilter(usePressUnlessSwiped(onPress));
   return (
     <Pressable
+      {...pressHandlers}
       role="checkbox"
       aria-checked={checked}
       aria-label={label}
       disabled={disabled}
-      onPress={handlePress}
       testID={testID}
       style={({ pressed }) => [
         styles.target,

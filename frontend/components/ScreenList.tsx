@@ -1,25 +1,40 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { use, type ReactElement, type Ref } from 'react';
+import { use, useMemo, type ReactElement, type Ref } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { GUTTER, SPACING } from '../constants/tokens';
+import { ItemKeysContext, MovingCell } from './MovingCell';
 import { BodyBottomPaddingContext } from './ScreenLayout';
 
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
+  /** Slides rows to their new position when `data` changes. `keyExtractor` must keep its identity between renders. */
+  animatesMoves?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A `FlashList` with the page's padding, as the body of a screen or sheet that has `scrollable={false}`. */
-export function ScreenList<Item>(listProps: Props<Item>): ReactElement {
+export function ScreenList<Item>({ animatesMoves, ...listProps }: Props<Item>): ReactElement {
   const paddingBottom = use(BodyBottomPaddingContext);
+  const isAnimated = !useReducedMotion() && animatesMoves;
+  const { data, keyExtractor } = listProps;
+  const itemKeys = useMemo(
+    () => (isAnimated && data && keyExtractor ? data.map(keyExtractor) : []),
+    [isAnimated, data, keyExtractor],
+  );
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      // FlashList otherwise anchors to the first visible row, which leaves a row inserted above it out of view.
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      {...listProps}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom }}
-    />
+    <ItemKeysContext value={itemKeys}>
+      <FlashList
+        CellRendererComponent={isAnimated ? MovingCell : undefined}
+        // FlashList does not call `renderItem` again for an item whose index alone has changed.
+        extraData={data}
+        keyboardShouldPersistTaps="handled"
+        // FlashList otherwise anchors to the first visible row, which leaves a row inserted above it out of view.
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        {...listProps}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom }}
+      />
+    </ItemKeysContext>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-const DOUBLE_PRESS_MS = 400;
+export const DOUBLE_PRESS_MS = 400;
 
 /** Returns a function that runs `action` unless it ran another within the last `DOUBLE_PRESS_MS`. */
 export function useDoublePressGuard(): (action: () => void) => void {

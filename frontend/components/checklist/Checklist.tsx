@@ -94,12 +94,11 @@ export function Checklist({
     <View style={styles.container}>
       <ScreenList
         ref={listRef}
+        animatesMoves
         testID="checklist"
         data={displayedItems}
         keyExtractor={getItemKey}
         renderItem={renderItem}
-        // FlashList does not call `renderItem` again for an item whose index alone has changed.
-        extraData={displayedItems}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
         ListFooterComponent={footer}

@@ -24,6 +24,10 @@ import { RadarHero } from './RadarHero';
 import { listRadarItems, type RadarItem } from './radarItems';
 import { TimeZonePrompt } from './TimeZonePrompt';
 
+function getItemKey(item: RadarItem): string {
+  return item.key;
+}
+
 export function RadarList(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, today } = useFormat();
@@ -65,7 +69,8 @@ export function RadarList(): ReactElement {
       <ScreenList
         ref={listRef}
         data={items}
-        keyExtractor={(item) => item.key}
+        animatesMoves
+        keyExtractor={getItemKey}
         getItemType={(item) => item.type}
         renderItem={renderItem}
         ListEmptyComponent={<QuietWeek />}
