@@ -15,6 +15,7 @@ interface Props extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   struck?: boolean;
   /** Overrides the variant's upper bound on the system font scale. */
   maxScale?: number;
+  'aria-live'?: 'polite' | 'assertive';
   children: ReactNode;
 }
 
@@ -25,6 +26,7 @@ export function AppText({
   align = 'left',
   struck,
   maxScale,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: Props): ReactElement {
@@ -33,6 +35,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      // The native Text does not read `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={maxScale ?? type.maxFontSizeMultiplier}
       style={[type.style, styles.text, { color: colors[color], textAlign: align }, struck && styles.struck, style]}
     />

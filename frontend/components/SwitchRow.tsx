@@ -31,7 +31,8 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled, testID
         {icon && <Icon name={icon} color="primary" />}
         <RowLabel label={label} hint={hint} />
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} testID={testID} />
+      {/* The native Switch does not read `aria-label`. */}
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} disabled={disabled} testID={testID} />
     </View>
   );
 }

@@ -1,12 +1,16 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATIONS, RADIUS, SIZES, SPACING } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
+
+// iOS has no trait for the roles `tablist` and `tab`. VoiceOver announces the buttons of a `tabbar` as tabs.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The `tabBar` of a bottom tab navigator. It reads each screen's `title` and `tabBarIcon` options. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -15,7 +19,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const transitionDuration = useReducedMotion() ? 0 : DURATIONS.normal;
   return (
     <View
-      role="tablist"
+      accessibilityRole={BAR_ROLE}
+      collapsable={false}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
@@ -36,7 +41,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <PressableScale
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={focused}
             aria-label={title}
             onPress={selectTab}

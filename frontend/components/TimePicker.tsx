@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider as PaperThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { TimePicker as TimeDial } from 'react-native-paper-dates';
 
 import { SPACING } from '../constants/tokens';
@@ -40,6 +41,12 @@ interface DialChange {
   focused?: Draft['focused'];
 }
 
+/** On the inner ring, the dial's `primary` disc reaches under the adjacent hours, which stay in `onSurface`. */
+function createDialTheme(theme: MD3Theme): MD3Theme {
+  const { colors } = theme;
+  return { ...theme, colors: { ...colors, primary: colors.inversePrimary, onPrimary: colors.onSurface } };
+}
+
 export function TimePicker({
   visible,
   title,
@@ -51,6 +58,8 @@ export function TimePicker({
   const { t } = useTranslation();
   const { formatTime, uses24HourClock } = useFormat();
   const locale = usePickerLocale();
+  const paperTheme = useTheme();
+  const dialTheme = useMemo(() => createDialTheme(paperTheme), [paperTheme]);
   const initialDraft: Draft = { time: value || DEFAULT_TIME, focused: 'hours' };
   const [draft, setDraft] = useState(initialDraft);
   const [isTyping, setIsTyping] = useState(false);
@@ -107,16 +116,18 @@ export function TimePicker({
         ))}
       </ChipRow>
       <View style={styles.dial}>
-        <TimeDial
-          locale={locale}
-          use24HourClock={uses24HourClock}
-          inputType={isTyping ? 'keyboard' : 'picker'}
-          focused={draft.focused}
-          hours={Math.floor(minuteOfDay / 60)}
-          minutes={minuteOfDay % 60}
-          onFocusInput={(focused) => setDraft((current) => ({ ...current, focused }))}
-          onChange={updateDraft}
-        />
+        <PaperThemeProvider theme={dialTheme}>
+          <TimeDial
+            locale={locale}
+            use24HourClock={uses24HourClock}
+            inputType={isTyping ? 'keyboard' : 'picker'}
+            focused={draft.focused}
+            hours={Math.floor(minuteOfDay / 60)}
+            minutes={minuteOfDay % 60}
+            onFocusInput={(focused) => setDraft((current) => ({ ...current, focused }))}
+            onChange={updateDraft}
+          />
+        </PaperThemeProvider>
       </View>
     </BottomSheet>
   );

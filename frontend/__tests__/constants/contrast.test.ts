@@ -30,6 +30,7 @@ const TEXT_STACKS: Stack[] = [
   ['onHero', 'heroOverlay', 'heroStart'],
   ['onHero', 'heroOverlay', 'heroEnd'],
   ['surface', 'error'],
+  ['onSurface', 'inversePrimary'],
   ...combine(['inverseOnSurface', 'inversePrimary', 'inverseError'], ['inverseSurface']),
 ];
 

@@ -1,3 +1,7 @@
+/* A phone's multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
 .dev-console {
   --page: light-dark(#ece7de, #090e0c);
   --surface: light-dark(#fff, #17221e);

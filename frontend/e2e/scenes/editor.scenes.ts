@@ -80,6 +80,7 @@ export const scenes: Scene[] = [
     t('editor.fields.alerts'),
   ]),
   createScene('custom-alert', HEALTH, (t) => [t('editor.fields.alerts'), t('editor.alerts.custom')]),
+  createScene('time', { title: 'Yoga', times: ['18:00'] }, (t) => [`${t('editor.fields.time')},`]),
   createScene('category', HEALTH, (t) => [t('editor.fields.category')]),
   createScene('checklist', HEALTH, (t) => [t('checklist.title')]),
   createScene('time-zone', { title: 'Call with the team' }, (t) => [t('editor.fields.timeZone')]),

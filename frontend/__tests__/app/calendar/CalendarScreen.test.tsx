@@ -8,7 +8,7 @@ const RENT = { title: 'Rent', startDate: '2027-03-31', recurrence: 'monthly' } a
 
 async function openCalendar(...args: Parameters<typeof renderWithReminders>) {
   const app = await renderWithReminders(...args);
-  await pressControl(app, /Calendar/, 'tab');
+  await pressControl(app, /^Calendar$/);
   return app;
 }
 

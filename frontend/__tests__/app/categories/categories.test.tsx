@@ -13,7 +13,7 @@ async function openCategories() {
       addReminder(store, buildDraft({ title: 'Rent', categoryId }));
     },
   });
-  await pressControl(app, /Categories/, 'tab');
+  await pressControl(app, /^Categories$/);
   return app;
 }
 
