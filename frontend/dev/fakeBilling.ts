@@ -5,10 +5,10 @@ import { createObservableState, type BackingStorage, type Observable } from './o
 const DAY_MS = 86_400_000;
 const PERIOD_DURATION_MS: Record<Plan['period'], number> = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
 
-export const FAKE_PLANS: Plan[] = [
-  { id: 'premium.yearly', period: 'yearly', localizedPrice: '€19.99' },
-  { id: 'premium.monthly', period: 'monthly', localizedPrice: '€2.99' },
-];
+const FAKE_PLANS = [
+  { id: 'premium.yearly', period: 'yearly', priceInEuros: 19.99 },
+  { id: 'premium.monthly', period: 'monthly', priceInEuros: 2.99 },
+] as const;
 
 export type PurchaseOutcome = 'succeed' | 'cancel' | 'fail';
 
@@ -21,7 +21,7 @@ export interface FakeBillingState {
 }
 
 export interface FakeBillingOptions {
-  device: Pick<Device, 'getNow' | 'createUuid'>;
+  device: Pick<Device, 'getNow' | 'getLocale' | 'createUuid'>;
   backing?: BackingStorage;
 }
 
@@ -70,7 +70,11 @@ export function createFakeBilling({ device, backing }: FakeBillingOptions): Fake
   return {
     async getPlans() {
       await connectToStore();
-      return FAKE_PLANS;
+      const { format } = new Intl.NumberFormat(device.getLocale().languageCodes, {
+        style: 'currency',
+        currency: 'EUR',
+      });
+      return FAKE_PLANS.map(({ id, period, priceInEuros }) => ({ id, period, localizedPrice: format(priceInEuros) }));
     },
     async purchase(planId) {
       await connectToStore();

@@ -13,6 +13,7 @@ import { usePaywall, type FailureOutcome } from '../../components/premium/usePay
 import { StackScreen } from '../../components/StackScreen';
 import { showToast } from '../../components/toast';
 import { SPACING } from '../../constants/tokens';
+import { useIsSpaceLimited } from '../../hooks/useIsSpaceLimited';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import { useSubscriptionSummary } from '../../hooks/useSubscriptionSummary';
 import type { Plan } from '../../services/billing/Billing';
@@ -29,6 +30,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
   const { t } = useTranslation();
   const { status } = usePremiumAccess();
   const subscriptionSummary = useSubscriptionSummary();
+  const isSpaceLimited = useIsSpaceLimited();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const { plansState, operation, reloadPlans, buyPlan, restoreSubscription } = usePaywall((outcome) => {
@@ -90,7 +92,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
       scrollRef={scrollRef}
       onClose={navigation.goBack}
       footer={footer}
-      footerVariant="plain"
+      footerVariant={isSpaceLimited ? 'bar' : 'plain'}
     >
       {failure && <Banner {...FAILURE_STYLES[failure]} message={t(`premium.outcome.${failure}`)} />}
       <PremiumPitch compact={failure !== undefined}>

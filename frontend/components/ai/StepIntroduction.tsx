@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
 import { SPACING } from '../../constants/tokens';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsSpaceLimited } from '../../hooks/useIsSpaceLimited';
 import { AppText } from '../AppText';
 import { IconIllustration } from '../IconIllustration';
-
-/** In a lower window, the illustration shrinks so that the screen's controls show without scrolling. */
-const MIN_TALL_WINDOW_HEIGHT = 720;
 
 interface Props {
   icon: IconName;
@@ -20,8 +17,7 @@ interface Props {
 }
 
 export function StepIntroduction({ icon, satellites, compact, title, message }: Props): ReactElement {
-  const { isLargeText } = useAppTheme();
-  const isSpaceLimited = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT || isLargeText;
+  const isSpaceLimited = useIsSpaceLimited();
   return (
     <View style={styles.container}>
       {!(compact && isSpaceLimited) && (

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsAiVisible } from '../../hooks/useIsAiVisible';
+import { useIsSpaceLimited } from '../../hooks/useIsSpaceLimited';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconIllustration } from '../IconIllustration';
-
-/** In a shorter window, the illustration would push the plans out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 720;
 
 interface Props {
   /** Leaves out the illustration, to make room for a message. */
@@ -21,10 +18,9 @@ interface Props {
 
 export function PremiumPitch({ compact, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useAppTheme();
   const { height } = useWindowDimensions();
   const isAiVisible = useIsAiVisible();
-  const hasRoom = height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText;
+  const hasRoom = !useIsSpaceLimited();
   const benefits = ['expenses', 'lists', isAiVisible ? 'renewalsAndScan' : 'renewals', 'themes'] as const;
   return (
     <View style={styles.container}>

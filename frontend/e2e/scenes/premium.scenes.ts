@@ -6,7 +6,7 @@ const STALLED_STORE_DELAY_MS = 600_000;
 
 const openHub = (app: AppDriver): Promise<void> => app.navigate('Tabs', { screen: 'Premium' });
 const openBriefing = (app: AppDriver): Promise<void> => app.navigate('Briefing');
-const pressBuy = (app: AppDriver): Promise<void> => app.page.getByRole('button', { name: /19\.99/ }).click();
+const pressBuy = (app: AppDriver): Promise<void> => app.page.getByRole('button', { name: /19[.,]99/ }).click();
 
 export const scenes: Scene[] = [
   { name: 'hub-active', options: SUBSCRIBER, steps: openHub },
