@@ -34,6 +34,12 @@ export async function exportBackup(store: AppStore, listener?: ProgressListener)
   return { isRestorable };
 }
 
+/** On a device that has no export of its own, a restored file dated `exportedAt` counts as the last export. */
+export function initializeLastExport(store: AppStore, exportedAt: number): void {
+  const { local, now } = store.getState();
+  if (local.lastExportAt === undefined) updateLocalState(store, { lastExportAt: Math.min(exportedAt, now) });
+}
+
 function isSnapshotDue(store: AppStore): boolean {
   const { snapshotFile, device } = store.services;
   const { data, local } = store.getState();

@@ -55,7 +55,11 @@ export function RecoveryScreen(): ReactElement {
       <Section title={t('recovery.restoreTitle')}>
         <RowGroup>
           {snapshot && (
-            <SnapshotRestoreRow snapshot={snapshot} disabled={restoreFlow.isBusy} onSelect={restoreFlow.reviewBackup} />
+            <SnapshotRestoreRow
+              snapshot={snapshot}
+              disabled={restoreFlow.isBusy}
+              onSelect={restoreFlow.reviewSnapshot}
+            />
           )}
           <ValueRow
             icon="file-restore"

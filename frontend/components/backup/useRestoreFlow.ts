@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Backup } from '../../domain/backup/backupFormat';
 import { setOnboardingCompleted } from '../../domain/backup/setOnboardingCompleted';
 import { useStore } from '../../hooks/useStore';
+import { initializeLastExport } from '../../store/exportActions';
 import { getLocalization } from '../../store/localization';
 import { pickBackup, restoreBackup } from '../../store/restoreActions';
 import { hideToast, showToast } from '../toast';
@@ -23,7 +24,7 @@ export interface RestoreFlow {
   /** True while a file is being picked, read or restored. */
   isBusy: boolean;
   pickFile: () => Promise<void>;
-  reviewBackup: (backup: Backup) => void;
+  reviewSnapshot: (backup: Backup) => void;
   confirmRestore: (backup: Backup) => Promise<void>;
   cancelRestore: () => void;
 }
@@ -37,8 +38,10 @@ interface Options {
 export function useRestoreFlow({ continueOnboarding }: Options = {}): RestoreFlow {
   const store = useStore();
   const [step, setStep] = useState<RestoreStep>({ type: 'idle' });
+  const [source, setSource] = useState<'file' | 'snapshot'>('file');
 
   async function pickFile(): Promise<void> {
+    setSource('file');
     setStep({ type: 'picking' });
     try {
       const result = await pickBackup(store, (progress) => setStep({ type: 'reading', progress }));
@@ -51,6 +54,11 @@ export function useRestoreFlow({ continueOnboarding }: Options = {}): RestoreFlo
     }
   }
 
+  function reviewSnapshot(backup: Backup): void {
+    setSource('snapshot');
+    setStep({ type: 'reviewing', backup });
+  }
+
   async function confirmRestore(backup: Backup): Promise<void> {
     const reportProgress = (progress: number): void => setStep({ type: 'restoring', progress });
     reportProgress(0);
@@ -60,6 +68,7 @@ export function useRestoreFlow({ continueOnboarding }: Options = {}): RestoreFlo
       setStep({ type: 'writeFailed', backup });
       return;
     }
+    if (source === 'file') initializeLastExport(store, backup.exportedAt);
     setStep({ type: 'idle' });
     // The backup may have changed the language since this render.
     const { t } = getLocalization(store.getState());
@@ -71,7 +80,7 @@ export function useRestoreFlow({ continueOnboarding }: Options = {}): RestoreFlo
     step,
     isBusy: step.type === 'picking' || step.type === 'reading' || step.type === 'restoring',
     pickFile,
-    reviewBackup: (backup) => setStep({ type: 'reviewing', backup }),
+    reviewSnapshot,
     confirmRestore,
     cancelRestore: () => setStep({ type: 'idle' }),
   };

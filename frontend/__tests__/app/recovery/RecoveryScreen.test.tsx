@@ -44,6 +44,15 @@ test('a valid snapshot is offered with its date and contents instead of a reset,
   expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
 });
 
+test('a restored snapshot does not count as an export', async () => {
+  const app = await restartWithFault(({ storage }) => storage.corrupt());
+
+  await pressControl(app, /^Automatic copy/);
+  await pressControl(app, 'Restore');
+
+  expect(app.store.getState().local.lastExportAt).toBeUndefined();
+});
+
 test('a backup file restores the data when the snapshot is corrupt too', async () => {
   const file = await createBackupFile();
   const app = await restartWithFault(corruptStorageAndSnapshot);

@@ -86,6 +86,15 @@ test('a failed write keeps the data, and "Try again" restores without a new pick
   expect(listReminderTitles(app)).toEqual(['Dentist']);
 });
 
+test('a restored file counts as the last export on a device that has none', async () => {
+  const app = await openAndPickFile(await createBackupFile());
+
+  await pressControl(app, 'Replace and restore');
+
+  expect(screen.getByText('Today 07:00')).toBeOnTheScreen();
+  expect(screen.queryByText('No backup yet')).toBeNull();
+});
+
 test('a backup in another language, from before onboarding, stays on the screen and confirms in that language', async () => {
   const app = await openAndPickFile(await createBackupFile({ language: 'es', hasCompletedOnboarding: false }));
 
