@@ -11,7 +11,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../i18n/describeOccurrence';
 import { AppText } from '../AppText';
-import { describeChart } from './describeHistory';
+import { describeChart, formatAxisDate } from './describeHistory';
 import { StateBar, StripePattern } from './StateBar';
 
 const CHART_HEIGHT = 76;
@@ -65,10 +65,10 @@ export function HistoryChart({ summary, states }: Props): ReactElement | null {
       </View>
       <View style={styles.line}>
         <AppText variant="secondary" color="onSurfaceVariant">
-          {format.formatShortDate(buckets[0]!.fromDate)}
+          {formatAxisDate(buckets[0]!.fromDate, unit, format)}
         </AppText>
         <AppText variant="secondary" color="onSurfaceVariant">
-          {format.formatShortDate(buckets.at(-1)!.toDate)}
+          {formatAxisDate(buckets.at(-1)!.toDate, unit, format)}
         </AppText>
       </View>
       <View style={styles.line}>

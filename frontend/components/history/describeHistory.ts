@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { HistorySummary } from '../../domain/history/summarizeHistory';
+import type { BucketUnit, HistorySummary } from '../../domain/history/summarizeHistory';
 import type { Occurrence } from '../../domain/occurrences/Occurrence';
 import type { FinishedState } from '../../domain/records/historyRow';
-import type { DateRange } from '../../domain/time/dates';
+import { splitDate, type DateRange } from '../../domain/time/dates';
 import { toLocalDateTime } from '../../domain/time/timeZones';
 import type { Formatters } from '../../i18n/createFormatters';
 
@@ -28,6 +28,12 @@ export function describeAction(
   return date === localDate
     ? t(`history.actedAt.${status}`, { time: format.formatTime(time) })
     : t('history.actedOn', { date: format.formatShortDate(date) });
+}
+
+/** Names the bar that contains `date`: "2027", "March 2027" or "10 Mar". */
+export function formatAxisDate(date: string, unit: BucketUnit, format: Formatters): string {
+  if (unit === 'year') return String(splitDate(date).year);
+  return unit === 'month' ? format.formatMonthYear(date) : format.formatShortDate(date);
 }
 
 /** The chart's text alternative: its span, then the highest bar of each of `states`. */

@@ -95,6 +95,13 @@ test('the chart has a text alternative', async () => {
   );
 });
 
+test('a chart of months names its first and last month with their years', async () => {
+  await openHistory({ filtersByRent: true });
+
+  expect(screen.getByText('June 2025')).toBeOnTheScreen();
+  expect(screen.getByText('March 2027')).toBeOnTheScreen();
+});
+
 test('the rows of deleted reminders are hidden while Undo is still possible', async () => {
   const { app, ids } = await openHistory();
 
