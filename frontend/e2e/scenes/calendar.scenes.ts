@@ -10,7 +10,8 @@ function createScene(
 ): Scene {
   return {
     name,
-    options: { sampleData: true, ...options },
+    // Without Premium, a Premium theme falls back to a free one.
+    options: { sampleData: true, premium: true, ...options },
     async steps(app) {
       await openTab(app, 'calendar');
       await steps?.(app);
