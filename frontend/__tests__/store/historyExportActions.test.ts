@@ -5,7 +5,7 @@ import type { Language } from '../../domain/records/settings';
 import { saveCategory } from '../../store/categoryActions';
 import { exportHistoryCsv } from '../../store/historyExportActions';
 import { updateSettings } from '../../store/settingsActions';
-import { buildHistoryRow, parseInstant } from '../support/builders';
+import { buildHistoryRow, createTestId, parseInstant } from '../support/builders';
 import { launchTestStore, type TestStore } from '../support/launchTestStore';
 
 async function exportText(app: TestStore, rows: HistoryRow[]): Promise<string> {
@@ -62,7 +62,7 @@ test.each([
 test.each(['=1+1', '+33 6 12', '-2+3', '@SUM(A1)', ' =1', '\t1', '=1\n+2', '＝1'])(
   'the title %j is not a formula',
   async (title) => {
-    const text = await exportText(await launchTestStore(), [buildHistoryRow({ title })]);
+    const text = await exportText(await launchTestStore(), [buildHistoryRow({ reminderId: createTestId(), title })]);
     expect(parseRows(text)[1]?.[2]).toBe(`'${title}`);
   },
 );
@@ -71,7 +71,7 @@ test('a long History keeps every row, in order', async () => {
   const titles = Array.from({ length: 450 }, (_, index) => `Row ${index}`);
   const text = await exportText(
     await launchTestStore(),
-    titles.map((title) => buildHistoryRow({ title })),
+    titles.map((title) => buildHistoryRow({ reminderId: createTestId(), title })),
   );
   expect(
     parseRows(text)
