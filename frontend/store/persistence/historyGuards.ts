@@ -1,4 +1,4 @@
-// A screen reads up to a month of History in one frame, and the zod schemas take ten times as long as these guards.
+// A screen reads up to a month of History in one frame, which the zod schemas are too slow for.
 // Writes, exports and snapshots validate every row with `historyRowSchema`.
 
 import type { HistoryIndex } from '../../domain/history/HistoryReader';
