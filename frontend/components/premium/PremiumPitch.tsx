@@ -9,6 +9,9 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconIllustration } from '../IconIllustration';
 
+/** In a shorter window, the illustration would push the second plan out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 830;
+
 interface Props {
   /** Leaves out the illustration, to make room for a message. */
   compact: boolean;
@@ -24,7 +27,7 @@ export function PremiumPitch({ compact, children }: Props): ReactElement {
   const benefits = ['expenses', 'lists', isAiVisible ? 'renewalsAndScan' : 'renewals', 'themes'] as const;
   return (
     <View style={styles.container}>
-      {hasRoom && !compact && (
+      {hasRoom && !compact && height >= MIN_ILLUSTRATED_HEIGHT && (
         <IconIllustration
           icon="seal-variant"
           satellites={['wallet', 'basket', 'bag-suitcase', 'palette']}
