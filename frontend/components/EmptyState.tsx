@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { SPACING } from '../constants/tokens';
+import { useIsSpaceLimited } from '../hooks/useIsSpaceLimited';
 import { AppText } from './AppText';
 import type { LabeledAction } from './Banner';
 import { Button } from './Button';
 import { IconIllustration } from './IconIllustration';
+
+const SMALL_ILLUSTRATION_SIZE = 112;
 
 interface Props {
   icon: IconName;
@@ -34,9 +37,19 @@ export function EmptyState({
   children,
   testID,
 }: Props): ReactElement {
+  const isSpaceLimited = useIsSpaceLimited();
+  const fullIllustrationSize = compact ? 140 : 208;
   return (
-    <View testID={testID} style={[styles.container, compact && styles.compact]}>
-      <IconIllustration icon={icon} satellites={satellites} size={compact ? 140 : 208} tone={tone} />
+    <View
+      testID={testID}
+      style={[styles.container, (compact || isSpaceLimited) && styles.dense, !compact && styles.filling]}
+    >
+      <IconIllustration
+        icon={icon}
+        satellites={satellites}
+        size={isSpaceLimited ? SMALL_ILLUSTRATION_SIZE : fullIllustrationSize}
+        tone={tone}
+      />
       <View style={styles.texts}>
         <AppText role="heading" variant={compact ? 'section' : 'headline'} align="center">
           {title}
@@ -59,8 +72,9 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingVertical: SPACING.xl },
-  compact: { flexGrow: 0, gap: SPACING.md, paddingVertical: SPACING.md },
+  container: { justifyContent: 'center', gap: SPACING.lg, paddingVertical: SPACING.xl },
+  filling: { flexGrow: 1 },
+  dense: { gap: SPACING.md, paddingVertical: SPACING.md },
   texts: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   actions: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -16,6 +16,8 @@ import { useSwipeAccessibility } from './swipeActions';
 
 /** Leaves more width to enlarged text. */
 const COMPACT_TILE_SIZE = 32;
+/** A longer `value` goes under the title, which would otherwise break inside a word in a narrow window. */
+const MAX_INLINE_VALUE_LENGTH = 12;
 
 type BadgeProps = ComponentProps<typeof Badge>;
 
@@ -64,6 +66,7 @@ export function ListRow({
 }: Props): ReactElement {
   const { isLargeText } = useAppTheme();
   const swipeAccessibility = useSwipeAccessibility();
+  const isStacked = isLargeText || (value ?? '').length > MAX_INLINE_VALUE_LENGTH;
   const trailingContent = (
     <>
       {value ? (
@@ -109,10 +112,10 @@ export function ListRow({
               {badge && <Badge {...badge} />}
             </View>
           ) : null}
-          {isLargeText && trailingContent}
+          {isStacked && trailingContent}
           {children}
         </View>
-        {!isLargeText && trailingContent}
+        {!isStacked && trailingContent}
         {chevron && <Icon name="chevron-right" size={20} color="onSurfaceVariant" />}
       </RowPressable>
       {control}

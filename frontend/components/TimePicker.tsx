@@ -7,6 +7,7 @@ import { TimePicker as TimeDial } from 'react-native-paper-dates';
 import { SPACING } from '../constants/tokens';
 import { fromMinuteOfDay, toMinuteOfDay } from '../domain/time/dates';
 import { useFormat } from '../hooks/useFormat';
+import { useIsSpaceLimited } from '../hooks/useIsSpaceLimited';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Chip } from './Chip';
@@ -58,6 +59,7 @@ export function TimePicker({
   const { t } = useTranslation();
   const { formatTime, uses24HourClock } = useFormat();
   const locale = usePickerLocale();
+  const isSpaceLimited = useIsSpaceLimited();
   const paperTheme = useTheme();
   const dialTheme = useMemo(() => createDialTheme(paperTheme), [paperTheme]);
   const initialDraft: Draft = { time: value || DEFAULT_TIME, focused: 'hours' };
@@ -85,6 +87,18 @@ export function TimePicker({
   }
 
   const minuteOfDay = toMinuteOfDay(draft.time);
+  const presetChips = (
+    <ChipRow scrollable>
+      {presets.map((time) => (
+        <Chip
+          key={time}
+          label={formatTime(time)}
+          selected={time === draft.time && Boolean(value)}
+          onPress={() => selectTime(time)}
+        />
+      ))}
+    </ChipRow>
+  );
   return (
     <BottomSheet
       visible={visible}
@@ -105,16 +119,7 @@ export function TimePicker({
         />
       }
     >
-      <ChipRow scrollable>
-        {presets.map((time) => (
-          <Chip
-            key={time}
-            label={formatTime(time)}
-            selected={time === draft.time && Boolean(value)}
-            onPress={() => selectTime(time)}
-          />
-        ))}
-      </ChipRow>
+      {!isSpaceLimited && presetChips}
       <View style={styles.dial}>
         <PaperThemeProvider theme={dialTheme}>
           <TimeDial
@@ -129,6 +134,8 @@ export function TimePicker({
           />
         </PaperThemeProvider>
       </View>
+      {/* Above the dial, the presets would push its lowest hours out of view. */}
+      {isSpaceLimited && presetChips}
     </BottomSheet>
   );
 }

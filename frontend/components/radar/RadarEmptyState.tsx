@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
 import { EmptyState } from '../EmptyState';
@@ -9,19 +8,15 @@ import { PermissionBanner } from '../notifications/PermissionBanner';
 import { ExportSuggestion } from './ExportSuggestion';
 
 const SATELLITES: IconName[] = ['pill', 'receipt-text', 'calendar', 'home'];
-/** In a shorter window, the full illustration pushes the create button out of view. */
-const MIN_FULL_SIZE_HEIGHT = 720;
 
 export function RadarEmptyState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
   return (
     <>
       <PermissionBanner />
       <ExportSuggestion />
       <EmptyState
-        compact={height < MIN_FULL_SIZE_HEIGHT}
         icon="radar"
         satellites={SATELLITES}
         title={t('radar.empty.title')}
