@@ -19,6 +19,7 @@ import { ScreenList } from '../ScreenList';
 import { SectionHeader } from '../SectionHeader';
 import { ExportSuggestion } from './ExportSuggestion';
 import { MissedRow } from './MissedRow';
+import { PausedSection } from './PausedSection';
 import { QuietWeek } from './QuietWeek';
 import { RadarHero } from './RadarHero';
 import { listRadarItems, type RadarItem } from './radarItems';
@@ -74,6 +75,7 @@ export function RadarList(): ReactElement {
         getItemType={(item) => item.type}
         renderItem={renderItem}
         ListEmptyComponent={<QuietWeek />}
+        ListFooterComponent={<PausedSection />}
         ListHeaderComponent={
           <View style={styles.header}>
             <PermissionBanner />

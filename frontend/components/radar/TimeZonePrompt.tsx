@@ -18,15 +18,20 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 
+interface Props {
+  /** Shows the prompt only when it concerns this reminder. */
+  reminderId?: string;
+}
+
 /** Both answers have the same weight, because choosing between them is a medical decision. */
-export function TimeZonePrompt(): ReactElement | null {
+export function TimeZonePrompt({ reminderId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const store = useStore();
   const reminders = useAppState((state) => state.data.reminders);
   const context = useOccurrenceContext();
   const schedules = useMemo(() => listZoneSchedules(reminders, context), [reminders, context]);
-  if (schedules.length === 0) return null;
+  if (!schedules.some((schedule) => reminderId === undefined || schedule.reminderId === reminderId)) return null;
 
   function describeTimes(schedule: ZoneSchedule, answer: ZoneAnswer): string {
     return schedule[answer]

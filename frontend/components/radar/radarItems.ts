@@ -7,6 +7,7 @@ const RADAR_GROUPS = ['overdue', 'today', 'upcoming'] as const;
 type RadarGroup = (typeof RADAR_GROUPS)[number];
 
 export type RadarItem =
+  /** `occurrences` are those that the header counts: for Today, they include today's overdue ones. */
   | { type: 'header'; key: string; group: RadarGroup; occurrences: Occurrence[] }
   | { type: 'occurrence'; key: string; occurrence: Occurrence; position: RowPosition; showsDate: boolean }
   /** Stands for several missed occurrences of a reminder, of which `occurrence` is the oldest. */
@@ -16,7 +17,10 @@ export function listRadarItems(radar: Radar, reminders: RemindersById, today: st
   const items: RadarItem[] = [];
   for (const group of RADAR_GROUPS) {
     const occurrences = radar[group];
-    if (occurrences.length > 0) items.push({ type: 'header', key: group, group, occurrences });
+    const overdueToday = group === 'today' ? radar.overdue.filter(({ localDate }) => localDate === today) : [];
+    if (occurrences.length > 0) {
+      items.push({ type: 'header', key: group, group, occurrences: [...overdueToday, ...occurrences] });
+    }
     occurrences.forEach((occurrence, index) => {
       const key = occurrence.id;
       const position = getRowPosition(index, occurrences.length);

@@ -15,6 +15,7 @@ import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { CorrectionSheet } from '../occurrences/CorrectionSheet';
+import { TimeZonePrompt } from '../radar/TimeZonePrompt';
 import { Section } from '../Section';
 import { StackScreen } from '../StackScreen';
 import { CommercialSection } from './CommercialSection';
@@ -90,6 +91,7 @@ export function ReminderDetailView({ reminder, selectedId, onSelect, onDelete }:
           onShowNext={() => onSelect(unresolvedMissedIds[0] ?? detail.next[0]?.id)}
           onEdit={editReminder}
         />
+        <TimeZonePrompt reminderId={reminder.id} />
         {unresolvedMissedIds.some((id) => id !== shown?.id) && (
           <Banner
             tone="error"

@@ -24,6 +24,14 @@ export const scenes: Scene[] = [
   },
   { name: 'clear-week', steps: (app) => addReminder(app, { title: 'Yoga', startDate: '2027-05-14' }) },
   {
+    name: 'paused',
+    steps: async (app) => {
+      const reminderId = await addReminder(app, { title: 'Yoga', recurrence: 'weekly', times: ['18:00'] });
+      await addReminder(app, { title: 'Netflix', times: ['20:00'] });
+      await app.evaluate(({ store, actions }, id) => actions.pauseReminder(store, id, '2027-04-01'), reminderId);
+    },
+  },
+  {
     name: 'long-names',
     options: { premium: true },
     steps: async (app) => {

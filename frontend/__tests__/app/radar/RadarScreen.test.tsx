@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../app/navigation/navigationRef';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time/dates';
+import { pauseReminder } from '../../../store/reminderActions';
 import { TORONTO } from '../../support/builders';
 import { listAlertTimes, listRowLabels, pressControl, renderWithReminders } from '../../support/reminderScreens';
 import type { RenderedApp } from '../../support/renderApp';
@@ -32,6 +33,23 @@ describe('rows', () => {
 
     await pressControl(app, 'Undo');
     expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
+  });
+
+  test('today’s progress counts today’s overdue occurrences', async () => {
+    const app = await renderWithReminders([{ ...RENT, recurrence: 'daily', times: ['08:00', '20:00'] }]);
+
+    await resumeAfter(app, 90 * MINUTE_MS);
+
+    expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
+  });
+
+  test('a paused reminder is listed and opens its detail', async () => {
+    const app = await renderWithReminders([{ ...RENT, recurrence: 'daily' }]);
+    await app.act(() => void pauseReminder(app.store, Object.keys(app.store.getState().data.reminders)[0]!, undefined));
+
+    await pressControl(app, 'Rent, Until you resume');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('ReminderDetail');
   });
 
   test('a finished check reopens the occurrence with its alert', async () => {

@@ -3,7 +3,8 @@ import { screen, within } from '@testing-library/react-native';
 import { navigationRef } from '../../../app/navigation/navigationRef';
 import type { ReminderDraft } from '../../../domain/records/reminder';
 import { deleteReminders } from '../../../store/deletionActions';
-import { buildChecklist } from '../../support/builders';
+import { pauseReminder } from '../../../store/reminderActions';
+import { buildChecklist, TORONTO } from '../../support/builders';
 import { listAlertTimes, pressControl, renderWithReminders } from '../../support/reminderScreens';
 import type { RenderAppOptions, RenderedApp } from '../../support/renderApp';
 
@@ -143,4 +144,17 @@ test('says so when the reminder is deleted while open', async () => {
   await app.act(() => deleteReminders(app.store, [reminderId]));
 
   expect(screen.getByText('This reminder was deleted')).toBeOnTheScreen();
+});
+
+test('a health reminder that is resumed in another time zone asks which schedule to follow', async () => {
+  const { app, reminderId } = await renderDetail({ ...DAILY, type: 'health' });
+  await app.act(() => {
+    pauseReminder(app.store, reminderId, undefined);
+    app.services.device.setTimeZone(TORONTO);
+    app.services.device.enterForeground();
+  });
+
+  await pressControl(app, 'Resume');
+
+  expect(within(screen.getByTestId('detail-screen')).getByText('Your time zone changed')).toBeOnTheScreen();
 });
