@@ -1,5 +1,4 @@
 import { foldText } from '../text/foldText';
-import { demoteLandmarks, isFacility } from './facilities';
 import { findTerms, type TermMatch } from './findTerms';
 import type { TermKind } from './terms/TermLists';
 import { isLegibleText } from './textQuality';
@@ -8,17 +7,12 @@ import { NUMBER_TOKEN, tokenizeText } from './tokenizeText';
 export type DocumentClassification = 'allowed' | 'medical' | 'unreadable';
 
 /** What each distinct term adds to the score of its window. */
-const PERSONAL_WEIGHT = 6;
 const AMBIGUOUS_WEIGHT = 5;
 const SUGGESTIVE_WEIGHT = 3;
 const WEAK_WEIGHT = 1;
 /** What is subtracted, indexed by the number of distinct terms: one may be chance, and several name a subject. */
-const ORDINARY_DISCOUNTS = [0, 4, 10, 14, 18];
-const INCIDENTAL_DISCOUNTS = [0, 1, 3, 5, 7];
-/** A sick note names the job or the sport that it excuses from, so beside a `personal` term a subject counts little. */
-const MAX_DISCOUNT_WITH_PERSONAL_TERM = 4;
-/** A clinic's letter may give directions or list what to bring, so a subject outweighs its name and little else. */
-const MAX_DISCOUNT_WITH_FACILITY = 7;
+const ORDINARY_DISCOUNTS = [0, 4, 10, 14];
+const INCIDENTAL_DISCOUNTS = [0, 1, 3, 5];
 
 const BLOCKING_SCORE = 3;
 
@@ -38,24 +32,17 @@ function getDiscount(discounts: number[], termCount: number): number {
   return discounts[Math.min(termCount, discounts.length - 1)] ?? 0;
 }
 
-function getSubjectDiscount(matches: TermMatch[]): number {
-  const ordinaryDiscount = getDiscount(ORDINARY_DISCOUNTS, countDistinctTerms(matches, 'ordinary'));
-  if (countDistinctTerms(matches, 'personal') > 0) return Math.min(ordinaryDiscount, MAX_DISCOUNT_WITH_PERSONAL_TERM);
-
-  const discount = ordinaryDiscount + getDiscount(INCIDENTAL_DISCOUNTS, countDistinctTerms(matches, 'incidental'));
-  const hasFacility = matches.some((match) => match.kind === 'ambiguous' && isFacility(match));
-  return hasFacility ? Math.min(discount, MAX_DISCOUNT_WITH_FACILITY) : discount;
-}
-
 function isWindowMedical(matches: TermMatch[], hasOrdinarySubject: boolean): boolean {
   const specificScore =
-    PERSONAL_WEIGHT * countDistinctTerms(matches, 'personal') +
     AMBIGUOUS_WEIGHT * countDistinctTerms(matches, 'ambiguous') +
     SUGGESTIVE_WEIGHT * countDistinctTerms(matches, 'suggestive');
   // The small print of any contract has a few weak terms. Alone, they block only a document of no known subject.
   if (specificScore === 0 && hasOrdinarySubject) return false;
 
-  const score = specificScore + WEAK_WEIGHT * countDistinctTerms(matches, 'weak') - getSubjectDiscount(matches);
+  const discount =
+    getDiscount(ORDINARY_DISCOUNTS, countDistinctTerms(matches, 'ordinary')) +
+    getDiscount(INCIDENTAL_DISCOUNTS, countDistinctTerms(matches, 'incidental'));
+  const score = specificScore + WEAK_WEIGHT * countDistinctTerms(matches, 'weak') - discount;
   return score >= BLOCKING_SCORE;
 }
 
@@ -84,7 +71,7 @@ export function classifyDocumentText(text: string): DocumentClassification {
   if (!isLegibleText(foldedText)) return 'unreadable';
 
   const tokens = tokenizeText(foldedText);
-  const matches = demoteLandmarks(findTerms(tokens));
+  const matches = findTerms(tokens);
   if (matches.some((match) => match.kind === 'clinical')) return 'medical';
   const hasOrdinarySubject = matches.some((match) => match.kind === 'ordinary');
   const windows = groupIntoWindows(matches, tokens.length);

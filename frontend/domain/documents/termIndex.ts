@@ -1,9 +1,7 @@
 import { foldText } from '../text/foldText';
 import { ENGLISH_TERMS } from './terms/english';
-import { EVERYDAY_TERMS } from './terms/everyday';
 import { FRENCH_TERMS } from './terms/french';
 import { INTERNATIONAL_TERMS } from './terms/international';
-import { FACILITIES, LANDMARK_TERMS } from './terms/landmarks';
 import { SPANISH_TERMS } from './terms/spanish';
 import type { TermKind } from './terms/TermLists';
 import { AMBIGUOUS_SUFFIXES, CLINICAL_SUFFIXES, MEDICAL_ROOTS, ROOT_ENDINGS } from './terms/wordParts';
@@ -39,7 +37,6 @@ export interface TermIndex {
   ambiguousSuffixes: AffixTable;
   rootEndings: AffixTable;
   medicalRoots: AffixTable;
-  facilityKeys: Set<string>;
 }
 
 export const AFFIX_KEY_LENGTH = 3;
@@ -49,17 +46,13 @@ export const MIN_FUZZY_LENGTH = 2 * PREFIX_LENGTH;
 /** When two languages list the same word, the later kind wins. */
 const KINDS_BY_PRECEDENCE: TermKind[] = [
   'neutral',
-  'landmark',
   'ordinary',
   'incidental',
   'weak',
   'suggestive',
   'ambiguous',
-  'personal',
   'clinical',
 ];
-
-const TERM_LISTS = [INTERNATIONAL_TERMS, ENGLISH_TERMS, FRENCH_TERMS, SPANISH_TERMS, EVERYDAY_TERMS, LANDMARK_TERMS];
 
 function splitTermList(list: string): string[] {
   return mergeConfusableCharacters(foldText(list)).replace(/['-]/g, '_').trim().split(/,\s*/).filter(Boolean);
@@ -80,12 +73,6 @@ function parseTerm(phrase: string, kind: TermKind): Term {
   if (!text.includes('_')) return { key: text, kind, wordCount: 1, isStem };
   const words = text.split('_');
   return { key: words.join(''), kind, wordCount: words.length, isStem };
-}
-
-function parseTermList(list: string, kind: TermKind): Term[] {
-  return splitTermList(list)
-    .flatMap(expandAlternatives)
-    .map((phrase) => parseTerm(phrase, kind));
 }
 
 function addTerm(index: TermIndex, term: Term): void {
@@ -134,11 +121,12 @@ function buildTermIndex(): TermIndex {
     ambiguousSuffixes: buildSuffixTable(AMBIGUOUS_SUFFIXES),
     rootEndings: buildSuffixTable(ROOT_ENDINGS),
     medicalRoots: buildAffixTable(splitTermList(MEDICAL_ROOTS), (root) => root.slice(0, AFFIX_KEY_LENGTH)),
-    facilityKeys: new Set(parseTermList(FACILITIES, 'ambiguous').map((term) => term.key)),
   };
   for (const kind of KINDS_BY_PRECEDENCE) {
-    for (const lists of TERM_LISTS) {
-      for (const term of parseTermList(lists[kind] ?? '', kind)) addTerm(index, term);
+    for (const lists of [INTERNATIONAL_TERMS, ENGLISH_TERMS, FRENCH_TERMS, SPANISH_TERMS]) {
+      for (const phrase of splitTermList(lists[kind]).flatMap(expandAlternatives)) {
+        addTerm(index, parseTerm(phrase, kind));
+      }
     }
   }
   return index;

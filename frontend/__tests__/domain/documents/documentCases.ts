@@ -9,7 +9,6 @@ export const DOCUMENT_CASES: { name: string; text: string; expected: string }[] 
   'regional',
   'mixed',
   'subtle',
-  'international',
   'overlapping',
 ].flatMap((fileName) =>
   readFileSync(path.join(__dirname, 'fixtures', `${fileName}.jsonl`), 'utf8')

@@ -1,20 +1,17 @@
 /**
  * - `clinical`: occurs almost only in medical documents. One is enough to block.
- * - `personal`: refers to a person's body or care ("his knee", "hernia"), so the document's subject counts little.
  * - `ambiguous`: usually medical, but other trades borrow it ("clinic", "prescription").
  * - `suggestive`: a body part, symptom or aid that everyday texts also mention ("knee", "fatigue", "glasses").
  * - `weak`: frequent in medical documents and common elsewhere ("treatment", "appointment").
  * - `ordinary`: names a subject that medical documents are not about ("gearbox", "tenancy").
  * - `incidental`: an everyday thing that medical documents also mention ("battery", "parcel", "football").
- * - `landmark`: introduces a location, so a facility after it counts less ("outside Grove Pharmacy", "arrêt CHU").
  * - `neutral`: frequent words, which show that the text is in a supported language, and plainly non-medical phrases. The
  *   longest match wins, so "délai de prescription" hides "prescription".
  */
-export type TermKind =
-  'clinical' | 'personal' | 'ambiguous' | 'suggestive' | 'weak' | 'ordinary' | 'incidental' | 'landmark' | 'neutral';
+export type TermKind = 'clinical' | 'ambiguous' | 'suggestive' | 'weak' | 'ordinary' | 'incidental' | 'neutral';
 
 /**
  * Comma-separated terms of each kind. Case and accents are ignored, and the last word also matches its plural.
  * `a/b c` is "a c" or "b c", `_` joins the words of one alternative, `#` is any number and a final `*` is any ending.
  */
-export type TermLists = Partial<Record<TermKind, string>>;
+export type TermLists = Record<TermKind, string>;
