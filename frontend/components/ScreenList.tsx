@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { use, useMemo, type ReactElement, type Ref } from 'react';
+import { use, useLayoutEffect, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { GUTTER, SPACING } from '../constants/tokens';
-import { ItemKeysContext, MovingCell } from './MovingCell';
+import { ItemCountContext, ListCell } from './ListCell';
+import { ItemKeysContext } from './MovingCell';
 import { BodyBottomPaddingContext } from './ScreenLayout';
 
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -23,18 +24,25 @@ export function ScreenList<Item>({ animatesMoves, ...listProps }: Props<Item>): 
     () => (isAnimated && data && keyExtractor ? data.map(keyExtractor) : []),
     [isAnimated, data, keyExtractor],
   );
+  const itemCountRef = useRef(Infinity);
+  useLayoutEffect(() => {
+    itemCountRef.current = data?.length ?? 0;
+  }, [data]);
+
   return (
     <ItemKeysContext value={itemKeys}>
-      <FlashList
-        CellRendererComponent={isAnimated ? MovingCell : undefined}
-        // FlashList does not call `renderItem` again for an item whose index alone has changed.
-        extraData={data}
-        keyboardShouldPersistTaps="handled"
-        // FlashList otherwise anchors to the first visible row, which leaves a row inserted above it out of view.
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        {...listProps}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom }}
-      />
+      <ItemCountContext value={itemCountRef}>
+        <FlashList
+          CellRendererComponent={ListCell}
+          // FlashList does not call `renderItem` again for an item whose index alone has changed.
+          extraData={data}
+          keyboardShouldPersistTaps="handled"
+          // FlashList otherwise anchors to the first visible row, which leaves a row inserted above it out of view.
+          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+          {...listProps}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom }}
+        />
+      </ItemCountContext>
     </ItemKeysContext>
   );
 }
