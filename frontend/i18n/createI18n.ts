@@ -4,9 +4,9 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '../domain/records/settings';
-import { en } from './locales/en';
-import { es } from './locales/es';
-import { fr } from './locales/fr';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
 
 const RESOURCES = { en: { translation: en }, es: { translation: es }, fr: { translation: fr } };
 
