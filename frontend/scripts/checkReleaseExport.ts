@@ -1,6 +1,7 @@
 // Exports the release entry for iOS and Android, and fails when it contains development code or exceeds the size limit.
 import { execSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findFiles } from './findFiles';
 
@@ -32,9 +33,22 @@ function checkSources(sourceMapPath: string): void {
   }
 }
 
-const platformFlags = PLATFORMS.map((platform) => `--platform ${platform}`).join(' ');
-execSync(`npx expo export ${platformFlags} --source-maps --output-dir dist`, { cwd: APP_DIRECTORY, stdio: 'inherit' });
+function exportRelease(): void {
+  // Metro's cache in TMPDIR is shared by all checkouts, and holds the absolute path of each DOM component.
+  const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'aviso-release-'));
+  const platformFlags = PLATFORMS.map((platform) => `--platform ${platform}`).join(' ');
+  try {
+    execSync(`npx expo export ${platformFlags} --source-maps --output-dir dist`, {
+      cwd: APP_DIRECTORY,
+      env: { ...process.env, TMPDIR: cacheDirectory },
+      stdio: 'inherit',
+    });
+  } finally {
+    rmSync(cacheDirectory, { recursive: true });
+  }
+}
 
+exportRelease();
 for (const platform of PLATFORMS) {
   for (const bytecodePath of findFiles(path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform), '.hbc')) {
     checkSize(bytecodePath);
