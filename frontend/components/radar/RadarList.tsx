@@ -10,6 +10,7 @@ import { buildRadar } from '../../domain/radar/buildRadar';
 import { getHeroView } from '../../domain/radar/getHeroView';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState, useOccurrenceContext } from '../../hooks/useStore';
+import { Button } from '../Button';
 import { GroupedRow } from '../GroupedRow';
 import { AlertFailureBanner } from '../notifications/AlertFailureBanner';
 import { PermissionBanner } from '../notifications/PermissionBanner';
@@ -35,13 +36,17 @@ export function RadarList(): ReactElement {
   const reminders = useAppState((state) => state.data.reminders);
   const context = useOccurrenceContext();
   const [missedReminderId, setMissedReminderId] = useState<string | null>(null);
+  const [showsWholeWeek, setShowsWholeWeek] = useState(false);
   const listRef = useRef<FlashListRef<RadarItem>>(null);
   useScrollToTop(listRef);
 
   const { items, heroView } = useMemo(() => {
     const radar = buildRadar(reminders, context);
-    return { items: listRadarItems(radar, reminders, today), heroView: getHeroView(radar, reminders, context) };
-  }, [reminders, context, today]);
+    return {
+      items: listRadarItems(radar, reminders, today, showsWholeWeek),
+      heroView: getHeroView(radar, reminders, context),
+    };
+  }, [reminders, context, today, showsWholeWeek]);
 
   function describeProgress(occurrences: Occurrence[]): string {
     const count = occurrences.filter(({ status }) => status === 'done').length;
@@ -53,6 +58,10 @@ export function RadarList(): ReactElement {
       const { group, occurrences } = item;
       const detail = group === 'today' ? describeProgress(occurrences) : formatNumber(occurrences.length);
       return <SectionHeader title={t(`radar.groups.${group}`)} detail={detail} />;
+    }
+    if (item.type === 'showMore') {
+      const label = t('radar.showMoreDaily', { count: item.hiddenCount });
+      return <Button variant="text" label={label} onPress={() => setShowsWholeWeek(true)} />;
     }
     return (
       <GroupedRow position={item.position}>

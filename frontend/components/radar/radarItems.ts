@@ -1,5 +1,6 @@
 import type { Occurrence } from '../../domain/occurrences/Occurrence';
 import type { Radar } from '../../domain/radar/buildRadar';
+import { condenseUpcoming } from '../../domain/radar/condenseUpcoming';
 import type { RemindersById } from '../../domain/records/reminder';
 import { getRowPosition, type RowPosition } from '../GroupedRow';
 
@@ -11,15 +12,23 @@ export type RadarItem =
   | { type: 'header'; key: string; group: RadarGroup; occurrences: Occurrence[] }
   | { type: 'occurrence'; key: string; occurrence: Occurrence; position: RowPosition; showsDate: boolean }
   /** Stands for several missed occurrences of a reminder, of which `occurrence` is the oldest. */
-  | { type: 'missed'; key: string; occurrence: Occurrence; position: RowPosition; missedCount: number };
+  | { type: 'missed'; key: string; occurrence: Occurrence; position: RowPosition; missedCount: number }
+  /** Stands for the daily occurrences that a condensed week leaves out. */
+  | { type: 'showMore'; key: string; hiddenCount: number };
 
-export function listRadarItems(radar: Radar, reminders: RemindersById, today: string): RadarItem[] {
+export function listRadarItems(
+  radar: Radar,
+  reminders: RemindersById,
+  today: string,
+  showsWholeWeek: boolean,
+): RadarItem[] {
+  const upcoming = showsWholeWeek ? radar.upcoming : condenseUpcoming(radar.upcoming, reminders);
   const items: RadarItem[] = [];
   for (const group of RADAR_GROUPS) {
-    const occurrences = radar[group];
+    const occurrences = group === 'upcoming' ? upcoming : radar[group];
     const overdueToday = group === 'today' ? radar.overdue.filter(({ localDate }) => localDate === today) : [];
     if (occurrences.length > 0) {
-      items.push({ type: 'header', key: group, group, occurrences: [...overdueToday, ...occurrences] });
+      items.push({ type: 'header', key: group, group, occurrences: [...overdueToday, ...radar[group]] });
     }
     occurrences.forEach((occurrence, index) => {
       const key = occurrence.id;
@@ -33,5 +42,7 @@ export function listRadarItems(radar: Radar, reminders: RemindersById, today: st
       );
     });
   }
+  const hiddenCount = radar.upcoming.length - upcoming.length;
+  if (hiddenCount > 0) items.push({ type: 'showMore', key: 'showMore', hiddenCount });
   return items;
 }

@@ -22,6 +22,16 @@ export const scenes: Scene[] = [
       await app.page.getByRole('checkbox').first().click();
     },
   },
+  {
+    name: 'condensed-week',
+    steps: async (app) => {
+      const times = ['06:00', '10:00', '14:00', '18:00', '22:00'];
+      await addReminder(app, { title: 'Collyre', type: 'health', recurrence: 'daily', startDate: '2027-03-11', times });
+      await addReminder(app, { title: 'Internet', startDate: '2027-03-15' });
+      await app.page.getByTestId('occurrence-row').last().hover();
+      await app.page.mouse.wheel(0, 1000);
+    },
+  },
   { name: 'clear-week', steps: (app) => addReminder(app, { title: 'Yoga', startDate: '2027-05-14' }) },
   {
     name: 'paused',

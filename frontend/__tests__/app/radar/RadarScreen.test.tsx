@@ -35,6 +35,19 @@ describe('rows', () => {
     expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
   });
 
+  test('a long week shows one day of a daily reminder until the user asks for the rest', async () => {
+    const times = ['06:00', '10:00', '14:00', '18:00', '22:00'];
+    const app = await renderWithReminders([
+      { title: 'Drops', recurrence: 'daily', startDate: '2027-03-11', times },
+      { ...RENT, startDate: '2027-03-15' },
+    ]);
+    expect(listRowLabels().map((label) => label.split(',')[0])).toEqual([...times.map(() => 'Drops'), 'Rent']);
+
+    await pressControl(app, 'Show 30 more daily reminders');
+
+    expect(listRowLabels()).toContainEqual(expect.stringMatching(/^Drops, Friday/));
+  });
+
   test('today’s progress counts today’s overdue occurrences', async () => {
     const app = await renderWithReminders([{ ...RENT, recurrence: 'daily', times: ['08:00', '20:00'] }]);
 
