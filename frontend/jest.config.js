@@ -35,7 +35,7 @@ function createPlatformProject(displayName, testMatch) {
 
 module.exports = {
   // The first render of the whole app in a test file also transforms its lazily required modules.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'core',
