@@ -2,7 +2,7 @@ import { MAX_DATE } from '../../constants/limits';
 import { addDays, countDaysBetween, type DateRange } from '../time/dates';
 
 const INITIAL_DAY_COUNT = 2;
-const GROWTH_FACTOR = 4;
+const GROWTH_FACTOR = 2;
 
 /**
  * Calls `listInRange` on ever longer ranges that start at `fromDate`, until it returns `minCount` results or the range
