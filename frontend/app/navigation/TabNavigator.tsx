@@ -3,13 +3,12 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { TabBar } from '../../components/TabBar';
 import type { IconName } from '../../constants/icons';
-import { CalendarScreen } from '../calendar/CalendarScreen';
 import { CategoriesScreen } from '../categories/CategoriesScreen';
 import { PremiumHubScreen } from '../premium/PremiumHubScreen';
 import { RadarScreen } from '../radar/RadarScreen';
@@ -19,6 +18,12 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return { title, tabBarIcon: ({ color, size }) => <Icon name={icon} size={size} tint={color} /> };
+}
+
+/** Keeps react-native-calendars, which evaluates all of lodash, off the start-up path. */
+function loadCalendarScreen(): ComponentType {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return (require('../calendar/CalendarScreen') as typeof import('../calendar/CalendarScreen')).CalendarScreen;
 }
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
@@ -33,7 +38,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Radar" component={RadarScreen} options={createTabOptions(t('app.tabs.radar'), 'radar')} />
       <Tabs.Screen
         name="Calendar"
-        component={CalendarScreen}
+        getComponent={loadCalendarScreen}
         options={createTabOptions(t('app.tabs.calendar'), 'calendar-month')}
       />
       <Tabs.Screen
