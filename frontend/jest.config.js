@@ -36,6 +36,9 @@ function createPlatformProject(displayName, testMatch) {
 module.exports = {
   // The first render of the whole app in a test file also transforms its lazily required modules.
   testTimeout: 180_000,
+  // On two cores the default is one process, whose heap grows with every test file.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'core',
