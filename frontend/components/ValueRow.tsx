@@ -40,7 +40,7 @@ export function ValueRow({
   const valueText = value || placeholder;
   return (
     <View>
-      <RowPressable {...pressableProps} aria-label={joinLabels(label, valueText, hint)} onPress={onPress}>
+      <RowPressable {...pressableProps} aria-label={joinLabels(label, hint, valueText)} onPress={onPress}>
         {icon && <Icon name={icon} color={destructive || error ? 'error' : 'primary'} />}
         <View style={styles.texts}>
           <RowLabel label={label} hint={hint} color={destructive ? 'error' : 'onSurface'} />
