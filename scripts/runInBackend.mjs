@@ -12,7 +12,7 @@ if (importCheck.status !== 0) {
   console.error(
     importCheck.error
       ? 'Poetry is not on PATH. The server needs it: see the prerequisites in README.md.'
-      : "The server's packages are not installed. Run `poetry -C backend install`, then repeat this command.",
+      : "The server's packages are not installed. Run `poetry install` in backend/, then repeat this command.",
   );
   process.exit(1);
 }
