@@ -16,7 +16,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { TextField } from '../../components/TextField';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
-import { toReminderDraft } from '../../domain/expenses/dueDates';
+import { toReminderRule } from '../../domain/expenses/dueDates';
 import {
   createExpenseFormSchema,
   toExpense,
@@ -30,7 +30,7 @@ import { useDefaultCurrency } from '../../hooks/useDefaultCurrency';
 import { useFormat } from '../../hooks/useFormat';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import { useStore } from '../../hooks/useStore';
-import { saveExpense } from '../../store/expenseActions';
+import { rescheduleLinkedReminder, saveExpense } from '../../store/expenseActions';
 import type { RootScreenProps } from '../navigation/routes';
 
 type Props = RootScreenProps<'ExpenseForm'>;
@@ -62,9 +62,10 @@ export function ExpenseFormScreen({ navigation, route }: Props): ReactElement {
   function saveForm(values: ValidExpenseForm): void {
     const savedExpense = toExpense(expenseId, values);
     if (!navigation.isFocused() || !saveExpense(store, savedExpense)) return;
+    if (expense && values.reschedulesReminder && !rescheduleLinkedReminder(store, expense, savedExpense)) return;
     allowLeaving();
     if (values.reminder.type === 'new') {
-      const draft = toReminderDraft(savedExpense, today);
+      const draft = { title: savedExpense.name, ...toReminderRule(savedExpense, today) };
       navigation.replace('Editor', { draft, link: { type: 'expense', expenseId } });
     } else {
       navigation.goBack();
@@ -138,7 +139,7 @@ export function ExpenseFormScreen({ navigation, route }: Props): ReactElement {
         )}
       />
       <ExpensePeriodField control={control} editable={canEdit} />
-      <ExpenseScheduleRows control={control} expenseId={expenseId} editable={canEdit} />
+      <ExpenseScheduleRows control={control} expenseId={expenseId} previousExpense={expense} editable={canEdit} />
       {canEdit && (
         <Section title={t('expenses.form.icon')}>
           <Controller

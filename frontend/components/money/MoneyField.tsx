@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { MAX_AMOUNT } from '../../constants/limits';
 import { getCurrencyDigits } from '../../domain/money/currencies';
@@ -45,11 +45,6 @@ export function MoneyField({ value, onChange, invalid, editable = true, ...field
     });
   }
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   function selectCurrency(selectedCurrency: string): void {
     setIsPickerOpen(false);
     onChange({ text, currency: selectedCurrency });
@@ -78,7 +73,7 @@ export function MoneyField({ value, onChange, invalid, editable = true, ...field
                 currency,
                 name: getCurrencyName(currency, format.language),
               })}
-              onPress={openPicker}
+              onPress={() => setIsPickerOpen(true)}
             />
           ) : (
             <AppText variant="label">{currency}</AppText>

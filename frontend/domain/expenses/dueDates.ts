@@ -1,11 +1,10 @@
 import { EXPENSE_PERIODS, type Expense, type ExpensePeriod } from '../records/expense';
-import type { ReminderDraft } from '../records/reminder';
 import type { DateRule } from '../records/schedule';
 import { listScheduleDates } from '../recurrence/listScheduleDates';
 import { addDays, maxDate, splitDate, type DateRange } from '../time/dates';
 
 type Repetition = Pick<DateRule, 'recurrence' | 'interval'>;
-type DueDateSource = Pick<Expense, 'period' | 'firstDueDate'>;
+export type DueDateSource = Pick<Expense, 'period' | 'firstDueDate'>;
 
 const REPETITIONS: Record<ExpensePeriod, Repetition> = {
   weekly: { recurrence: 'weekly', interval: 1 },
@@ -46,11 +45,11 @@ export function getFirstRuleDate(rule: DateRule): string {
   return listScheduleDates(rule, range)[0] ?? rule.startDate;
 }
 
-/** Returns the fields of a reminder that falls on the due dates of `expense` from `today` on. */
-export function toReminderDraft(expense: Expense, today: string): Partial<ReminderDraft> {
+/** Returns the rule of a reminder that falls on the due dates of `expense` from `today` on. */
+export function toReminderRule(expense: DueDateSource, today: string): DateRule {
   const rule = toDateRule(expense);
   const nextDueDate = getNextDueDate(expense, today);
   // A date that was clamped to a short month would move every later one, so the original start date stays.
   const isClamped = rule.recurrence !== 'weekly' && splitDate(nextDueDate).day !== splitDate(rule.startDate).day;
-  return { ...rule, title: expense.name, startDate: isClamped ? rule.startDate : nextDueDate };
+  return { ...rule, startDate: isClamped ? rule.startDate : nextDueDate };
 }

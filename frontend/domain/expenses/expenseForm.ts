@@ -19,9 +19,12 @@ export interface ExpenseFormValues {
   firstDueDate: string;
   icon: string;
   reminder: ReminderChoice;
+  /** Applies only when `buildRescheduledDraft` returns a draft. */
+  reschedulesReminder: boolean;
 }
 
-export type ValidExpenseForm = Omit<Expense, 'id' | 'reminderId'> & { reminder: ReminderChoice };
+export type ValidExpenseForm = Omit<Expense, 'id' | 'reminderId'> &
+  Pick<ExpenseFormValues, 'reminder' | 'reschedulesReminder'>;
 
 /** What a form starts from: the expense to edit, or the reminder and price that a new expense is offered for. */
 export interface ExpenseFormSource {
@@ -45,6 +48,7 @@ export function createExpenseFormSchema(locale: string): z.ZodType<ValidExpenseF
     firstDueDate,
     icon: icon.unwrap(),
     reminder: z.custom<ReminderChoice>(),
+    reschedulesReminder: z.boolean(),
   });
 }
 
@@ -60,9 +64,10 @@ export function toExpenseFormValues(
     firstDueDate: expense?.firstDueDate ?? (reminder ? getFirstRuleDate(reminder) : today),
     icon: expense?.icon ?? DEFAULT_EXPENSE_ICON,
     reminder: reminderId ? { type: 'existing', reminderId } : { type: 'none' },
+    reschedulesReminder: true,
   };
 }
 
-export function toExpense(id: string, { reminder, ...fields }: ValidExpenseForm): Expense {
+export function toExpense(id: string, { reminder, reschedulesReminder, ...fields }: ValidExpenseForm): Expense {
   return reminder.type === 'existing' ? { id, ...fields, reminderId: reminder.reminderId } : { id, ...fields };
 }
