@@ -6,7 +6,7 @@ import { App } from './app/App';
 import { MINUTE_MS } from './domain/time/dates';
 import { registerNotificationActionTask } from './services/notifier/notificationActionTask';
 import type { Services } from './services/Services';
-import { createAppStore } from './store/createAppStore';
+import { getAppStore } from './store/getAppStore';
 import { handleNotificationAction } from './store/notificationActions';
 
 /** Android can restart the app during a camera capture; the photo must then remain for the Scan screen to recover. */
@@ -14,11 +14,10 @@ const TEMPORARY_FILE_MINIMUM_AGE_MS = 10 * MINUTE_MS;
 
 /**
  * Starts the app on a phone. Call it synchronously from the entry module: Android also loads that module without any
- * screen, to run the notification action task. The task and `App` share one store, since they can share one process.
+ * screen, to run the notification action task.
  */
 export function startNativeApp(services: Services): void {
-  const store = createAppStore(services);
-  registerNotificationActionTask((action) => handleNotificationAction(store, action));
+  registerNotificationActionTask((action) => handleNotificationAction(getAppStore(services), action));
 
   function handleReady(): void {
     SplashScreen.hide();
@@ -30,7 +29,7 @@ export function startNativeApp(services: Services): void {
   }
 
   function Root(): ReactElement {
-    return <App services={services} store={store} onReady={handleReady} />;
+    return <App services={services} onReady={handleReady} />;
   }
 
   void SplashScreen.preventAutoHideAsync();

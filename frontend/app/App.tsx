@@ -6,35 +6,32 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '../components/ToastHost';
 import { PreferencesProvider } from '../context/PreferencesProvider';
-import { ServicesContext, StoreContext } from '../context/StoreContext';
+import { StoreContext } from '../context/StoreContext';
 import type { Services } from '../services/Services';
-import type { AppStore } from '../store/AppStore';
+import { getAppStore } from '../store/getAppStore';
 import { startStore } from '../store/startStore';
 import { AppContent } from './AppContent';
 
 interface Props {
   services: Services;
-  /** Built on `services`. The entry creates it, because the Android background task shares it. */
-  store: AppStore;
   /** Called when the first screen is shown. */
   onReady?: () => void;
 }
 
-export function App({ services, store, onReady }: Props): ReactElement {
+export function App({ services, onReady }: Props): ReactElement {
+  const store = getAppStore(services);
   useEffect(() => startStore(store), [store]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ServicesContext value={services}>
-            <StoreContext value={store}>
-              <PreferencesProvider>
-                <AppContent onReady={onReady} />
-                <ToastHost />
-              </PreferencesProvider>
-            </StoreContext>
-          </ServicesContext>
+          <StoreContext value={store}>
+            <PreferencesProvider>
+              <AppContent onReady={onReady} />
+              <ToastHost />
+            </PreferencesProvider>
+          </StoreContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

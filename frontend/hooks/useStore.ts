@@ -2,7 +2,7 @@ import { use } from 'react';
 import { useStore as useZustandStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ServicesContext, StoreContext } from '../context/StoreContext';
+import { StoreContext } from '../context/StoreContext';
 import type { OccurrenceContext } from '../domain/occurrences/Occurrence';
 import type { Services } from '../services/Services';
 import type { AppState, AppStore } from '../store/AppStore';
@@ -15,9 +15,7 @@ export function useStore(): AppStore {
 }
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices needs a ServicesContext');
-  return services;
+  return useStore().services;
 }
 
 /** `selector` must return a part of the state or a primitive. Derive new objects with `useMemo`. */

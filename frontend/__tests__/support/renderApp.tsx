@@ -11,7 +11,7 @@ import { SCENARIO_DEFAULTS, type ScenarioOptions } from '../../dev/scenarioOptio
 import { MINUTE_MS } from '../../domain/time/dates';
 import { getTranslator } from '../../i18n/getTranslator';
 import type { AppStore } from '../../store/AppStore';
-import { createAppStore } from '../../store/createAppStore';
+import { getAppStore } from '../../store/getAppStore';
 
 /** Long enough for a transition or a sheet's animation to end. */
 const SETTLE_DURATION_MS = 500;
@@ -45,11 +45,12 @@ async function actAndRunTimers(change?: () => unknown, durationMs = SETTLE_DURAT
   await act(() => Promise.all([jest.advanceTimersByTimeAsync(durationMs), result]));
 }
 
-async function launchApp(services: FakeServices): Promise<AppStore> {
-  const store = createAppStore(services);
-  render(<App services={services} store={store} />);
+async function launchApp(fakes: FakeServices): Promise<AppStore> {
+  // Like a new process, each launch has its own `services` object, and therefore its own store.
+  const services = { ...fakes };
+  render(<App services={services} />);
   await actAndRunTimers();
-  return store;
+  return getAppStore(services);
 }
 
 /** Renders the whole app on the fakes, and turns on Jest's fake timers. Query it with `screen`. */

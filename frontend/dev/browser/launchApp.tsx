@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../../app/App';
 import { navigationRef } from '../../app/navigation/navigationRef';
-import { createAppStore } from '../../store/createAppStore';
+import { getAppStore } from '../../store/getAppStore';
 import { getDevelopmentServerUrl } from '../api/developmentServerUrl';
 import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { createScenario } from '../createScenario';
@@ -33,9 +33,9 @@ export async function launchApp(options: LaunchOptions): Promise<RunningApp> {
   setInterval(fakes.notifier.deliverDueNotifications, DELIVERY_INTERVAL_MS);
 
   const services = usesBrowserServices ? withBrowserServices(fakes) : fakes;
-  const store = createAppStore(services);
+  const store = getAppStore(services);
   const ready = new Promise<void>((resolve) => {
-    registerRootComponent(() => <App services={services} store={store} onReady={resolve} />);
+    registerRootComponent(() => <App services={services} onReady={resolve} />);
   });
   return {
     services: fakes,
