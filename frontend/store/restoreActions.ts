@@ -130,11 +130,11 @@ export function restoreBackup(store: AppStore, backup: Backup, listener?: Progre
 }
 
 /** Swaps the current data with the data that the last restore replaced. */
-export function bringBackReplacedData(store: AppStore): Promise<boolean> {
+export function swapReplacedData(store: AppStore): Promise<boolean> {
   return switchGeneration(store, async () => {
     const { database } = store.runtime;
     const replaced = database?.manifest.replaced;
-    if (!database || !replaced) throw new Error('bringBackReplacedData needs a manifest with a replaced generation');
+    if (!database || !replaced) throw new Error('swapReplacedData needs a manifest with a replaced generation');
     const onProgress = createProgressCallback();
     const source = new Database(store.services.storage, { version: STORE_VERSION, generation: replaced.generation });
     const history = await source.readPartitions(await source.listPartitionKeys(), onProgress);

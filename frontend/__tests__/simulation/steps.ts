@@ -14,7 +14,7 @@ import { exportBackup } from '../../store/exportActions';
 import { handleNotificationAction, sendTestAlert } from '../../store/notificationActions';
 import * as occurrenceActions from '../../store/occurrenceActions';
 import * as reminderActions from '../../store/reminderActions';
-import { bringBackReplacedData, pickBackup, restoreBackup } from '../../store/restoreActions';
+import { swapReplacedData, pickBackup, restoreBackup } from '../../store/restoreActions';
 import { resumeStore, runMaintenance } from '../../store/startStore';
 import type { Random } from '../support/seededRandom';
 import { pickAlerts, pickDraft, pickSchedule, pickTimes, TIME_ZONES, TIMES } from './randomDrafts';
@@ -208,10 +208,10 @@ const restoreExport: StepFactory = ({ random, store, services }) => {
   };
 };
 
-const bringBackData: StepFactory = ({ store }) =>
+const swapData: StepFactory = ({ store }) =>
   store.getState().replacedDataAt === null
     ? undefined
-    : { description: 'bring back the replaced data', replacesAllData: true, run: () => bringBackReplacedData(store) };
+    : { description: 'swap in the replaced data', replacesAllData: true, run: () => swapReplacedData(store) };
 
 const WEIGHTED_FACTORIES: [number, StepFactory][] = [
   [10, addReminder],
@@ -228,7 +228,7 @@ const WEIGHTED_FACTORIES: [number, StepFactory][] = [
   [3, answerTimeZonePrompt],
   [2, moveClockBack],
   [1, restoreExport],
-  [1, bringBackData],
+  [1, swapData],
   [2, ({ store }) => ({ description: 'export', run: () => exportBackup(store) })],
   [2, ({ store }) => ({ description: 'maintenance', run: () => runMaintenance(store) })],
   [1, ({ store }) => ({ description: 'test alert', run: () => sendTestAlert(store) })],

@@ -1,7 +1,7 @@
 import { updateLocalState } from '../../store/commit';
 import { writeSnapshotIfDue } from '../../store/exportActions';
 import { finishOccurrence } from '../../store/occurrenceActions';
-import { bringBackReplacedData, deleteAllRecords } from '../../store/restoreActions';
+import { swapReplacedData, deleteAllRecords } from '../../store/restoreActions';
 import { runMaintenance } from '../../store/startStore';
 import { parseInstant } from '../support/builders';
 import { getOccurrenceId, launchTestStore, type TestStore } from '../support/launchTestStore';
@@ -86,7 +86,7 @@ test('the replaced data can be brought back, also after a restart', async () => 
   await restoreText(app, backupText);
   await app.restart();
   await runMaintenance(app.store);
-  await bringBackReplacedData(app.store);
+  await swapReplacedData(app.store);
 
   expect(await readRecords(app.store)).toEqual(records);
 });

@@ -1,7 +1,7 @@
 // These files stand for users' data. When a test here fails, change the code that reads them, never the files.
 import { createFakeServices } from '../../dev/createFakeServices';
 import { createFakeStorage } from '../../dev/fakeStorage';
-import { bringBackReplacedData } from '../../store/restoreActions';
+import { swapReplacedData } from '../../store/restoreActions';
 import backup from '../fixtures/version1/backup.json';
 import deviceStore from '../fixtures/version1/deviceStore.json';
 import { TOKYO } from '../support/builders';
@@ -64,7 +64,7 @@ describe('the version 1 device store', () => {
 
   test('can bring back the data that a restore replaced', async () => {
     const { store } = await launchOn(deviceStore);
-    await bringBackReplacedData(store);
+    await swapReplacedData(store);
 
     expect(Object.values(store.getState().data.reminders)).toMatchObject([{ title: 'Replaced by a restore' }]);
   });

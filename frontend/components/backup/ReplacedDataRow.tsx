@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState, useStore } from '../../hooks/useStore';
 import { getLocalization } from '../../store/localization';
-import { bringBackReplacedData } from '../../store/restoreActions';
+import { swapReplacedData } from '../../store/restoreActions';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { showToast } from '../toast';
 import { ValueRow } from '../ValueRow';
@@ -25,7 +25,7 @@ export function ReplacedDataRow({ replacedAt, disabled }: Props): ReactElement {
 
   async function swapData(): Promise<void> {
     setStep('swapping');
-    const isSwapped = await bringBackReplacedData(store);
+    const isSwapped = await swapReplacedData(store);
     setStep(isSwapped ? 'idle' : 'confirming');
     if (!isSwapped) return;
     // The replaced data may have another language than this render.
