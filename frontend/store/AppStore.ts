@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { TripSuggestion } from '../domain/ai/proposals';
 import type { HistoryReader } from '../domain/history/HistoryReader';
 import type { AppData } from '../domain/records/appData';
 import type { LocalState } from '../domain/records/localState';
@@ -42,6 +43,8 @@ export interface AppState {
   replacedDataAt: number | null;
   /** The occurrence of a tapped alert, until the app has shown it. */
   openedOccurrenceId: string | null;
+  /** The AI suggestions that the user has not dismissed, by trip ID. They are never stored. */
+  tripSuggestions: Record<string, TripSuggestion[]>;
 }
 
 /** Mutable bookkeeping that no screen renders. */

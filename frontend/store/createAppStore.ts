@@ -23,6 +23,7 @@ export function createAppStore(services: Services): AppStore {
     hasSnapshotFailed: false,
     replacedDataAt: null,
     openedOccurrenceId: null,
+    tripSuggestions: {},
   }));
   const runtime = {
     database: null,
