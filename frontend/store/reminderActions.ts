@@ -1,12 +1,13 @@
+import { rescheduleLinkedExpense } from '../domain/expenses/linkedSchedules';
 import type { ReminderDraft } from '../domain/records/reminder';
 import { addLink, type ReminderLink } from '../domain/reminders/reminderLinks';
 import { createReminder, editReminder } from '../domain/reminders/saveReminder';
 import { endSeries, pauseSeries, resumeSeries } from '../domain/reminders/suspendSeries';
 import { listRemindersAwaitingZoneAnswer, moveToTimeZone } from '../domain/reminders/timeZoneChange';
 import type { AppStore } from './AppStore';
-import { commitRule } from './clockActions';
+import { applyClockRules, commitRule } from './clockActions';
 import { commit } from './commit';
-import { toRule } from './reminderChanges';
+import { applyRule, pickReminders, toRule } from './reminderChanges';
 
 /** Returns the new reminder's ID, or null when the write failed. */
 export function addReminder(store: AppStore, draft: ReminderDraft, link?: ReminderLink): string | null {
@@ -20,11 +21,16 @@ export function addReminder(store: AppStore, draft: ReminderDraft, link?: Remind
   return isStored ? id : null;
 }
 
+/** A linked expense follows the new schedule in the same write. */
 export function updateReminder(store: AppStore, reminderId: string, draft: ReminderDraft): boolean {
-  return commitRule(
-    store,
-    [reminderId],
-    toRule((reminder, context) => editReminder(reminder, draft, context)),
+  const rule = toRule((reminder, context) => editReminder(reminder, draft, context));
+  return (
+    applyClockRules(store, [reminderId]) &&
+    commit(store, (state) => {
+      const change = applyRule(state, pickReminders(state, [reminderId]), rule);
+      const expenses = rescheduleLinkedExpense(state.data, reminderId, draft);
+      return change && { ...change, data: { ...change.data, expenses } };
+    })
   );
 }
 
