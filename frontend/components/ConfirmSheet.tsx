@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from './BottomSheet';
@@ -11,6 +11,9 @@ interface Props extends Pick<SheetProps, 'visible' | 'onClose' | 'title' | 'chil
   /** Defaults to "Cancel". The button calls `onClose`. */
   cancelLabel?: string;
   destructive?: boolean;
+  confirmDisabled?: boolean;
+  /** Fixed above the two buttons. */
+  footerContent?: ReactNode;
   /** Shows a spinner on the confirm button and keeps the sheet from being dismissed. */
   loading?: boolean;
   /** The sheet stays open until `visible` turns false. */
@@ -22,6 +25,8 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   destructive,
+  confirmDisabled,
+  footerContent,
   loading,
   onConfirm,
   ...sheetProps
@@ -34,9 +39,11 @@ export function ConfirmSheet({
       dismissible={!loading}
       footer={
         <>
+          {footerContent}
           <Button
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'primary'}
+            disabled={confirmDisabled}
             loading={loading}
             onPress={onConfirm}
           />

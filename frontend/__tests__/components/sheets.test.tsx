@@ -53,6 +53,22 @@ test('a confirmation in progress cannot be dismissed', () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
+test('confirmDisabled disables the confirm button only', () => {
+  renderWithTheme(
+    <ConfirmSheet
+      visible
+      confirmDisabled
+      title="Erase?"
+      confirmLabel="Erase"
+      onConfirm={jest.fn()}
+      onClose={onClose}
+    />,
+  );
+
+  expect(screen.getByRole('button', { name: 'Erase' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeEnabled();
+});
+
 test('an action sheet closes before it runs the chosen action', () => {
   const calls: string[] = [];
   const actions = [{ label: 'Edit', icon: 'pencil' as const, onPress: () => calls.push('edit') }];
