@@ -26,6 +26,8 @@ export function findSaveQuestion(reminder: Reminder, context: SaveContext): Save
   if (reminder.type === 'health') {
     return data.settings.showsHealthDetailsInAlerts === undefined ? { type: 'healthPrivacy', reminder } : null;
   }
+  // A purchase is paid once, so it is not a fixed expense.
+  if (reminder.type === 'purchase') return null;
   const price = reminder.renewal?.price ?? offeredPrice;
   const linkedExpense = findLinkedExpense(data.expenses, reminder.id);
   if (!price || !canEditExpenses) return null;

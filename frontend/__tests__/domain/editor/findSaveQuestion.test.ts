@@ -37,6 +37,10 @@ test('an amount from a document is offered as an expense', () => {
   expect(findQuestion({}, { offeredPrice: PRICE })).toMatchObject({ action: 'add', price: PRICE });
 });
 
+test('an amount from a document is not offered for a purchase', () => {
+  expect(findQuestion({ type: 'purchase' }, { offeredPrice: PRICE })).toBeNull();
+});
+
 test('an unchanged price is not offered again', () => {
   expect(findQuestion(RENEWAL, { previousPrice: PRICE })).toBeNull();
 });
