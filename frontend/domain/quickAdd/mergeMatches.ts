@@ -21,6 +21,9 @@ const EXCLUSIVE_KEYS = [
   'duration',
 ] as const satisfies (keyof ScheduleFields)[];
 
+/** Of two conflicting matches, the one with the higher sum of weights is kept. */
+const RANK_WEIGHTS = { recurrence: 8, atEdge: 3, adverbial: 2, ambiguous: -1, topic: -6 };
+
 function isContradictory(fields: ScheduleFields): boolean {
   const { date, times, period, weekdays, excludedWeekdays, minuteOffset, hourInterval, end, duration } = fields;
   const isEveryDay = !period || (period.unit === 'day' && period.count === 1);
@@ -65,11 +68,11 @@ function rankMatch(match: PhraseMatch, matches: PhraseMatch[], tokenCount: numbe
     countTokens(matches.filter(({ start }) => start >= match.end)) === tokenCount - match.end;
   const { isTopic, isAdverbial, requirement = 'none' } = match.fields;
   return (
-    (match.kind === 'recurrence' ? 8 : 0) +
-    (isAtEdge ? 3 : 0) +
-    (isAdverbial ? 2 : 0) -
-    (requirement === 'none' ? 0 : 1) -
-    (isTopic ? 6 : 0)
+    (match.kind === 'recurrence' ? RANK_WEIGHTS.recurrence : 0) +
+    (isAtEdge ? RANK_WEIGHTS.atEdge : 0) +
+    (isAdverbial ? RANK_WEIGHTS.adverbial : 0) +
+    (requirement === 'none' ? 0 : RANK_WEIGHTS.ambiguous) +
+    (isTopic ? RANK_WEIGHTS.topic : 0)
   );
 }
 
@@ -102,6 +105,16 @@ function isRepresentable({ fields: stated }: PhraseMatch, fields: ScheduleFields
   return isRecurring || !(stated.start && (fields.date || fields.minuteOffset));
 }
 
+function mergeRepresentable(rankedMatches: PhraseMatch[], canImplyDaily: boolean): MergedMatches {
+  const merged = mergeCompatible(rankedMatches);
+  if (canImplyDaily && impliesDaily(merged.fields)) merged.fields.period ??= { unit: 'day', count: 1 };
+  const unrepresentable = merged.matches.filter((match) => !isRepresentable(match, merged.fields));
+  if (unrepresentable.length === 0) return merged;
+  // Leaving out "every 5 hours" also removes the recurrence that "for 3 days" relied on.
+  const remainingMatches = rankedMatches.filter((match) => !unrepresentable.includes(match));
+  return mergeRepresentable(remainingMatches, canImplyDaily);
+}
+
 function isPartial({ fields: stated }: PhraseMatch, fields: ScheduleFields): boolean {
   const weekdays = listRemainingWeekdays(fields);
   const isDaily = weekdays ? weekdays.length === 7 : fields.period?.unit === 'day';
@@ -123,23 +136,7 @@ export function mergeMatches(candidates: PhraseMatch[], tokenCount: number, canI
     .sort((first, second) => second.rank - first.rank || second.match.start - first.match.start)
     .map(({ match }) => match);
 
-  function mergeWithImpliedPeriod(matches: PhraseMatch[]): MergedMatches {
-    const merged = mergeCompatible(matches);
-    if (canImplyDaily && impliesDaily(merged.fields)) merged.fields.period ??= { unit: 'day', count: 1 };
-    return merged;
-  }
-
-  let merged = mergeWithImpliedPeriod(rankedMatches);
-  let remaining = rankedMatches;
-  // Leaving out "every 5 hours" also removes the recurrence that "for 3 days" relied on.
-  for (;;) {
-    const { fields, matches } = merged;
-    const unrepresentable = matches.filter((match) => !isRepresentable(match, fields));
-    if (unrepresentable.length === 0) break;
-    remaining = remaining.filter((match) => !unrepresentable.includes(match));
-    merged = mergeWithImpliedPeriod(remaining);
-  }
-
+  const merged = mergeRepresentable(rankedMatches, canImplyDaily);
   const { fields } = merged;
   const matches = merged.matches.map((match) => ({
     ...match,

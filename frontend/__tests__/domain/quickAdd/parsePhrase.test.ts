@@ -91,6 +91,14 @@ describe('a day that February lacks', () => {
   });
 });
 
+test.each([
+  ['en', 'rent on the 31st day of April'],
+  ['en', 'drops every day until the 30th day of February'],
+  ['fr', 'loyer le 31e jour de juin'],
+] as const)('a day that the named month lacks stays in the title (%s: %s)', (language, text) => {
+  expect(parsePhrase(text, { ...OPTIONS, language }).title).toMatch(/3[01]/);
+});
+
 describe('limits', () => {
   test('an empty phrase has no title and no date', () => {
     expect(parsePhrase('  ', OPTIONS)).toMatchObject({ title: '', startDate: null, ranges: [] });

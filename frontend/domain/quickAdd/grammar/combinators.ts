@@ -148,8 +148,8 @@ export function either(...elements: Element[]): Pattern {
       const tokenClass = input.tokenClasses[index] ?? '';
       const viable = alternativesByClass.get(tokenClass) ?? listViableAlternatives(tokenClass);
       let matches = NO_MATCHES;
-      for (let position = 0; position < viable.length; position += 1) {
-        const added = viable[position]!.match(input, index);
+      for (let viableIndex = 0; viableIndex < viable.length; viableIndex += 1) {
+        const added = viable[viableIndex]!.match(input, index);
         if (added.length > 0) matches = matches.length === 0 ? added : matches.concat(added);
       }
       return matches;

@@ -150,6 +150,12 @@ export const positionInMonth = memoize(
   ),
 );
 
+/** "The first Monday of May". "The 31st day of April" is no date. */
+const positionInSpecificMonth = transform(
+  sequence('article?', positionInMonth, either('of', 'monthPreposition'), specificMonth),
+  (fields) => (fields.month !== undefined && (fields.day ?? LAST) !== LAST ? keepValidDate(fields) : fields),
+);
+
 const relativeDay = assign(termValue('relativeDay', 'dayOffset'), { isAdverbial: true });
 const dayArticle = assign('dayArticle', { isAdverbial: true });
 
@@ -222,7 +228,7 @@ const absoluteDate = memoize(
     requiring('clauseEdge', optional(either(dayArticle, 'this')), weekdayWithDay),
     sequence('dayArticle?', day, 'of?', relativeMonth),
     sequence(relativeMonth, 'datePreposition?', 'dayArticle', day),
-    sequence('article?', positionInMonth, either('of', 'monthPreposition'), specificMonth),
+    positionInSpecificMonth,
     requiring(
       'clauseEnd',
       'article?',
