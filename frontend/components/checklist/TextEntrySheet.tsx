@@ -50,7 +50,8 @@ export function TextEntrySheet({
   }, [visible, initialText, reset]);
 
   const submitForm = handleSubmit(({ text }) => {
-    if (onSubmit(text)) onClose();
+    // The field still receives the Return key during the exit animation.
+    if (visible && onSubmit(text)) onClose();
   });
 
   function discardText(): void {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ItemLabel } from '../../../components/checklist/ItemLabel';
 import { MAX_CHECKLIST_ITEM_COUNT } from '../../../constants/limits';
@@ -65,6 +65,17 @@ describe('a new list', () => {
 
     expect(screen.getByText('Type at least one character.')).toBeOnTheScreen();
     expect(getLists()).toEqual([]);
+  });
+
+  test('a second Return while the sheet closes creates no second list', async () => {
+    await typeText('Name', 'Market');
+    const input = screen.getByLabelText('Name');
+    // `app.act` would run the timer that unmounts the sheet.
+    await act(async () => fireEvent(input, 'submitEditing'));
+
+    await app.act(() => input.props.onSubmitEditing());
+
+    expect(getLists()).toHaveLength(1);
   });
 
   test('closing the sheet with a typed name asks first', async () => {
@@ -208,12 +219,16 @@ describe('after a lapse', () => {
     expect(screen.queryByRole('button', { name: /^(Edit|Rename)$/ })).toBeNull();
   });
 
-  test('items can be checked and shared', async () => {
+  test('an item can be checked', async () => {
     await pressControl(app, 'Bread', 'checkbox');
 
+    expect(describeItems()).toEqual(['[x] Milk', 'Eggs', '[x] Bread']);
+  });
+
+  test('the list can be shared', async () => {
     await pressControl(app, 'Share');
 
-    expect(app.services.files.getState().sharedTexts).toEqual(['Groceries\n\n☑ Milk\n☐ Eggs\n☑ Bread']);
+    expect(app.services.files.getState().sharedTexts).toEqual(['Groceries\n\n☑ Milk\n☐ Eggs\n☐ Bread']);
   });
 });
 
