@@ -5,6 +5,7 @@ import { checklistItemSchema } from '../domain/records/checklist';
 import { removeRecord, upsertRecord } from '../domain/records/recordLists';
 import type { AppStore } from './AppStore';
 import { commit } from './commit';
+import { discardTripSuggestions } from './tripSuggestionActions';
 
 /** Replaces the record that has `list`'s ID. A new one is inserted at `index`, by default last. It undoes `deleteList`. */
 export function saveList<Collection extends ListCollection>(
@@ -25,7 +26,11 @@ export function saveList<Collection extends ListCollection>(
 
 /** The reminders of a procedure's steps stay. */
 export function deleteList(store: AppStore, collection: ListCollection, listId: string): boolean {
-  return commit(store, ({ data }) => ({ data: { [collection]: removeRecord<ListRecord>(data[collection], listId) } }));
+  const isStored = commit(store, ({ data }) => ({
+    data: { [collection]: removeRecord<ListRecord>(data[collection], listId) },
+  }));
+  if (isStored && collection === 'trips') discardTripSuggestions(store, listId);
+  return isStored;
 }
 
 /** Returns false when the write failed or `listId` no longer exists. */
