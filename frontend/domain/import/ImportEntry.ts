@@ -6,7 +6,10 @@ import type { Language } from '../records/settings';
 export type Adaptation =
   | { type: 'split'; count: number }
   | { type: 'listedDates'; date: string }
-  | { type: 'unknownTimeZone' | 'dateNotUnderstood' | 'ambiguousDate' | 'relativeDate' | 'deadline'; text: string }
+  | {
+      type: 'unknownTimeZone' | 'dateNotUnderstood' | 'ambiguousDate' | 'relativeDate' | 'deadline' | 'alertInNotes';
+      text: string;
+    }
   | {
       type:
         | 'shortMonths'
@@ -24,6 +27,7 @@ export type Adaptation =
         | 'longNotes'
         | 'longChecklist'
         | 'extraCategories'
+        | 'projectNote'
         | 'damagedText';
     };
 
@@ -33,6 +37,8 @@ export type FileRefusal = 'unknownFormat' | 'archive' | 'tooLarge' | 'tooManyEnt
 
 /** When one reminder is due. */
 export type Series = Schedule & Pick<Reminder, 'timezoneMode' | 'excludedDates' | 'addedSlots'>;
+
+export type SeriesZone = Pick<Series, 'timezone' | 'timezoneMode'>;
 
 export interface ImportableEntry {
   status: 'importable';

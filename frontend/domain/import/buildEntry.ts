@@ -12,7 +12,7 @@ import { checkSchedule, scheduleShape } from '../records/schedule';
 import { DEFAULT_TIME } from '../reminders/reminderDrafts';
 import { addDays } from '../time/dates';
 import { toLocalDate, type LocalDateTime } from '../time/timeZones';
-import type { Adaptation, ImportContext, ImportEntry, Series } from './ImportEntry';
+import type { Adaptation, ImportContext, ImportEntry, Series, SeriesZone } from './ImportEntry';
 import { MAX_REMINDERS_PER_ENTRY } from './importLimits';
 
 /** What a decoder writes for bytes that are not UTF-8. */
@@ -20,21 +20,24 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const scheduleSchema = z.object(scheduleShape).superRefine(checkSchedule);
 
-/** An entry in Aviso's terms, before the limits of a reminder apply. */
-export interface SourceEntry {
-  importKey: string;
+export interface SourceTexts {
   title: string;
   paragraphs: string[];
-  checklistTexts: string[];
   categoryNames: string[];
+}
+
+/** An entry in Aviso's terms, before the limits of a reminder apply. */
+export interface SourceEntry extends SourceTexts {
+  importKey: string;
+  /** Each becomes a checklist item. */
+  subtasks: SourceTexts[];
   alertOffsetsMin: number[];
   /** Empty for a task without a date. */
   seriesList: Series[];
   adaptations: Adaptation[];
 }
 
-export function createOneOff({ date, time }: LocalDateTime, zone: Pick<Series, 'timezone' | 'timezoneMode'>): Series {
-  const { timezone, timezoneMode } = zone;
+export function createOneOff({ date, time }: LocalDateTime, { timezone, timezoneMode }: SeriesZone): Series {
   return { startDate: date, times: [time], recurrence: 'none', interval: 1, timezone, timezoneMode };
 }
 
@@ -53,6 +56,15 @@ function createProposedSeries({ now, timeZone }: ImportContext): Series {
   return createOneOff({ date, time: DEFAULT_TIME }, { timezone: timeZone, timezoneMode: 'device' });
 }
 
+function formatTags(categoryNames: string[]): string {
+  return categoryNames.map((name) => `#${name}`).join(' ');
+}
+
+/** A checklist item has only a title, so the other texts of a sub-task go in the notes. */
+function listSubtaskParagraphs({ title, paragraphs, categoryNames }: SourceTexts): string[] {
+  return [...paragraphs, formatTags(categoryNames)].filter(Boolean).map((paragraph) => `${title}: ${paragraph}`);
+}
+
 /** Fits `source` to the limits of a reminder. Text that does not fit its field moves to the notes. */
 export function buildEntry(source: SourceEntry, context: ImportContext): ImportEntry {
   const { importKey, seriesList } = source;
@@ -65,7 +77,7 @@ export function buildEntry(source: SourceEntry, context: ImportContext): ImportE
     return { status: 'rejected', title, reason: 'unsupportedRule' };
   }
 
-  const itemTexts = source.checklistTexts.map(toSingleLine).filter(Boolean);
+  const itemTexts = source.subtasks.map((subtask) => toSingleLine(subtask.title)).filter(Boolean);
   const overflowingItems = itemTexts.filter(
     (text, index) => index >= MAX_CHECKLIST_ITEM_COUNT || text.length > MAX_CHECKLIST_TEXT_LENGTH,
   );
@@ -73,8 +85,9 @@ export function buildEntry(source: SourceEntry, context: ImportContext): ImportE
   const notes = [
     title === fullTitle ? '' : fullTitle,
     ...source.paragraphs,
+    ...source.subtasks.flatMap(listSubtaskParagraphs),
     overflowingItems.join('\n'),
-    extraCategoryNames.map((name) => `#${name}`).join(' '),
+    formatTags(extraCategoryNames),
   ]
     .map((paragraph) => paragraph.trim())
     .filter(Boolean)

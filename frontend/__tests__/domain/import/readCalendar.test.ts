@@ -126,6 +126,28 @@ describe('exceptions', () => {
     ]);
   });
 
+  test('an occurrence with its own location and no title takes the title of its series', async () => {
+    const override = buildEvent(secondDate, 'DTSTART:20270323T100000', 'LOCATION:Room 2').replace('SUMMARY:Event', '');
+    const entry = await readFirstImportable(buildCalendar(override, buildEvent(START, WEEKLY)));
+    expect(entry).toMatchObject({ title: 'Event', notes: 'Room 2' });
+  });
+
+  test('an occurrence with its own alarm becomes its own reminder', async () => {
+    const entries = await readWithOverride(secondDate, 'DTSTART:20270322T100000', buildAlarm(':-P1D'));
+    expect(entries).toMatchObject([{ alertOffsetsMin: [1440] }, { alertOffsetsMin: [0] }]);
+  });
+
+  test('an occurrence that repeats the alarm of its series stays in it', async () => {
+    const series = buildEvent(START, WEEKLY, buildAlarm(':-P1D'));
+    const override = buildEvent(secondDate, 'DTSTART:20270323T100000', buildAlarm(':-P1D'));
+    expect(await readEntries(buildCalendar(series, override))).toHaveLength(1);
+  });
+
+  test('an occurrence moved from a date that the series lacks is kept', async () => {
+    const [entry] = await readWithOverride('RECURRENCE-ID:20270405T080000Z', 'DTSTART:20270406T110000');
+    expect(listEntryTimes(entry)).toContain('2027-04-06 11:00');
+  });
+
   test('a change to this and all later occurrences is reported', async () => {
     const entries = await readWithOverride(
       'RECURRENCE-ID;RANGE=THISANDFUTURE:20270322T090000Z',
@@ -162,7 +184,52 @@ describe('exceptions', () => {
   });
 });
 
+describe('all-day entries whose dates are written as instants', () => {
+  const allDayStart = 'DTSTART;VALUE=DATE:20270315';
+
+  test.each(['20270328T220000Z', '20270329T000000Z', '20270329T215959Z', '20270329T235959Z'])(
+    'UNTIL=%s ends the series on 29 March',
+    async (until) => {
+      const entry = await readEvent(allDayStart, `RRULE:FREQ=DAILY;UNTIL=${until}`);
+      expect(listEntryTimes(entry).pop()).toBe('2027-03-29 09:00');
+    },
+  );
+
+  test('an EXDATE at midnight excludes its day', async () => {
+    const entry = await readEvent(allDayStart, WEEKLY, 'EXDATE;TZID=Romance Standard Time:20270322T000000');
+    expect(listEntryTimes(entry)).toEqual(['2027-03-15 09:00', '2027-03-29 09:00']);
+  });
+
+  test.each([';TZID=Romance Standard Time:20270322T000000', ':20270321T230000Z'])(
+    'RECURRENCE-ID%s moves the occurrence of 22 March',
+    async (original) => {
+      const override = buildEvent(`RECURRENCE-ID${original}`, 'DTSTART;VALUE=DATE:20270323');
+      const entry = await readFirstImportable(buildCalendar(buildEvent(allDayStart, WEEKLY), override));
+      expect(listEntryTimes(entry)).toEqual(['2027-03-15 09:00', '2027-03-23 09:00', '2027-03-29 09:00']);
+    },
+  );
+
+  test('an event that Outlook marks as all-day falls at 09:00, not at midnight', async () => {
+    const entry = await readEvent(
+      'DTSTART;TZID=Romance Standard Time:20270315T000000',
+      'X-MICROSOFT-CDO-ALLDAYEVENT:TRUE',
+    );
+    expect(listEntryTimes(entry)).toEqual(['2027-03-15 09:00']);
+  });
+});
+
 describe('tasks', () => {
+  test('a task whose only date is an alarm is due at that alarm', async () => {
+    const entry = await readFirstImportable(buildCalendar(buildTask(buildAlarm(';VALUE=DATE-TIME:20270401T080000Z'))));
+    expect(entry).toMatchObject({ seriesList: [{ startDate: '2027-04-01', times: ['10:00'] }], alertOffsetsMin: [0] });
+  });
+
+  test('the categories of a sub-task go in the notes of its parent', async () => {
+    const subtask = buildTask('UID:stamps', 'SUMMARY:Stamps', 'CATEGORIES:Shop', 'RELATED-TO:event');
+    const entry = await readFirstImportable(buildCalendar(buildTask('DUE:20270401T100000'), subtask));
+    expect(entry.notes).toBe('Stamps: #Shop');
+  });
+
   test('an overdue recurring task says that it resumes', async () => {
     const entries = await readEntries(buildCalendar(buildTask('DUE:20270301T100000', 'RRULE:FREQ=WEEKLY')));
     expect(entries.map(summarizeEntry)).toEqual(['Event: resumesAtNextDate']);
@@ -184,6 +251,8 @@ test.each([
   [[':PT15M'], [0], ['alertAfterDueTime']],
   [[':-PT1M', ':-PT2M', ':-PT4M', ':-PT3M'], [1, 2, 3], ['tooManyAlerts']],
   [[':soon'], [0], ['alertUnreadable']],
+  [[';VALUE=DATE-TIME:19760401T005545Z\r\nX-APPLE-PROXIMITY:ARRIVE'], [0], ['alertUnreadable']],
+  [[':-PT15M', ';VALUE=DATE-TIME:20270315T090500Z\r\nRELATED-TO:snoozed-alarm'], [15], []],
 ])('the triggers %j give the offsets %j', async (triggers, expectedOffsets, expectedAdaptations) => {
   const entry = await readEvent(START, 'DURATION:PT1H', ...triggers.map(buildAlarm));
 
@@ -192,6 +261,36 @@ test.each([
 });
 
 describe('text', () => {
+  test.each([
+    ['<b>Bring</b>&nbsp;cash<br>Tom &amp; Zo&#233;', 'Bring cash\nTom & Zoé'],
+    ['Buy:<ul><li>eggs</li><li>milk</li></ul>', 'Buy:\n• eggs\n• milk'],
+    ['<a href="https://example.com/?a=1&amp;b=2">Form</a>', 'Form (https://example.com/?a=1&b=2)'],
+    ['<a href="https://example.com">https://example.com</a>', 'https://example.com'],
+    ['Ann <a@example.com> &amp; Join<https://example.com>', 'Ann <a@example.com> &amp; Join<https://example.com>'],
+  ])('the description %j reads as %j', async (description, expected) => {
+    expect((await readEvent(START, `DESCRIPTION:${description}`)).notes).toBe(expected);
+  });
+
+  test.each([
+    ['COMMENT:Bring cash\r\nCOMMENT:And a pen', 'Bring cash\n\nAnd a pen'],
+    ['CONTACT:Jim', 'Jim'],
+    ['ATTACH;FMTTYPE=application/pdf:https://example.com/ticket', 'https://example.com/ticket'],
+    ['ATTACH;ENCODING=BASE64;VALUE=BINARY:SGVsbG8=', undefined],
+    ['ATTACH:CID:image001.png@01DA', undefined],
+  ])('%j gives the notes %j', async (lines, expected) => {
+    expect((await readEvent(START, lines)).notes).toBe(expected);
+  });
+
+  test('a journal entry is listed', async () => {
+    const entries = await readEntries(buildCalendar(buildEvent().replaceAll('VEVENT', 'VJOURNAL')));
+    expect(entries.map(summarizeEntry)).toEqual(['Event: undated']);
+  });
+
+  test('Apple’s map data with unescaped line breaks does not spoil the event', async () => {
+    const mapData = 'X-APPLE-STRUCTURED-LOCATION;VALUE=URI;X-ADDRESS=Main St 1\n10115 Berlin\nGermany:geo:52.5,13.4';
+    expect((await readEvent(START, mapData, 'LOCATION:Main St 1')).notes).toBe('Main St 1');
+  });
+
   test('a long title is cut between characters and kept whole in the notes', async () => {
     const title = '😀'.repeat(70);
     expect(await readEvent(START, `SUMMARY:${title}`)).toMatchObject({
@@ -205,7 +304,7 @@ describe('text', () => {
     [`DESCRIPTION:${'a'.repeat(10_001)}`, 'longNotes'],
     ['CATEGORIES:Home,Garden', 'extraCategories'],
     ['SUMMARY:Caf\uFFFD', 'damagedText'],
-  ])('case %# is reported', async (line, expected) => {
+  ])('text that does not fit is reported (%#)', async (line, expected) => {
     expect(listAdaptationTypes(await readEvent(START, line))).toEqual([expected]);
   });
 });

@@ -43,6 +43,63 @@ test('a label is the category outside a section, and an e-mail address is no lab
   });
 });
 
+test('the labels of a sub-task go in the notes of its parent', async () => {
+  expect((await readFirstImportable(buildCsv('task,Trip,1', 'task,Stamps @shop,2'))).notes).toBe('Stamps: #shop');
+});
+
+test('an attachment in a comment becomes its link', async () => {
+  const comment = 'note,"Quote: [[file {""file_name"":""a.pdf"",""file_url"":""https://example.com/a.pdf""}]]"';
+  expect((await readFirstImportable(buildCsv('task,Task', comment))).notes).toBe('Quote: https://example.com/a.pdf');
+});
+
+test.each([
+  ['a comment on the project', 'note,Door code 1234'],
+  ['a comment on a section', 'section,Flat\nnote,Door code 1234'],
+  ['the description of the project', 'meta,view_style=list,Door code 1234'],
+  ['the description of a section', 'section,Flat,Door code 1234'],
+])('%s is listed without a date', async (_, rows) => {
+  expect(await readEntries(`TYPE,CONTENT,DESCRIPTION\n${rows}\ntask,Task`)).toMatchObject([
+    { title: 'Door code 1234', isUndated: true, adaptations: [{ type: 'projectNote' }] },
+    { title: 'Task', adaptations: [] },
+  ]);
+});
+
+describe('reminder rows', () => {
+  const readWithReminder = (...rows: string[]) =>
+    readEntries(
+      [
+        'TYPE,CONTENT,INDENT,DATE,REMINDER_TYPE,REMINDER_OFFSET,REMINDER_DATE',
+        'task,Dentist,1,2027-04-05 14:30',
+        ...rows,
+      ].join('\n'),
+    );
+
+  test('a relative reminder is an alert', async () => {
+    expect(await readWithReminder('reminder,,,,relative,30')).toMatchObject([
+      { alertOffsetsMin: [0, 30], adaptations: [] },
+    ]);
+  });
+
+  test('a reminder more than 7 days before is reported', async () => {
+    expect((await readWithReminder('reminder,,,,relative,20160')).map(summarizeEntry)).toEqual([
+      'Dentist: alertTooEarly',
+    ]);
+  });
+
+  test.each([
+    ['reminder,,,,absolute,,2027-04-01 18:00', '2027-04-01 18:00'],
+    ['reminder,,,,location', 'location'],
+  ])('%j goes in the notes and is reported', async (row, text) => {
+    expect(await readWithReminder(row)).toMatchObject([{ notes: text, adaptations: [{ type: 'alertInNotes', text }] }]);
+  });
+
+  test('the comments and sub-tasks after a reminder stay with their task', async () => {
+    expect(await readWithReminder('reminder,,,,relative,30', 'note,Second floor', 'task,X-rays,2')).toMatchObject([
+      { notes: 'Second floor', checklistTexts: ['X-rays'] },
+    ]);
+  });
+});
+
 test('a sub-task with a date is also a reminder of its own', async () => {
   const entries = await readEntries(buildCsv('task,Trip,1,2027-07-02', 'task,Visa,2,2027-05-01'));
   expect(entries).toMatchObject([

@@ -41,6 +41,16 @@ export function readTime(property: Property | undefined, resolveZone: ZoneResolv
   return property && readTimes(property, resolveZone)[0];
 }
 
+/**
+ * Returns the day that `value` stands for in an all-day entry. Outlook writes such a day as its local midnight, with a
+ * TZID or converted to UTC; other producers write the first or last minute of the UTC day.
+ */
+export function toAllDay(value: CalendarTime, timeZone: string): CalendarTime {
+  const isConvertedToUtc = value.timeZone === 'UTC' && !['00:00', '23:59'].includes(value.time);
+  const { date } = isConvertedToUtc ? toZone(value, timeZone) : value;
+  return { date, time: DEFAULT_TIME, isAllDay: true, timeZone: null };
+}
+
 /** Returns the clock time of `value` in `timeZone`. A floating time is the same everywhere. */
 export function toZone(value: CalendarTime, timeZone: string): LocalDateTime {
   const { date, time } = value;

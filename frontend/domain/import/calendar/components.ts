@@ -15,8 +15,10 @@ export interface ComponentText {
 }
 
 const FOLD = /\n[ \t]/g;
-const COMPONENT_START = /^BEGIN:(VEVENT|VTODO|VTIMEZONE)[ \t]*$/gim;
-const COMPONENT_END = /^END:(VEVENT|VTODO|VTIMEZONE)[ \t]*$/im;
+const COMPONENT_START = /^BEGIN:(VEVENT|VTODO|VJOURNAL|VTIMEZONE)[ \t]*$/gim;
+const COMPONENT_END = /^END:(VEVENT|VTODO|VJOURNAL|VTIMEZONE)[ \t]*$/im;
+/** It repeats LOCATION, and Apple leaves the line breaks of its address unescaped, which ical.js refuses. */
+const APPLE_MAP_DATA = /^X-APPLE-STRUCTURED-LOCATION.*(?:\n(?![A-Z-]+[:;]).*)*/gm;
 
 /** Splits `calendarText`, whose lines end in LF, so that a malformed component cannot spoil the others. */
 export function splitComponents(calendarText: string): ComponentText[] {
@@ -32,7 +34,10 @@ export function splitComponents(calendarText: string): ComponentText[] {
 export function parseComponent({ text }: ComponentText): Component | null {
   const end = COMPONENT_END.exec(text);
   if (!end) return null;
-  const lines = text.slice(0, end.index + end[0].length).split('\n');
+  const lines = text
+    .slice(0, end.index + end[0].length)
+    .replace(APPLE_MAP_DATA, '')
+    .split('\n');
   try {
     return ICAL.parse(lines.map((line) => line.trimEnd()).join('\n')) as Component;
   } catch {

@@ -3,7 +3,7 @@ import { listScheduleDates } from '../../recurrence/listScheduleDates';
 import { searchForward } from '../../recurrence/searchForward';
 import { addDays, addMonths, fromMinuteOfDay, minDate, toMinuteOfDay, type DateRange } from '../../time/dates';
 import type { LocalDateTime } from '../../time/timeZones';
-import { EntryError, type Adaptation, type Series } from '../ImportEntry';
+import { EntryError, type Adaptation, type Series, type SeriesZone } from '../ImportEntry';
 import { LISTED_DATES_MONTH_COUNT, MAX_REMINDERS_PER_ENTRY } from '../importLimits';
 import { toZone } from './calendarTimes';
 import { listMonthlyPatterns } from './monthlyPatterns';
@@ -14,7 +14,7 @@ import { listWeeklyPatterns } from './weeklyPatterns';
 const MINUTES_PER_DAY = 1440;
 const STEP_MINUTES: Record<string, number | undefined> = { HOURLY: 60, MINUTELY: 1, SECONDLY: 1 / 60 };
 
-export interface RuleOptions extends Pick<Series, 'timezone' | 'timezoneMode'> {
+export interface RuleOptions extends SeriesZone {
   /** DTSTART, in `timezone`. */
   start: LocalDateTime;
   /** In `timezone`. Exceptions before it are not stored. */

@@ -1,10 +1,34 @@
-import { MAX_ALERT_COUNT, MAX_ALERT_OFFSET_MIN } from '../../../constants/limits';
+import { MAX_ALERT_COUNT } from '../../../constants/limits';
 import { MINUTE_MS } from '../../time/dates';
 import { toInstant } from '../../time/timeZones';
-import type { Adaptation } from '../ImportEntry';
+import { fitAlerts, type EntryAlerts } from '../fitAlerts';
 import { readTime, type CalendarTime } from './calendarTimes';
-import { findProperty, getText, parseDurationMin, type Component } from './components';
+import { findProperty, getText, parseDurationMin, type Component, type Property } from './components';
 import type { CalendarContext } from './readSeries';
+
+/** Apple writes ACTION:NONE for a default alarm that the user removed. An alarm with RELATED-TO is a past snooze. */
+function listAlarms(component: Component): Component[] {
+  return component[2].filter(
+    (alarm) =>
+      alarm[0] === 'valarm' && getText(alarm, 'action').toUpperCase() !== 'NONE' && !findProperty(alarm, 'related-to'),
+  );
+}
+
+/** An alarm that rings on arrival at a location has a placeholder trigger in 1976. */
+function findTrigger(alarm: Component): Property | undefined {
+  return findProperty(alarm, 'x-apple-proximity') ? undefined : findProperty(alarm, 'trigger');
+}
+
+export function listTriggers(component: Component): Property[] {
+  return listAlarms(component)
+    .map(findTrigger)
+    .filter((trigger) => trigger !== undefined);
+}
+
+/** Returns the first trigger of `component` that is a date and time of its own. */
+export function findAbsoluteTrigger(component: Component): Property | undefined {
+  return listTriggers(component).find(([, , type]) => type === 'date-time');
+}
 
 /** Alarms of an all-day entry count from midnight. */
 function toAnchorInstant(value: CalendarTime, timeZone: string): number {
@@ -19,7 +43,7 @@ function findTriggerInstant(
   context: CalendarContext,
 ): number | null {
   const { resolveZone, timeZone } = context;
-  const trigger = findProperty(alarm, 'trigger');
+  const trigger = findTrigger(alarm);
   if (!trigger) return null;
   const readInstant = (component: Component, name: string): number | undefined => {
     const value = readTime(findProperty(component, name), resolveZone);
@@ -44,15 +68,8 @@ function listRepeatDelaysMin(alarm: Component): number[] {
 }
 
 /** Converts the alarms of `component` to offsets before `due`. Without any, the reminder alerts on time. */
-export function readAlerts(
-  component: Component,
-  due: CalendarTime,
-  context: CalendarContext,
-): { alertOffsetsMin: number[]; adaptations: Adaptation[] } {
-  // Apple writes ACTION:NONE for a default alarm that the user removed.
-  const alarms = component[2].filter(
-    (alarm) => alarm[0] === 'valarm' && getText(alarm, 'action').toUpperCase() !== 'NONE',
-  );
+export function readAlerts(component: Component, due: CalendarTime, context: CalendarContext): EntryAlerts {
+  const alarms = listAlarms(component);
   if (alarms.length === 0) return { alertOffsetsMin: [0], adaptations: [] };
 
   const dueAt = toInstant(due, due.timeZone ?? context.timeZone);
@@ -61,14 +78,7 @@ export function readAlerts(
     const offsetMin = Math.round((dueAt - (triggers[index] ?? dueAt)) / MINUTE_MS);
     return listRepeatDelaysMin(alarm).map((delayMin) => offsetMin - delayMin);
   });
-  const allowedOffsetsMin = [
-    ...new Set(offsetsMin.map((offsetMin) => Math.max(0, Math.min(offsetMin, MAX_ALERT_OFFSET_MIN)))),
-  ].sort((first, second) => first - second);
-
-  const adaptations: Adaptation[] = [];
-  if (triggers.includes(null)) adaptations.push({ type: 'alertUnreadable' });
-  if (offsetsMin.some((offsetMin) => offsetMin > MAX_ALERT_OFFSET_MIN)) adaptations.push({ type: 'alertTooEarly' });
-  if (offsetsMin.some((offsetMin) => offsetMin < 0)) adaptations.push({ type: 'alertAfterDueTime' });
-  if (allowedOffsetsMin.length > MAX_ALERT_COUNT) adaptations.push({ type: 'tooManyAlerts' });
-  return { alertOffsetsMin: allowedOffsetsMin.slice(0, MAX_ALERT_COUNT), adaptations };
+  const alerts = fitAlerts(offsetsMin);
+  if (triggers.includes(null)) alerts.adaptations.unshift({ type: 'alertUnreadable' });
+  return alerts;
 }

@@ -12,7 +12,8 @@ import {
   type Component,
 } from './components';
 import { createZoneResolver } from './createZoneResolver';
-import { findOmissionReason, hasOwnText, readCalendarEntry, type CalendarItem } from './readCalendarEntry';
+import { findAbsoluteTrigger } from './readAlerts';
+import { findOmissionReason, hasOwnContent, readCalendarEntry, type CalendarItem } from './readCalendarEntry';
 import { isRecurring } from './readSeries';
 
 export function isCalendar(text: string): boolean {
@@ -25,7 +26,8 @@ function isOverride(component: Component): boolean {
 
 /** Returns the parent's UID for an open sub-task without a date of its own, and an empty string otherwise. */
 function getChecklistParentUid(component: Component): string {
-  const isDated = findProperty(component, 'due') ?? findProperty(component, 'dtstart');
+  const isDated =
+    findProperty(component, 'due') ?? findProperty(component, 'dtstart') ?? findAbsoluteTrigger(component);
   if (component[0] !== 'vtodo' || isDated || findOmissionReason(component)) return '';
   const relations = listProperties(component, 'related-to');
   return String(relations.find(([, { reltype = 'PARENT' }]) => reltype.toUpperCase() === 'PARENT')?.[3] ?? '');
@@ -39,12 +41,14 @@ function groupComponents(components: Component[]): CalendarItem[] {
   const itemsByUid = new Map(mainItems.map((item) => [getText(item.component, 'uid'), item]));
   itemsByUid.delete('');
 
-  return items.filter(({ component }) => {
+  return items.filter((item) => {
+    const { component } = item;
     if (isOverride(component)) {
       const series = itemsByUid.get(getText(component, 'uid'));
       if (!series || !isRecurring(series.component)) return true;
       series.overrides.push(component);
-      return hasOwnText(component, series.component);
+      item.series = series.component;
+      return hasOwnContent(component, series.component);
     }
     const parent = itemsByUid.get(getChecklistParentUid(component));
     if (!parent || findOmissionReason(parent.component) || getChecklistParentUid(parent.component) !== '') return true;
@@ -53,7 +57,7 @@ function groupComponents(components: Component[]): CalendarItem[] {
   });
 }
 
-/** Reads the events and tasks of an iCalendar `text` whose lines end in LF. */
+/** Reads the events, tasks and journal entries of an iCalendar `text` whose lines end in LF. */
 export async function readCalendar(
   text: string,
   context: ImportContext,

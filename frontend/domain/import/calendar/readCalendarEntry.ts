@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '../../time/dates';
 import { toInstant, toLocalDate, toLocalDateTime } from '../../time/timeZones';
-import { buildEntry, toEntryTitle, type SourceEntry } from '../buildEntry';
+import { buildEntry, toEntryTitle, type SourceEntry, type SourceTexts } from '../buildEntry';
 import { EntryError, type Adaptation, type ImportEntry, type OmissionReason } from '../ImportEntry';
-import { readTime, type CalendarTime } from './calendarTimes';
+import { readTime, toAllDay, type CalendarTime } from './calendarTimes';
 import { findProperty, getText, listProperties, listValues, parseDurationMin, type Component } from './components';
-import { readAlerts } from './readAlerts';
+import { findAbsoluteTrigger, listTriggers, readAlerts } from './readAlerts';
+import { readNotes } from './readNotes';
 import {
   createSingleSeries,
   isRecurring,
@@ -13,14 +14,14 @@ import {
   type Override,
 } from './readSeries';
 
-const NOTE_PROPERTIES = ['description', 'location', 'url'];
-
-/** A VEVENT or VTODO with the components that belong to it. */
+/** A VEVENT, VTODO or VJOURNAL with the components that belong to it. */
 export interface CalendarItem {
   component: Component;
   /** Components with the same UID and a RECURRENCE-ID. */
   overrides: Component[];
   subtasks: Component[];
+  /** The recurring component that `component` overrides. */
+  series?: Component;
 }
 
 type Timing = Pick<SourceEntry, 'seriesList' | 'adaptations'>;
@@ -32,25 +33,37 @@ export function findOmissionReason(component: Component): OmissionReason | undef
   return isFinished ? 'finished' : undefined;
 }
 
-/** Tells whether `override` has text that a moved occurrence of `series` could not keep. */
-export function hasOwnText(override: Component, series: Component): boolean {
-  return ['summary', ...NOTE_PROPERTIES].some((name) => ![getText(series, name), ''].includes(getText(override, name)));
+/** Tells whether `override` has a text or an alarm that a moved occurrence of `series` could not keep. */
+export function hasOwnContent(override: Component, series: Component): boolean {
+  const listContent = (component: Component): unknown[] => [
+    getText(component, 'summary'),
+    ...readNotes(component),
+    ...listTriggers(component).map(([, , , value]) => value),
+  ];
+  const seriesContent = listContent(series);
+  return listContent(override).some((value) => value !== '' && !seriesContent.includes(value));
 }
 
-/** An event is due at its start; a task at its DUE, or at the end of its DURATION. */
+function readStart(component: Component, { resolveZone, timeZone }: CalendarContext): CalendarTime | undefined {
+  const start = readTime(findProperty(component, 'dtstart'), resolveZone);
+  const isMarkedAllDay = getText(component, 'x-microsoft-cdo-alldayevent') === 'TRUE';
+  return start && isMarkedAllDay ? toAllDay(start, timeZone) : start;
+}
+
+/** An event is due at its start; a task at its DUE, at the end of its DURATION, at its start, or else at its alarm. */
 function readDueTime(component: Component, context: CalendarContext): CalendarTime | undefined {
-  const start = readTime(findProperty(component, 'dtstart'), context.resolveZone);
+  const start = readStart(component, context);
   if (component[0] !== 'vtodo') return start;
   const due = readTime(findProperty(component, 'due'), context.resolveZone);
   const lengthMin = parseDurationMin(getText(component, 'duration'));
-  if (due || !start || !lengthMin) return due ?? start;
+  if (due || !start || !lengthMin) return due ?? start ?? readTime(findAbsoluteTrigger(component), context.resolveZone);
   return { ...start, ...toLocalDateTime(toInstant(start, 'UTC') + lengthMin * MINUTE_MS, 'UTC') };
 }
 
 function readOverride(override: Component, series: Component, context: CalendarContext): Override {
   const original = readTime(findProperty(override, 'recurrence-id'), context.resolveZone);
   if (!original) throw new EntryError('malformed', 'An override has no RECURRENCE-ID');
-  const leavesSeries = findOmissionReason(override) !== undefined || hasOwnText(override, series);
+  const leavesSeries = findOmissionReason(override) !== undefined || hasOwnContent(override, series);
   return { original, movedTo: leavesSeries ? undefined : (readDueTime(override, context) ?? original) };
 }
 
@@ -73,7 +86,7 @@ function readTiming({ component, overrides }: CalendarItem, due: CalendarTime, c
   if (!isTask) return { seriesList, adaptations };
 
   if (seriesList.length === 0) return { seriesList: [createSingleSeries(due, context)], adaptations: [] };
-  const start = readTime(findProperty(component, 'dtstart'), context.resolveZone);
+  const start = readStart(component, context);
   if (start && start.date !== due.date) adaptations.push({ type: 'repeatsFromDueDate' });
   if (due.date < toLocalDate(context.now, context.timeZone)) adaptations.push({ type: 'resumesAtNextDate' });
   return { seriesList, adaptations };
@@ -85,35 +98,37 @@ function getImportKey(component: Component): string {
   return ['ics', ...names.map((name) => getText(component, name))].join('|');
 }
 
-function listParagraphs(component: Component): string[] {
-  return NOTE_PROPERTIES.map((name) => getText(component, name)).filter(Boolean);
+/** Outlook omits from an override the title that it shares with its `series`. */
+function readTexts(component: Component, series?: Component): SourceTexts {
+  const paragraphs = readNotes(component);
+  return {
+    title: getText(component, 'summary') || (series && getText(series, 'summary')) || (paragraphs[0] ?? ''),
+    paragraphs,
+    categoryNames: listProperties(component, 'categories').flatMap(listValues).map(String),
+  };
 }
 
 function convertItem(item: CalendarItem, context: CalendarContext): ImportEntry {
-  const { component, subtasks } = item;
-  const title = getText(component, 'summary') || getText(component, 'description');
+  const { component } = item;
+  const texts = readTexts(component, item.series);
+  const title = toEntryTitle(texts.title);
   const omissionReason = findOmissionReason(component);
-  if (omissionReason) return { status: 'omitted', title: toEntryTitle(title), reason: omissionReason };
+  if (omissionReason) return { status: 'omitted', title, reason: omissionReason };
 
   const due = readDueTime(component, context);
   if (!due && component[0] === 'vevent') throw new EntryError('invalidDate', 'The event has no DTSTART');
   if (!due && isRecurring(component)) throw new EntryError('invalidDate', 'The recurring task has no DUE or DTSTART');
   const timing: Timing = due ? readTiming(item, due, context) : { seriesList: [], adaptations: [] };
-  if (due && timing.seriesList.length === 0) return { status: 'omitted', title: toEntryTitle(title), reason: 'past' };
+  if (due && timing.seriesList.length === 0) return { status: 'omitted', title, reason: 'past' };
 
   const alerts = due ? readAlerts(component, due, context) : { alertOffsetsMin: [], adaptations: [] };
   const zoneAdaptations: Adaptation[] = due?.unknownZoneId
     ? [{ type: 'unknownTimeZone', text: due.unknownZoneId }]
     : [];
-  const subtaskParagraphs = subtasks.flatMap((subtask) =>
-    listParagraphs(subtask).map((paragraph) => `${getText(subtask, 'summary')}: ${paragraph}`),
-  );
-  const source = {
+  const source: SourceEntry = {
+    ...texts,
     importKey: getImportKey(component),
-    title,
-    paragraphs: [...listParagraphs(component), ...subtaskParagraphs],
-    checklistTexts: subtasks.map((subtask) => getText(subtask, 'summary')),
-    categoryNames: listProperties(component, 'categories').flatMap(listValues).map(String),
+    subtasks: item.subtasks.map((subtask) => readTexts(subtask)),
     alertOffsetsMin: alerts.alertOffsetsMin,
     seriesList: timing.seriesList,
     adaptations: [...timing.adaptations, ...zoneAdaptations, ...alerts.adaptations],

@@ -2,8 +2,8 @@ import { MAX_DATE } from '../../../constants/limits';
 import { addDays, maxDate } from '../../time/dates';
 import { isSameDateTime, toLocalDate, type LocalDateTime } from '../../time/timeZones';
 import { createOneOff } from '../buildEntry';
-import { EntryError, type Adaptation, type ImportContext, type Series } from '../ImportEntry';
-import { readTimes, toZone, type CalendarTime } from './calendarTimes';
+import { EntryError, type Adaptation, type ImportContext, type Series, type SeriesZone } from '../ImportEntry';
+import { readTimes, toAllDay, toZone, type CalendarTime } from './calendarTimes';
 import { findProperty, listProperties, type Component } from './components';
 import { convertRule, type ConvertedRule } from './convertRule';
 import type { ZoneResolver } from './createZoneResolver';
@@ -30,8 +30,21 @@ function toStorableSlot(value: CalendarTime, timeZone: string): LocalDateTime {
   return toZone(value, timeZone);
 }
 
+function findSlot(series: Series, value: CalendarTime): LocalDateTime | undefined {
+  return listMatchingSlots(value, series).find((slot) => hasSeriesSlot(series, slot));
+}
+
+/** Adds `slot` to the first of `seriesList`, or as a one-off in `zone`, unless a series already has it. */
+function includeSlot(seriesList: Series[], slot: LocalDateTime, zone: SeriesZone): Series[] {
+  if (seriesList.some((series) => hasSeriesSlot(series, slot))) return seriesList;
+  const [first, ...others] = seriesList;
+  // A one-off reminder would lose its added slots when its date is edited.
+  const takesAddedSlots = first !== undefined && first.recurrence !== 'none';
+  return takesAddedSlots ? [addSlot(first, slot), ...others] : [...seriesList, createOneOff(slot, zone)];
+}
+
 function moveSlot(series: Series, original: CalendarTime, target: LocalDateTime): Series {
-  const movedFrom = listMatchingSlots(original, series).find((slot) => hasSeriesSlot(series, slot));
+  const movedFrom = findSlot(series, original);
   if (!movedFrom || isSameDateTime(movedFrom, target)) return series;
   if (isRuleSlot(series, movedFrom)) return addSlot(series, { ...target, movedFrom });
   return addSlot(removeSlots(series, [movedFrom]), target);
@@ -59,44 +72,49 @@ export function readRecurringSeries(
   const [ruleProperty, ...otherRules] = listProperties(component, 'rrule');
   if (otherRules.length > 0 || findProperty(component, 'exrule')) throw createUnsupportedRuleError('several rules');
   const timezone = start.timeZone ?? context.timeZone;
-  const zone = { timezone, timezoneMode: start.timeZone ? 'fixed' : 'device' } as const;
+  const zone: SeriesZone = { timezone, timezoneMode: start.timeZone ? 'fixed' : 'device' };
   const today = toLocalDate(context.now, timezone);
   const readAllTimes = (name: string): CalendarTime[] =>
     listProperties(component, name).flatMap((property) => readTimes(property, context.resolveZone));
+  const matchStartType = (value: CalendarTime): CalendarTime => (start.isAllDay ? toAllDay(value, timezone) : value);
+  const changes = overrides.map(({ original, movedTo }) => ({ original: matchStartType(original), movedTo }));
 
-  const converted: ConvertedRule = ruleProperty
-    ? convertRule(readRecurrenceRule(ruleProperty), { ...zone, start, today })
+  const rule = ruleProperty && readRecurrenceRule(ruleProperty);
+  const converted: ConvertedRule = rule
+    ? convertRule({ ...rule, until: rule.until && matchStartType(rule.until) }, { ...zone, start, today })
     : { seriesList: [], adaptations: [], includesStart: false };
   let { seriesList } = converted;
 
   for (const value of [...(converted.includesStart ? [] : [start]), ...readAllTimes('rdate')]) {
     const slot = toStorableSlot(value.isAllDay ? { ...value, time: start.time } : value, timezone);
-    const [first, ...others] = seriesList;
-    const isOverridden = overrides.some(({ original }) => original.date === value.date);
-    if ((slot.date < today && !isOverridden) || seriesList.some((series) => hasSeriesSlot(series, slot))) continue;
-    // A one-off reminder would lose its added slots when its date is edited.
-    const takesAddedSlots = first !== undefined && first.recurrence !== 'none';
-    seriesList = takesAddedSlots ? [addSlot(first, slot), ...others] : [...seriesList, createOneOff(slot, zone)];
+    if (slot.date >= today) seriesList = includeSlot(seriesList, slot, zone);
   }
+
+  const removedTimes = [
+    ...readAllTimes('exdate').map(matchStartType),
+    ...changes.filter(({ movedTo }) => !movedTo).map(({ original }) => original),
+  ];
+  seriesList = seriesList.map((series) =>
+    removeSlots(
+      series,
+      removedTimes.flatMap((value) => listMatchingSlots(value, series)),
+    ),
+  );
 
   // An old series can have thousands of past overrides. A date in another zone is up to two days apart.
   const oldestDate = addDays(today, -2);
-  const moves = overrides.filter(
-    ({ original, movedTo }) => movedTo && maxDate(original.date, movedTo.date) >= oldestDate,
-  );
-  const removedTimes = [
-    ...readAllTimes('exdate'),
-    ...overrides.filter(({ movedTo }) => !movedTo).map(({ original }) => original),
-  ];
-  seriesList = seriesList.map((series) => {
-    let result = removeSlots(
-      series,
-      removedTimes.flatMap((value) => listMatchingSlots(value, series)),
-    );
-    for (const { original, movedTo } of moves) {
-      if (movedTo) result = moveSlot(result, original, toStorableSlot(movedTo, timezone));
-    }
-    return dropPastExceptions(result, today);
-  });
-  return { seriesList: seriesList.filter((series) => hasDateFrom(series, today)), adaptations: converted.adaptations };
+  for (const { original, movedTo } of changes) {
+    if (!movedTo || maxDate(original.date, movedTo.date) < oldestDate) continue;
+    const target = toStorableSlot(movedTo, timezone);
+    seriesList = seriesList.some((series) => findSlot(series, original))
+      ? seriesList.map((series) => moveSlot(series, original, target))
+      : includeSlot(seriesList, target, zone);
+  }
+
+  return {
+    seriesList: seriesList
+      .map((series) => dropPastExceptions(series, today))
+      .filter((series) => hasDateFrom(series, today)),
+    adaptations: converted.adaptations,
+  };
 }

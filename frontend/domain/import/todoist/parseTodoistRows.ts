@@ -12,13 +12,16 @@ const COLUMNS = [
   'timezone',
   'deadline',
   'deadline_lang',
+  'reminder_type',
+  'reminder_offset',
+  'reminder_date',
 ] as const;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A title and empty rows may precede the header. */
 const MAX_HEADER_LINE_INDEX = 50;
 /** Each error can cost a scan of the rest of the file. */
 const MAX_QUOTE_ERROR_COUNT = 50;
-const NON_TASK_TYPES = ['section', 'note', 'meta'];
+const NON_TASK_TYPES = ['section', 'note', 'meta', 'reminder'];
 
 export type TodoistRow = Record<(typeof COLUMNS)[number], string> & {
   /** The row has an unbalanced quote. */
@@ -68,7 +71,7 @@ export function parseTodoistRows(text: string, maxTaskCount: number): TodoistRow
         const isMalformed = errors.length > 0;
         const [firstLine = ''] = isMalformed ? body.slice(rowStart).split('\n', 1) : [];
         const row = toRow(isMalformed ? firstLine.split(delimiter) : data, columnNames, isMalformed);
-        if (row.type !== '' || row.content !== '') {
+        if (COLUMNS.some((column) => row[column] !== '')) {
           rows.push(row);
           if (!NON_TASK_TYPES.includes(row.type)) taskCount += 1;
         }

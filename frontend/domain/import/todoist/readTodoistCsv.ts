@@ -1,9 +1,11 @@
 import type { ProgressCallback } from '../../backup/backupFormat';
 import { toSingleLine } from '../../checklist/checklistText';
 import { getOrCreate } from '../../getOrCreate';
-import { buildEntry, toEntryTitle } from '../buildEntry';
+import { buildEntry, toEntryTitle, type SourceEntry, type SourceTexts } from '../buildEntry';
+import { fitAlerts } from '../fitAlerts';
 import type { Adaptation, ImportContext, ImportEntry, ImportFileResult } from '../ImportEntry';
 import { MAX_IMPORT_ENTRY_COUNT } from '../importLimits';
+import { groupRows, type ProjectNote, type Task } from './groupRows';
 import { parseTodoistRows, type TodoistRow } from './parseTodoistRows';
 import { readDatePhrase, type DatePhrase, type DatePhraseResult } from './readDatePhrase';
 
@@ -12,57 +14,31 @@ const LABEL = /(?:^|\s)@([^\s@]+)/g;
 const HEADING_MARKER = /^\* /;
 const MAX_KEY_PART_LENGTH = 120;
 
-interface Task {
-  row: TodoistRow;
-  sectionName: string;
-  /** The title of the top-level task, for a sub-task. */
-  parentTitle: string;
-  comments: string[];
-  subtasks: Task[];
-}
-
 function getTitle({ content }: TodoistRow): string {
   return toSingleLine(content.replace(HEADING_MARKER, '').replace(LABEL, '')) || content;
 }
 
-/** Returns the rows that become entries. A sub-task with a date is one as well, so that it keeps its alert. */
-function groupRows(rows: TodoistRow[]): Task[] {
-  const tasks: Task[] = [];
-  let sectionName = '';
-  let parent: Task | undefined;
-  let lastTask: Task | undefined;
-  for (const row of rows) {
-    const type = row.isMalformed ? 'malformed' : row.type;
-    if (type === 'section') {
-      sectionName = row.content;
-      parent = undefined;
-      lastTask = undefined;
-    } else if (type === 'note') {
-      lastTask?.comments.push(row.content);
-    } else if (type !== 'meta') {
-      const owner = type === 'task' && Number.parseInt(row.indent, 10) > 1 ? parent : undefined;
-      lastTask = { row, sectionName, parentTitle: owner ? getTitle(owner.row) : '', comments: [], subtasks: [] };
-      owner?.subtasks.push(lastTask);
-      if (!owner) parent = type === 'task' && row.content !== '' ? lastTask : undefined;
-      if (!owner || row.date !== '' || row.deadline !== '') tasks.push(lastTask);
-    }
-  }
-  return tasks;
+function readTexts({ row, comments }: Task): SourceTexts {
+  const labels = [...row.content.matchAll(LABEL)].map(([, label = '']) => label);
+  return { title: getTitle(row), paragraphs: [row.description, ...comments], categoryNames: labels };
 }
 
-function listParagraphs({ row, comments }: Task): string[] {
-  return [row.description, ...comments].filter(Boolean);
+function joinKeyParts(parts: string[]): string {
+  return ['todoist', ...parts.map((part) => toSingleLine(part).slice(0, MAX_KEY_PART_LENGTH))].join('|');
 }
 
 /** Todoist exports no IDs. A calendar date counts by its value, since a spreadsheet rewrites its text. */
-function getImportKey({ row, sectionName, parentTitle }: Task, date: DatePhraseResult | undefined): string {
+function getImportKey({ row, sectionName, parent }: Task, date: DatePhraseResult | undefined): string {
   const isCalendarDate =
     date?.status === 'understood' &&
     date.series.recurrence === 'none' &&
     !date.adaptations.some(({ type }) => type === 'relativeDate');
   const dateKey = isCalendarDate ? `${date.series.startDate} ${date.series.times.join()}` : row.date || row.deadline;
-  const parts = [sectionName, parentTitle, row.content, dateKey, row.description];
-  return ['todoist', ...parts.map((part) => toSingleLine(part).slice(0, MAX_KEY_PART_LENGTH))].join('|');
+  return joinKeyParts([sectionName, parent ? getTitle(parent.row) : '', row.content, dateKey, row.description]);
+}
+
+function hasOffset(reminderRow: TodoistRow): boolean {
+  return reminderRow.reminder_type === 'relative' && /^\d+$/.test(reminderRow.reminder_offset);
 }
 
 function convertTask(
@@ -70,8 +46,8 @@ function convertTask(
   readDate: (phrase: DatePhrase) => DatePhraseResult,
   context: ImportContext,
 ): ImportEntry {
-  const { row, subtasks } = task;
-  const title = getTitle(row);
+  const { row, reminderRows } = task;
+  const { title, paragraphs, categoryNames } = readTexts(task);
   if (row.isMalformed || row.type !== 'task') {
     return { status: 'rejected', title: toEntryTitle(title || row.type), reason: 'malformed' };
   }
@@ -81,13 +57,11 @@ function convertTask(
   const date = text === '' ? undefined : readDate({ text, languageCode, zoneName: row.timezone });
   if (date?.status === 'ended') return { status: 'omitted', title: toEntryTitle(title), reason: 'past' };
 
-  const paragraphs = [
-    ...listParagraphs(task),
-    ...subtasks.flatMap((subtask) =>
-      listParagraphs(subtask).map((paragraph) => `${getTitle(subtask.row)}: ${paragraph}`),
-    ),
-  ];
-  const adaptations: Adaptation[] = date?.status === 'understood' ? [...date.adaptations] : [];
+  const alerts = fitAlerts([
+    0,
+    ...reminderRows.filter(hasOffset).map(({ reminder_offset }) => Number(reminder_offset)),
+  ]);
+  const adaptations: Adaptation[] = date?.status === 'understood' ? [...date.adaptations, ...alerts.adaptations] : [];
   if (date?.status === 'notUnderstood') {
     paragraphs.unshift(text);
     adaptations.push({ type: 'dateNotUnderstood', text: toEntryTitle(text) });
@@ -96,16 +70,35 @@ function convertTask(
     paragraphs.unshift(context.describeDeadline(row.deadline));
     adaptations.push({ type: 'deadline', text: toEntryTitle(row.deadline) });
   }
+  for (const reminderRow of reminderRows.filter((candidate) => !hasOffset(candidate))) {
+    const reminderText = reminderRow.reminder_date || reminderRow.reminder_type;
+    paragraphs.push(reminderText);
+    adaptations.push({ type: 'alertInNotes', text: toEntryTitle(reminderText) });
+  }
 
-  const source = {
+  const source: SourceEntry = {
     importKey: getImportKey(task, date),
     title,
     paragraphs,
-    checklistTexts: subtasks.map((subtask) => getTitle(subtask.row)),
-    categoryNames: [task.sectionName, ...[...row.content.matchAll(LABEL)].map(([, label = '']) => label)],
-    alertOffsetsMin: [0],
+    subtasks: task.subtasks.map(readTexts),
+    categoryNames: [task.sectionName, ...categoryNames],
+    alertOffsetsMin: alerts.alertOffsetsMin,
     seriesList: date?.status === 'understood' ? [date.series] : [],
     adaptations,
+  };
+  return buildEntry(source, context);
+}
+
+function convertProjectNote({ text, sectionName }: ProjectNote, context: ImportContext): ImportEntry {
+  const source: SourceEntry = {
+    importKey: joinKeyParts([sectionName, text]),
+    title: text,
+    paragraphs: [],
+    subtasks: [],
+    categoryNames: [sectionName],
+    alertOffsetsMin: [],
+    seriesList: [],
+    adaptations: [{ type: 'projectNote' }],
   };
   return buildEntry(source, context);
 }
@@ -119,12 +112,14 @@ export async function readTodoistCsv(
   const rows = parseTodoistRows(text, MAX_IMPORT_ENTRY_COUNT);
   if (rows === 'notTodoist') return { status: 'refused', cause: 'unknownFormat' };
   if (rows === 'tooManyTasks') return { status: 'refused', cause: 'tooManyEntries' };
+  const { tasks, projectNotes } = groupRows(rows);
+  if (tasks.length + projectNotes.length > MAX_IMPORT_ENTRY_COUNT)
+    return { status: 'refused', cause: 'tooManyEntries' };
 
   const datesByPhrase = new Map<string, DatePhraseResult>();
   const readDate = (phrase: DatePhrase): DatePhraseResult =>
     getOrCreate(datesByPhrase, JSON.stringify(phrase), () => readDatePhrase(phrase, context));
-  const tasks = groupRows(rows);
-  const entries: ImportEntry[] = [];
+  const entries = projectNotes.map((note) => convertProjectNote(note, context));
   for (const [index, task] of tasks.entries()) {
     entries.push(convertTask(task, readDate, context));
     await onProgress(index / tasks.length);
