@@ -87,11 +87,14 @@ test('an ended subscription is nothing to restore', async () => {
   expect(await restorePurchases(app.store)).toBe('nothingToRestore');
 });
 
-test('buying and restoring report an unreachable store', async () => {
+test('a purchase reports an unreachable store', async () => {
   app.services.billing.setReachable(false);
 
-  expect([await purchasePlan(app.store, PLAN_ID), await restorePurchases(app.store)]).toEqual([
-    'unreachable',
-    'unreachable',
-  ]);
+  expect(await purchasePlan(app.store, PLAN_ID)).toBe('unreachable');
+});
+
+test('a restore reports an unreachable store', async () => {
+  app.services.billing.setReachable(false);
+
+  expect(await restorePurchases(app.store)).toBe('unreachable');
 });

@@ -6,37 +6,26 @@ import { AddRow } from '../../components/AddRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ExpenseRow } from '../../components/expenses/ExpenseRow';
 import { ExpenseTotals } from '../../components/expenses/ExpenseTotals';
-import { getRowPosition, GroupedRow, type RowPosition } from '../../components/GroupedRow';
+import { GroupedRow } from '../../components/GroupedRow';
 import { IconButton } from '../../components/IconButton';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader';
+import { listSectionItems, type SectionItem } from '../../components/sectionItems';
 import { StackScreen } from '../../components/StackScreen';
 import { SPACING } from '../../constants/tokens';
-import type { CurrencySummary } from '../../domain/expenses/summarizeExpenses';
 import type { Expense } from '../../domain/records/expense';
 import { useExpenseSummaries } from '../../hooks/useExpenseSummaries';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import type { RootScreenProps } from '../navigation/routes';
 
-type Item =
-  | { type: 'header'; key: string; currency: string; expenseCount: number }
-  | { type: 'expense'; key: string; expense: Expense; position: RowPosition };
-
-function listCurrencyItems({ currency, expenses }: CurrencySummary): Item[] {
-  const rows = expenses.map((expense, index): Item => ({
-    type: 'expense',
-    key: expense.id,
-    expense,
-    position: getRowPosition(index, expenses.length),
-  }));
-  return rows.length > 0 ? [{ type: 'header', key: currency, currency, expenseCount: rows.length }, ...rows] : [];
-}
-
 export function ExpensesScreen({ navigation }: RootScreenProps<'Expenses'>): ReactElement {
   const { t } = useTranslation();
   const { canEdit, requirePremium } = usePremiumAccess();
   const summaries = useExpenseSummaries();
-  const items = useMemo(() => summaries.flatMap(listCurrencyItems), [summaries]);
+  const items = useMemo(
+    () => summaries.flatMap(({ currency, expenses }) => listSectionItems(currency, expenses, ({ id }) => id)),
+    [summaries],
+  );
   const [mainSummary, ...otherSummaries] = summaries;
 
   const addExpense = (): void => requirePremium(() => navigation.navigate('ExpenseForm'));
@@ -47,14 +36,14 @@ export function ExpensesScreen({ navigation }: RootScreenProps<'Expenses'>): Rea
     else requirePremium(() => navigation.navigate('IncomeForm'));
   }
 
-  function renderItem({ item }: { item: Item }): ReactElement {
+  function renderItem({ item }: { item: SectionItem<string, Expense> }): ReactElement {
     if (item.type === 'header') {
-      const title = t('expenses.list.title', { currency: item.currency });
-      return <SectionHeader title={title} detail={String(item.expenseCount)} />;
+      const title = t('expenses.list.title', { currency: item.header });
+      return <SectionHeader title={title} detail={String(item.rowCount)} />;
     }
     return (
       <GroupedRow position={item.position}>
-        <ExpenseRow expense={item.expense} />
+        <ExpenseRow expense={item.row} />
       </GroupedRow>
     );
   }

@@ -38,8 +38,9 @@ export const CheckableRow = memo(function CheckableRow({
   const swipeActions: SwipeAction[] = [
     { name: 'remove', label: t('common.actions.remove'), icon: 'delete', tone: 'error', onPress: removeItem },
   ];
-  if (editItem)
+  if (editItem) {
     swipeActions.unshift({ name: 'edit', label: t('common.actions.edit'), icon: 'pencil', onPress: editItem });
+  }
 
   return (
     <GroupedRow position={position}>

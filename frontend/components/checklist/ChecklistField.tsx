@@ -21,7 +21,7 @@ interface Props {
 export function ChecklistField({ value, onChange, error }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  // An Undo outlives the render that offered it, and must apply to the items as they are then.
+  // An Undo callback runs after later renders, and must apply to the latest `value`.
   const latestRef = useRef({ value, onChange });
   useLayoutEffect(() => {
     latestRef.current = { value, onChange };

@@ -33,14 +33,14 @@ interface DragReorder {
   dragHandlers: DragHandlers;
 }
 
-type List = FlashListRef<ChecklistItem>;
+type ItemList = FlashListRef<ChecklistItem>;
 
 /** Returns the position of the viewport's top edge in the coordinates of the rows' layouts. */
-function getViewportY(list: List): number {
+function getViewportY(list: ItemList): number {
   return list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
 }
 
-function scrollNearEdges(list: List, top: number, height: number): void {
+function scrollNearEdges(list: ItemList, top: number, height: number): void {
   const viewportY = getViewportY(list);
   const viewportHeight = list.getWindowSize().height;
   const canScrollUp = viewportY > 0;
@@ -56,7 +56,7 @@ function scrollNearEdges(list: List, top: number, height: number): void {
  * row, and so its gesture, from being recycled while the list scrolls. `onMove` is called once, on the drop.
  */
 export function useDragReorder(
-  listRef: RefObject<List | null>,
+  listRef: RefObject<ItemList | null>,
   onMove: (itemId: string, toIndex: number) => void,
 ): DragReorder {
   const { haptics } = useServices();
@@ -79,10 +79,10 @@ export function useDragReorder(
       dragTop.set(top);
     }
 
-    function updateTarget(list: List, current: Drag): void {
-      const dragged = { y: getViewportY(list) + topRef.current, height: current.height };
-      const toIndex = findDropIndex(current.toIndex, dragged, (index) => list.getLayout(index));
-      if (toIndex !== current.toIndex) updateDrag({ ...current, toIndex });
+    function updateTarget(list: ItemList, currentDrag: Drag): void {
+      const dragged = { y: getViewportY(list) + topRef.current, height: currentDrag.height };
+      const toIndex = findDropIndex(currentDrag.toIndex, dragged, (index) => list.getLayout(index));
+      if (toIndex !== currentDrag.toIndex) updateDrag({ ...currentDrag, toIndex });
     }
 
     const handlers: DragHandlers = {
@@ -100,9 +100,11 @@ export function useDragReorder(
         updateTarget(listRef.current, dragRef.current);
       },
       endDrag: (isDropped) => {
-        const current = dragRef.current;
+        const endedDrag = dragRef.current;
         updateDrag(null);
-        if (isDropped && current && current.toIndex !== current.fromIndex) onMove(current.item.id, current.toIndex);
+        if (isDropped && endedDrag && endedDrag.toIndex !== endedDrag.fromIndex) {
+          onMove(endedDrag.item.id, endedDrag.toIndex);
+        }
       },
     };
     return {

@@ -29,7 +29,7 @@ export function ListMenu({ visible, collection, list, shareHeading, leadingActio
   const { items } = list;
   const { doneCount, totalCount } = getProgress(items);
 
-  function deleteAndLeave(): void {
+  function deleteAndClose(): void {
     if (deleteWithUndo(list)) navigation.goBack();
   }
 
@@ -54,7 +54,7 @@ export function ListMenu({ visible, collection, list, shareHeading, leadingActio
       disabled: doneCount === 0,
       onPress: () => removeCheckedItems(items),
     },
-    { icon: 'delete', label: t('common.actions.delete'), destructive: true, onPress: deleteAndLeave },
+    { icon: 'delete', label: t('common.actions.delete'), destructive: true, onPress: deleteAndClose },
   ];
   return <ActionSheet visible={visible} title={getListName(list)} actions={actions} onClose={onClose} />;
 }

@@ -21,7 +21,7 @@ export function NextStepHero({ procedure, step }: Props): ReactElement {
   const { t } = useTranslation();
   const { toggleItem } = useChecklistActions(useListUpdater('procedures', procedure.id));
   const { badge, openReminder, offerCompletion } = useStepReminder(step);
-  // The next step takes the button's place at once, so a double tap would check two.
+  // The button applies to the next step immediately, so a double tap would check two steps.
   const runOnce = useDoublePressGuard();
 
   function completeStep(): void {

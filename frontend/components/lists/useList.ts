@@ -4,7 +4,7 @@ import { findList, type ListCollection, type ListRecord } from '../../domain/lis
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useAppState } from '../../hooks/useStore';
 
-/** Returns a screen's list. Once deleted, it is still returned while the screen slides out. */
+/** Returns a screen's list. A deleted list is still returned during the screen's exit transition. */
 export function useList<Collection extends ListCollection>(
   collection: Collection,
   listId: string,

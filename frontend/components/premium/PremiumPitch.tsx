@@ -13,9 +13,9 @@ import { IconIllustration } from '../IconIllustration';
 const MIN_ILLUSTRATED_HEIGHT = 830;
 
 interface Props {
-  /** Leaves out the illustration, to make room for a message. */
+  /** Omits the illustration, so that a message above it fits. */
   compact: boolean;
-  /** The plans, or what stands in their place. They come before the benefits when room is short. */
+  /** The plans or a status message. Rendered before the benefits when `useIsSpaceLimited` returns true. */
   children: ReactNode;
 }
 
@@ -23,11 +23,11 @@ export function PremiumPitch({ compact, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const isAiVisible = useIsAiVisible();
-  const hasRoom = !useIsSpaceLimited();
+  const isSpaceLimited = useIsSpaceLimited();
   const benefits = ['expenses', 'lists', isAiVisible ? 'renewalsAndScan' : 'renewals', 'themes'] as const;
   return (
     <View style={styles.container}>
-      {hasRoom && !compact && height >= MIN_ILLUSTRATED_HEIGHT && (
+      {!isSpaceLimited && !compact && height >= MIN_ILLUSTRATED_HEIGHT && (
         <IconIllustration
           icon="seal-variant"
           satellites={['wallet', 'basket', 'bag-suitcase', 'palette']}
@@ -37,7 +37,7 @@ export function PremiumPitch({ compact, children }: Props): ReactElement {
       <AppText role="heading" variant="tabTitle" align="center">
         {t('premium.productName')}
       </AppText>
-      {!hasRoom && children}
+      {isSpaceLimited && children}
       <View style={styles.benefits}>
         {benefits.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
@@ -46,7 +46,7 @@ export function PremiumPitch({ compact, children }: Props): ReactElement {
           </View>
         ))}
       </View>
-      {hasRoom && children}
+      {!isSpaceLimited && children}
     </View>
   );
 }

@@ -18,7 +18,7 @@ export type PlansState = { type: 'loading' } | { type: 'unreachable' } | { type:
 
 type Operation = { type: 'idle'; failure?: FailureOutcome } | { type: 'purchasing' } | { type: 'restoring' };
 
-interface Paywall {
+interface PaywallState {
   plansState: PlansState;
   operation: Operation;
   reloadPlans: () => void;
@@ -27,7 +27,7 @@ interface Paywall {
 }
 
 /** The Paywall's requests to the app store. After a success, `operation` stays busy while the screen closes. */
-export function usePaywall(onSuccess: (outcome: SuccessOutcome) => void): Paywall {
+export function usePaywall(onSuccess: (outcome: SuccessOutcome) => void): PaywallState {
   const store = useStore();
   const [plansState, setPlansState] = useState<PlansState>({ type: 'loading' });
   const [operation, setOperation] = useState<Operation>({ type: 'idle' });

@@ -15,7 +15,7 @@ function truncateName(name: string): string {
   return characters.length > MAX_NAME_LENGTH ? `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…` : name;
 }
 
-/** Returns the live line of each hub tile, or undefined for a tile without records. */
+/** Returns the summary text of each hub tile, or undefined for a tile without records. */
 export function useTileSummaries(): TileSummaries {
   const { t } = useTranslation();
   const format = useFormat();
@@ -25,11 +25,13 @@ export function useTileSummaries(): TileSummaries {
   const procedures = useAppState((state) => state.data.procedures);
 
   function describeExpenses(): string | undefined {
-    const [main, ...others] = expenseSummaries.filter(({ expenses }) => expenses.length > 0);
-    if (!main) return undefined;
-    const total = t('expenses.perPeriod.monthly', { amount: format.formatMoney(main.monthlyAmount, main.currency) });
-    if (others.length === 0) return total;
-    return `${total}\n${t('premium.hub.expenses.otherCurrencies', { count: others.length })}`;
+    const [mainSummary, ...otherSummaries] = expenseSummaries.filter(({ expenses }) => expenses.length > 0);
+    if (!mainSummary) return undefined;
+    const total = t('expenses.perPeriod.monthly', {
+      amount: format.formatMoney(mainSummary.monthlyAmount, mainSummary.currency),
+    });
+    if (otherSummaries.length === 0) return total;
+    return `${total}\n${t('premium.hub.expenses.otherCurrencies', { count: otherSummaries.length })}`;
   }
 
   function describeShopping(): string {

@@ -10,33 +10,33 @@ import { listPayments, type Payment } from './listPayments';
 
 export const BRIEFING_DAY_COUNT = 7;
 
-/** An occurrence stands for the `payment` that is linked to its reminder, so that the bill appears once. */
+/** An occurrence represents the `payment` that is linked to its reminder, so that the bill appears once. */
 export type BriefingEntry =
   | { type: 'occurrence'; occurrence: Occurrence; payment?: Payment; isRenewal: boolean }
   | { type: 'payment'; payment: Payment };
 
 /** Finished entries are listed, but neither counted nor summed. */
-interface BriefingTally {
-  /** Without the reminders that stand for a bill. */
+interface BriefingTotals {
+  /** Excludes the occurrences that represent a bill. */
   reminderCount: number;
   billCount: number;
   dueTotals: Money[];
 }
 
-export interface BriefingDay extends BriefingTally {
+export interface BriefingDay extends BriefingTotals {
   date: string;
   /** Payments without a reminder first, then by time. */
   entries: BriefingEntry[];
 }
 
-export interface Briefing extends BriefingTally {
+export interface Briefing extends BriefingTotals {
   /** Today and the six days after it. */
   days: BriefingDay[];
   /** Absent when no day has more to do than every other. */
   busiestDate?: string;
 }
 
-export function countOpenEntries({ reminderCount, billCount }: BriefingTally): number {
+export function countOpenEntries({ reminderCount, billCount }: BriefingTotals): number {
   return reminderCount + billCount;
 }
 
@@ -46,11 +46,11 @@ export function isBillOrRenewal(entry: BriefingEntry): boolean {
 
 function isOpen(entry: BriefingEntry): boolean {
   if (entry.type === 'payment' || !isFinished(entry.occurrence)) return true;
-  // Dealing with the last day to cancel does not pay the renewal.
+  // Finishing the occurrence of the last day to cancel does not pay the renewal.
   return entry.payment !== undefined && entry.occurrence.renewsOn !== undefined;
 }
 
-function tallyEntries(entries: BriefingEntry[]): BriefingTally {
+function sumEntries(entries: BriefingEntry[]): BriefingTotals {
   const openEntries = entries.filter(isOpen);
   const prices = openEntries.map(({ payment }) => payment?.price).filter((price) => price !== undefined);
   return {
@@ -61,11 +61,11 @@ function tallyEntries(entries: BriefingEntry[]): BriefingTally {
 }
 
 /** A reminder that falls more than half a week after a weekly bill is for the following week's. */
-function announcesNextPayment(occurrence: Occurrence, { expense, date }: Payment): boolean {
+function isForNextPayment(occurrence: Occurrence, { expense, date }: Payment): boolean {
   return expense?.period === 'weekly' && countDaysBetween(date, occurrence.date) > 3;
 }
 
-/** Gives each payment to the nearest occurrence of its reminder that has none yet, by occurrence ID. */
+/** Assigns each payment to the nearest unassigned occurrence of its reminder. Returns the payments by occurrence ID. */
 function matchPayments(payments: Payment[], occurrences: Occurrence[]): Map<string, Payment> {
   const occurrencesByReminderId = new Map<string, Occurrence[]>();
   for (const occurrence of occurrences) {
@@ -77,7 +77,7 @@ function matchPayments(payments: Payment[], occurrences: Occurrence[]): Map<stri
     const getDistance = ({ date }: Occurrence): number => Math.abs(countDaysBetween(date, payment.date));
     const nearest = occurrencesByReminderId
       .get(payment.reminderId)
-      ?.filter((occurrence) => !paymentsByOccurrenceId.has(occurrence.id) && !announcesNextPayment(occurrence, payment))
+      ?.filter((occurrence) => !paymentsByOccurrenceId.has(occurrence.id) && !isForNextPayment(occurrence, payment))
       .sort((first, second) => getDistance(first) - getDistance(second))[0];
     if (nearest) paymentsByOccurrenceId.set(nearest.id, payment);
   }
@@ -111,6 +111,6 @@ export function buildBriefing(data: Pick<AppData, 'expenses' | 'reminders'>, con
     });
   }
 
-  const days = [...entriesByDate].map(([date, entries]) => ({ date, entries, ...tallyEntries(entries) }));
-  return { days, busiestDate: findBusiestDate(days), ...tallyEntries(days.flatMap(({ entries }) => entries)) };
+  const days = [...entriesByDate].map(([date, entries]) => ({ date, entries, ...sumEntries(entries) }));
+  return { days, busiestDate: findBusiestDate(days), ...sumEntries(days.flatMap(({ entries }) => entries)) };
 }

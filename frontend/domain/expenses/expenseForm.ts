@@ -8,7 +8,7 @@ import { findExpensePeriod, getFirstRuleDate } from './dueDates';
 
 export const DEFAULT_EXPENSE_ICON = 'receipt-text';
 
-/** `new` stands for a reminder that the Editor creates once the expense is saved. */
+/** `new` denotes a reminder that the Editor creates once the expense is saved. */
 export type ReminderChoice = { type: 'none' } | { type: 'new' } | { type: 'existing'; reminderId: string };
 
 export interface ExpenseFormValues {

@@ -9,7 +9,7 @@ const PAYMENTS_PER_YEAR: Record<ExpensePeriod, number> = { weekly: 52, monthly: 
 /** Amounts are in the minor unit of `currency`. */
 export interface CurrencySummary {
   currency: string;
-  /** The costliest first. */
+  /** Sorted by yearly amount, descending. */
   expenses: Expense[];
   monthlyAmount: number;
   yearlyAmount: number;

@@ -18,7 +18,7 @@ interface NumberParts {
   fractionText: string;
 }
 
-export const MAX_AMOUNT_TEXT_LENGTH = 40;
+const MAX_AMOUNT_TEXT_LENGTH = 40;
 
 /** A currency sign; `$` may have a country's letters on either side (`US$`, `$ US`). */
 const CURRENCY_SIGN = String.raw`(?:[a-z]{2,3}|[acrs]) ?\$|\$ ?[a-z]{2,3}|[$£¥\u20a0-\u20c0円元]`;

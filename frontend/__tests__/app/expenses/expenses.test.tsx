@@ -1,15 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DatePicker } from '../../../components/DatePicker';
 import { saveExpense, setMonthlyIncome } from '../../../store/expenseActions';
 import { addReminder } from '../../../store/reminderActions';
 import { buildDraft, buildExpense } from '../../support/builders';
+import { pressControl } from '../../support/reminderScreens';
 import { renderApp, type RenderedApp } from '../../support/renderApp';
 
 let app: RenderedApp;
-
-async function pressByRole(role: 'button' | 'radio', name: string | RegExp) {
-  await app.act(() => fireEvent.press(screen.getByRole(role, { name })));
-}
 
 async function typeText(label: string, text: string) {
   await app.act(() => fireEvent.changeText(screen.getByLabelText(label), text));
@@ -44,7 +42,7 @@ describe('a new bill', () => {
   ])('the amount %s is refused with its own message', async (text, message) => {
     await typeText('Amount', text);
 
-    await pressByRole('button', 'Save');
+    await pressControl(app, 'Save');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(getData().expenses).toEqual([]);
@@ -54,33 +52,33 @@ describe('a new bill', () => {
     jest.spyOn(console, 'warn').mockImplementation();
     app.services.storage.setWritesFail(true);
 
-    await pressByRole('button', 'Save');
+    await pressControl(app, 'Save');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gym');
   });
 
   test('closing asks before discarding', async () => {
-    await pressByRole('button', 'Close');
+    await pressControl(app, 'Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('it can be linked to an existing reminder', async () => {
     await app.act(() => addReminder(app.store, buildDraft({ title: 'Pay the gym', recurrence: 'monthly' })));
-    await pressByRole('button', /^Reminder/);
-    await pressByRole('radio', /^Pay the gym/);
+    await pressControl(app, /^Reminder/);
+    await pressControl(app, /^Pay the gym/, 'radio');
 
-    await pressByRole('button', 'Save');
+    await pressControl(app, 'Save');
 
     expect(getData().expenses).toMatchObject([{ reminderId: Object.keys(getData().reminders)[0] }]);
   });
 
   test('a new reminder is set up in the Editor and linked', async () => {
-    await pressByRole('button', /^Reminder/);
-    await pressByRole('radio', /^New reminder/);
-    await pressByRole('button', 'Save and set the reminder');
+    await pressControl(app, /^Reminder/);
+    await pressControl(app, /^New reminder/, 'radio');
+    await pressControl(app, 'Save and set the reminder');
 
-    await pressByRole('button', 'Save');
+    await pressControl(app, 'Save');
 
     const reminderId = getData().expenses[0]!.reminderId!;
     expect(getData().reminders[reminderId]).toMatchObject({ title: 'Gym', recurrence: 'monthly' });
@@ -92,7 +90,7 @@ test('a bill offered for a one-off reminder asks for its period', async () => {
   const [reminderId] = Object.keys(getData().reminders);
   await app.navigate('ExpenseForm', { reminderId, price: { amount: 13_500, currency: 'EUR' } });
 
-  await pressByRole('button', 'Save');
+  await pressControl(app, 'Save');
 
   expect(screen.getByText('Choose how often you pay it.')).toBeOnTheScreen();
 });
@@ -107,14 +105,42 @@ test('a monthly bill shows that its linked reminder does not repeat', async () =
   expect(screen.getByRole('button', { name: new RegExp(`^Reminder.*${app.t('schedule.once')}`) })).toBeOnTheScreen();
 });
 
+describe('a new due date for a bill whose reminder has the same dates', () => {
+  function getReminderStartDate() {
+    return Object.values(getData().reminders)[0]?.startDate;
+  }
+
+  beforeEach(async () => {
+    await app.act(() => addReminder(app.store, buildDraft({ startDate: '2027-03-15', recurrence: 'monthly' })));
+    const expense = buildExpense({ firstDueDate: '2027-03-15', reminderId: Object.keys(getData().reminders)[0] });
+    await app.act(() => saveExpense(app.store, expense));
+    await app.navigate('ExpenseForm', { expenseId: expense.id });
+    await app.act(() => fireEvent(screen.UNSAFE_getByType(DatePicker), 'select', '2027-03-12'));
+  });
+
+  test('moves the reminder by default', async () => {
+    await pressControl(app, 'Save');
+
+    expect(getReminderStartDate()).toBe('2027-03-12');
+  });
+
+  test('keeps the reminder when the switch is off', async () => {
+    await app.act(() => fireEvent(screen.getByLabelText('Move the reminder too'), 'valueChange', false));
+
+    await pressControl(app, 'Save');
+
+    expect(getReminderStartDate()).toBe('2027-03-15');
+  });
+});
+
 test('Undo brings a deleted bill back', async () => {
   const expense = buildExpense();
   await app.act(() => saveExpense(app.store, expense));
   await app.navigate('ExpenseForm', { expenseId: expense.id });
-  await pressByRole('button', 'Delete this bill');
+  await pressControl(app, 'Delete this bill');
   expect(getData().expenses).toEqual([]);
 
-  await pressByRole('button', 'Undo');
+  await pressControl(app, 'Undo');
 
   expect(getData().expenses).toEqual([expense]);
 });

@@ -8,13 +8,10 @@ import { addReminder } from '../../../store/reminderActions';
 import { updateSettings } from '../../../store/settingsActions';
 import { buildDraft, buildExpense, TODAY } from '../../support/builders';
 import { buildTripRecord } from '../../support/listBuilders';
+import { pressControl } from '../../support/reminderScreens';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '../../support/renderApp';
 
 let app: RenderedApp;
-
-async function pressButton(name: string | RegExp) {
-  await app.act(() => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 async function renderHub(options?: RenderAppOptions) {
   app = await renderApp(options);
@@ -28,13 +25,13 @@ function getRouteName() {
 describe('the Paywall, opened from the Expenses tile', () => {
   beforeEach(async () => {
     await renderHub();
-    await pressButton(/^Expenses/);
+    await pressControl(app, /^Expenses/);
   });
 
   test('a purchase of the chosen plan continues to the tile', async () => {
     fireEvent.press(screen.getByRole('radio', { name: /^Monthly/ }));
 
-    await pressButton('Buy for €2.99 a month');
+    await pressControl(app, 'Buy for €2.99 a month');
 
     expect(getRouteName()).toBe('Expenses');
     expect(app.store.getState().local.entitlement?.expiresAt).toBe(app.services.device.getNow() + 30 * DAY_MS);
@@ -43,24 +40,24 @@ describe('the Paywall, opened from the Expenses tile', () => {
   test('a restored subscription continues to the tile', async () => {
     app.services.billing.grantSubscription();
 
-    await pressButton('Restore purchases');
+    await pressControl(app, 'Restore purchases');
 
     expect(getRouteName()).toBe('Expenses');
   });
 
   test('closing it forgets the tile', async () => {
-    await pressButton('Close');
-    await pressButton('See the plans');
+    await pressControl(app, 'Close');
+    await pressControl(app, 'See the plans');
 
-    await pressButton(/^Buy/);
+    await pressControl(app, /^Buy/);
 
     expect(getRouteName()).toBe('Premium');
   });
 
   test('a purchase that ends after closing it still applies', async () => {
     app.services.billing.setDelay(5_000);
-    await pressButton(/^Buy/);
-    await pressButton('Close');
+    await pressControl(app, /^Buy/);
+    await pressControl(app, 'Close');
 
     await app.advanceTime(5_000);
 
@@ -73,13 +70,13 @@ describe('the Paywall, opened from the Expenses tile', () => {
   ] as const)('a purchase set to %s says that it %s', async (storeOutcome, outcome) => {
     app.services.billing.setPurchaseOutcome(storeOutcome);
 
-    await pressButton(/^Buy/);
+    await pressControl(app, /^Buy/);
 
     expect(screen.getByText(app.t(`premium.outcome.${outcome}`))).toBeOnTheScreen();
   });
 
   test('Restore says when there is nothing to restore', async () => {
-    await pressButton('Restore purchases');
+    await pressControl(app, 'Restore purchases');
 
     expect(screen.getByText(app.t('premium.outcome.nothingToRestore'))).toBeOnTheScreen();
   });
@@ -104,11 +101,11 @@ test('the hub says that a trip leaves today, as the trip does', async () => {
 
 test('Buy is offered only once the store has given its prices', async () => {
   await renderHub({ beforeLaunch: ({ billing }) => billing.setReachable(false) });
-  await pressButton('See the plans');
+  await pressControl(app, 'See the plans');
   expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
 
   app.services.billing.setReachable(true);
-  await pressButton('Try again');
+  await pressControl(app, 'Try again');
 
   expect(screen.getByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
 });
@@ -117,15 +114,15 @@ describe('after a lapse', () => {
   beforeEach(() => renderHub({ premium: 'expired', seed: (store) => saveExpense(store, buildExpense()) }));
 
   test('a tile with records opens read-only', async () => {
-    await pressButton(/^Expenses/);
-    await pressButton(/^Internet/);
+    await pressControl(app, /^Expenses/);
+    await pressControl(app, /^Internet/);
 
     expect(screen.getByLabelText('Amount')).toHaveProp('editable', false);
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   test('an empty tile opens the Paywall', async () => {
-    await pressButton(/^Trips/);
+    await pressControl(app, /^Trips/);
 
     expect(getRouteName()).toBe('Paywall');
   });
@@ -133,7 +130,7 @@ describe('after a lapse', () => {
   test('the Paywall offers no purchase after a renewal that the cache lacks', async () => {
     app.services.billing.grantSubscription();
 
-    await pressButton(/^Trips/);
+    await pressControl(app, /^Trips/);
 
     expect(screen.getByText('You already have Premium')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
