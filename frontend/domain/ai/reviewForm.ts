@@ -21,12 +21,12 @@ export interface ReviewValues {
 
 export type ValidReview = Omit<ReviewValues, 'date' | 'price'> & { date: string; price?: Money };
 
-export interface ReviewedReminder {
+interface ReviewedReminder {
   draft: Partial<ReminderDraft>;
   offeredPrice?: Money;
 }
 
-/** The date is required: the Editor's default, today, would pass for the document's date. */
+/** The date is required: the Editor's default, today, would be mistaken for the document's date. */
 export function createReviewSchema(locale: string): z.ZodType<ValidReview, ReviewValues> {
   return z.object({
     title: createTextSchema(MAX_TITLE_LENGTH),
@@ -49,11 +49,17 @@ function toAmountText(amount: string, currency: string, locale: string): string 
   return fraction ? `${units}${getDecimalSeparator(locale)}${fraction}` : units;
 }
 
+/** A purchase happens once, so one that recurs, such as the receipt of a subscription, is a bill. */
+function getReviewType({ type, recurrence }: DocumentProposal): ReviewValues['type'] {
+  const isRecurring = recurrence !== null && recurrence !== 'none';
+  return type === null || (type === 'purchase' && isRecurring) ? 'standard' : type;
+}
+
 export function toReviewValues(proposal: DocumentProposal, defaultCurrency: string, locale: string): ReviewValues {
   const currency = proposal.currency ?? defaultCurrency;
   return {
     title: proposal.title ?? '',
-    type: proposal.type ?? 'standard',
+    type: getReviewType(proposal),
     date: dateSchema.safeParse(proposal.date).data ?? null,
     time: proposal.time,
     recurrence: proposal.recurrence ?? 'none',
@@ -62,7 +68,7 @@ export function toReviewValues(proposal: DocumentProposal, defaultCurrency: stri
   };
 }
 
-/** A renewal and a purchase hold their price. A standard reminder cannot, so the Editor offers it as an expense. */
+/** `offeredPrice` is set for every type, because the user can still change the type in the Editor. */
 export function toReviewedReminder({
   title,
   type,
@@ -77,8 +83,8 @@ export function toReviewedReminder({
     case 'standard':
       return { draft, offeredPrice: price };
     case 'renewal':
-      return { draft: { ...draft, renewal: price && { price } } };
+      return { draft: { ...draft, renewal: price && { price } }, offeredPrice: price };
     case 'purchase':
-      return { draft: { ...draft, recurrence: 'none', purchase: { warrantyEnd: date, price } } };
+      return { draft: { ...draft, recurrence: 'none', purchase: { warrantyEnd: date, price } }, offeredPrice: price };
   }
 }

@@ -6,7 +6,7 @@ export const RESEND_DELAY_SECONDS = 30;
 const MAX_EMAIL_LENGTH = 254;
 const WHOLE_CODE = /(?:^|\D)(\d{3})[\s-]?(\d{3})(?!\d)/;
 
-/** The server has the last word on an address, so this refuses only what is plainly not one. */
+/** The server validates the address fully, so this schema rejects only a malformed one. */
 export const emailFormSchema = z.object({
   email: z
     .string()

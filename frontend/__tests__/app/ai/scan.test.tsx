@@ -1,12 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../app/navigation/navigationRef';
+import { buildCannedProposal } from '../../../dev/api/cannedReplies';
 import { createFailingPdf, createFakePdf, createFakePhoto, createStalledPdf } from '../../../dev/documents/fakeFiles';
 import { SAMPLE_DOCUMENTS } from '../../../dev/documents/sampleDocuments';
+import type { DocumentProposal } from '../../../domain/ai/proposals';
 import { MAX_DOCUMENT_BYTES } from '../../../domain/documents/documentLimits';
 import { REQUEST_TIMEOUT_MS } from '../../../store/account/requests';
-import { INVOICE_PHOTO, listReminders, pressButton, scanFile, SIGNED_IN } from '../../support/aiScreens';
-import { renderApp } from '../../support/renderApp';
+import { INVOICE_PHOTO, scanFile, SIGNED_IN } from '../../support/aiScreens';
+import { listReminders } from '../../support/editorScreens';
+import { pressControl } from '../../support/reminderScreens';
+import { renderApp, type RenderedApp } from '../../support/renderApp';
 
 const MASKED_INVOICE = SAMPLE_DOCUMENTS.en.invoice
   .replace('GB29 NWBK 6016 1331 9268 19', '[IBAN hidden]')
@@ -23,8 +27,13 @@ async function renderConsent() {
 
 async function renderReview() {
   const app = await renderConsent();
-  await pressButton(app, 'Send');
+  await pressControl(app, 'Send');
   return app;
+}
+
+async function saveReview(app: RenderedApp) {
+  await pressControl(app, 'Create reminder');
+  await pressControl(app, 'Save');
 }
 
 describe('reading', () => {
@@ -49,14 +58,14 @@ describe('reading', () => {
     });
     const openAppSettings = jest.spyOn(app.services.links, 'openAppSettings');
     await scanFile(app);
-    await pressButton(app, 'Open settings');
+    await pressControl(app, 'Open settings');
     expect(openAppSettings).toHaveBeenCalledTimes(1);
   });
 
   test('opens the Editor from a medical block', async () => {
     const app = await renderApp(SIGNED_IN);
     await scanFile(app, createFakePhoto(SAMPLE_DOCUMENTS.en.prescription));
-    await pressButton(app, 'Create it by hand');
+    await pressControl(app, 'Create it by hand');
     expect(listRouteNames()).toEqual(['Tabs', 'Editor']);
   });
 
@@ -64,7 +73,7 @@ describe('reading', () => {
     const app = await renderApp(SIGNED_IN);
     await scanFile(app, createStalledPdf(8));
     expect(screen.getByText('Page 1 of 8')).toBeOnTheScreen();
-    await pressButton(app, 'Cancel');
+    await pressControl(app, 'Cancel');
     expect(screen.getByRole('button', { name: /^Take a photo/ })).toBeOnTheScreen();
     expect(app.services.documents.countTemporaryFiles()).toBe(0);
   });
@@ -85,7 +94,7 @@ describe('consent', () => {
   test('sends exactly the previewed text', async () => {
     const app = await renderConsent();
     expect(screen.getByTestId('document-preview')).toHaveTextContent(MASKED_INVOICE);
-    await pressButton(app, 'Send');
+    await pressControl(app, 'Send');
     expect(app.services.api.getState().requests).toMatchObject([{ body: { text: MASKED_INVOICE, language: 'en' } }]);
   });
 
@@ -107,8 +116,8 @@ describe('consent', () => {
     const app = await renderConsent();
     await app.advanceTime(60_000);
     app.services.billing.grantSubscription();
-    await pressButton(app, 'Cancel');
-    await pressButton(app, 'Back');
+    await pressControl(app, 'Cancel');
+    await pressControl(app, 'Back');
     expect(app.services.api.listRoutes()).toEqual(['PUT /account/receipt']);
   });
 
@@ -122,7 +131,7 @@ describe('consent', () => {
   test('keeps the preview after a timeout', async () => {
     const app = await renderConsent();
     app.services.api.setDelay(2 * REQUEST_TIMEOUT_MS);
-    await pressButton(app, 'Send');
+    await pressControl(app, 'Send');
     await app.advanceTime(REQUEST_TIMEOUT_MS);
     expect(screen.getByText('Service unavailable, try later')).toBeOnTheScreen();
     expect(screen.getByTestId('document-preview')).toHaveTextContent(MASKED_INVOICE);
@@ -131,8 +140,8 @@ describe('consent', () => {
   test('aborts the request when the user leaves', async () => {
     const app = await renderConsent();
     app.services.api.setDelay(5_000);
-    await pressButton(app, 'Send');
-    await pressButton(app, 'Back');
+    await pressControl(app, 'Send');
+    await pressControl(app, 'Back');
     await app.advanceTime(5_000);
     expect(app.services.api.getState().abortedCount).toBe(1);
     expect(listRouteNames()).toEqual(['Tabs']);
@@ -146,29 +155,72 @@ describe('review', () => {
     expect(screen.getByText('Total to pay: £84.60')).toBeOnTheScreen();
   });
 
-  test('saves the corrections, offers the amount as an expense, and leaves the stack', async () => {
+  test('saves a corrected title', async () => {
     const app = await renderReview();
     fireEvent.changeText(screen.getByLabelText('Title'), 'Brightwell bill');
-    fireEvent.changeText(screen.getByLabelText('Amount (optional)'), '48.60');
-    await pressButton(app, 'Create reminder');
-    await pressButton(app, 'Save');
+    await saveReview(app);
     expect(listReminders(app)).toMatchObject([{ title: 'Brightwell bill' }]);
+  });
+
+  test('offers the corrected amount as an expense', async () => {
+    const app = await renderReview();
+    fireEvent.changeText(screen.getByLabelText('Amount (optional)'), '48.60');
+    await saveReview(app);
     expect(screen.getByText('Add £48.60 to your expenses?')).toBeOnTheScreen();
+  });
+
+  test('leaves the stack once the Editor has saved', async () => {
+    await saveReview(await renderReview());
     expect(listRouteNames()).toEqual(['Tabs', 'Editor']);
   });
 
   test('is still there when the Editor is closed without saving', async () => {
     const app = await renderReview();
-    await pressButton(app, 'Create reminder');
-    await pressButton(app, 'Close');
-    await pressButton(app, 'Discard');
+    await pressControl(app, 'Create reminder');
+    await pressControl(app, 'Close');
+    await pressControl(app, 'Discard');
     expect(listRouteNames()).toEqual(['Tabs', 'ScanReview']);
   });
 
   test('asks before the proposal is discarded', async () => {
     const app = await renderReview();
-    await pressButton(app, 'Close');
-    await pressButton(app, 'Discard');
+    await pressControl(app, 'Close');
+    await pressControl(app, 'Discard');
+    expect(listRouteNames()).toEqual(['Tabs']);
+  });
+});
+
+describe('the expense offer', () => {
+  async function renderProposal(fields: Partial<DocumentProposal>) {
+    const app = await renderApp(SIGNED_IN);
+    const proposal = buildCannedProposal({ text: SAMPLE_DOCUMENTS.en.invoice, language: 'en' });
+    await app.navigate('ScanReview', { proposal: { ...proposal, ...fields } });
+    return app;
+  }
+
+  test.each([
+    ['standard', 'monthly'],
+    ['renewal', 'yearly'],
+    ['purchase', 'monthly'],
+  ] as const)('links an expense to a %s proposal that repeats %s', async (type, recurrence) => {
+    const app = await renderProposal({ type, recurrence });
+    await saveReview(app);
+    await pressControl(app, app.t('editor.expenseOffer.add.confirm'));
+    expect(app.store.getState().data.expenses).toMatchObject([
+      { price: { amount: 8460, currency: 'GBP' }, period: recurrence, reminderId: listReminders(app)[0]!.id },
+    ]);
+  });
+
+  test.each(['renewal', 'purchase'] as const)('is made for a %s saved as a standard reminder', async (type) => {
+    const app = await renderProposal({ type });
+    await pressControl(app, 'Create reminder');
+    await pressControl(app, app.t('editor.types.standard'), 'radio');
+    await pressControl(app, 'Save');
+    expect(screen.getByText('Add £84.60 to your expenses?')).toBeOnTheScreen();
+  });
+
+  test('is not made for a one-off purchase', async () => {
+    await saveReview(await renderProposal({ type: 'purchase', date: '2029-03-30' }));
     expect(listRouteNames()).toEqual(['Tabs']);
   });
 });

@@ -65,8 +65,15 @@ test('a renewal holds its price', () => {
   expect(toReviewedReminder(parseProposal({ type: 'renewal' }).data!).draft.renewal).toEqual({ price: PRICE });
 });
 
+test('a proposed purchase that recurs, such as the receipt of a subscription, is a bill', () => {
+  expect(parseProposal({ type: 'purchase', recurrence: 'monthly' }).data).toMatchObject({
+    type: 'standard',
+    recurrence: 'monthly',
+  });
+});
+
 test('the date of a purchase is the end of its warranty, once', () => {
-  expect(toReviewedReminder(parseProposal({ type: 'purchase' }).data!).draft).toMatchObject({
+  expect(toReviewedReminder({ ...parseProposal({}).data!, type: 'purchase' }).draft).toMatchObject({
     recurrence: 'none',
     purchase: { warrantyEnd: '2027-09-01', price: PRICE },
   });
