@@ -6,6 +6,7 @@ import { createFakePhoto, type FakeFile } from '../../dev/documents/fakeFiles';
 import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
 import { saveList } from '../../store/listActions';
 import { createTestId } from './builders';
+import { pressControl } from './reminderScreens';
 import { renderApp, type RenderAppOptions, type RenderedApp } from './renderApp';
 
 export const SIGNED_IN = { premium: true, signedIn: true };
@@ -19,14 +20,10 @@ export const TRIP = {
   items: [{ id: createTestId(), text: 'sunglasses', done: false }],
 };
 
-export function pressButton(app: RenderedApp, name: string | RegExp) {
-  return app.act(() => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 export async function scanFile(app: RenderedApp, file: FakeFile = INVOICE_PHOTO) {
   app.services.documents.queueFile(file);
   await app.navigate('Scan');
-  await pressButton(app, /^Take a photo/);
+  await pressControl(app, /^Take a photo/);
 }
 
 export async function renderTrip(options: RenderAppOptions = SIGNED_IN) {
@@ -37,13 +34,9 @@ export async function renderTrip(options: RenderAppOptions = SIGNED_IN) {
 
 export async function submitEmail(app: RenderedApp, email = TEST_EMAIL) {
   fireEvent.changeText(screen.getByLabelText('Email address'), email);
-  await pressButton(app, 'Send me a code');
+  await pressControl(app, 'Send me a code');
 }
 
 export function enterCode(app: RenderedApp, code = TEST_CODE) {
   return app.act(() => fireEvent.changeText(screen.getByLabelText('Six-digit code'), code));
-}
-
-export function listReminders(app: RenderedApp) {
-  return Object.values(app.store.getState().data.reminders);
 }

@@ -18,7 +18,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElemen
   const { textExtractor } = useServices();
   const isFocused = useIsFocused();
   const isAiVisible = useIsAiVisible();
-  const { state, pickDocument, sendPreview, cancelTask, reset } = useScan((proposal) =>
+  const { state, pickDocument, sendPreview, cancelTask, resetFlow } = useScan((proposal) =>
     navigation.replace('ScanReview', { proposal }),
   );
   const consent = useRetainedValue(state.type === 'consent' ? state : null);
@@ -36,8 +36,8 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElemen
         {state.type === 'failed' && (
           <ScanFailure
             reason={state.reason}
-            onChooseAnother={reset}
-            onCreateByHand={() =>
+            onChooseAnother={resetFlow}
+            onCreateManually={() =>
               navigation.replace('Editor', state.reason === 'medical' ? { draft: { type: 'health' } } : undefined)
             }
           />
@@ -50,7 +50,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>): ReactElemen
           preview={consent.preview}
           error={consent.error}
           onSend={() => sendPreview(consent.preview)}
-          onClose={reset}
+          onClose={resetFlow}
         />
       )}
     </>

@@ -21,6 +21,7 @@ export function ReviewDateField({ control, proposal }: Props): ReactElement {
   const { field, fieldState } = useController({ control, name: 'date' });
   return (
     <RowGroup>
+      {/* One child, so that no divider separates the date from its source line. */}
       <>
         <DateRow
           icon="calendar"

@@ -26,10 +26,10 @@ const ICONS: Record<ScanFailureReason, IconName> = {
 interface Props {
   reason: ScanFailureReason;
   onChooseAnother: () => void;
-  onCreateByHand: () => void;
+  onCreateManually: () => void;
 }
 
-export function ScanFailure({ reason, onChooseAnother, onCreateByHand }: Props): ReactElement {
+export function ScanFailure({ reason, onChooseAnother, onCreateManually }: Props): ReactElement {
   const { t } = useTranslation();
   const { links } = useServices();
   const title = t(`scan.failures.${reason}.title`);
@@ -41,10 +41,10 @@ export function ScanFailure({ reason, onChooseAnother, onCreateByHand }: Props):
   }
 
   function listActions(): [LabeledAction, LabeledAction] {
-    const chooseAnother = { label: t('scan.actions.chooseAnother'), onPress: onChooseAnother };
-    const createByHand = { label: t('scan.actions.createByHand'), onPress: onCreateByHand };
-    if (reason === 'medical') return [createByHand, chooseAnother];
-    if (reason !== 'cameraDenied') return [chooseAnother, createByHand];
+    const chooseAction = { label: t('scan.actions.chooseAnother'), onPress: onChooseAnother };
+    const createAction = { label: t('scan.actions.createByHand'), onPress: onCreateManually };
+    if (reason === 'medical') return [createAction, chooseAction];
+    if (reason !== 'cameraDenied') return [chooseAction, createAction];
     return [
       { label: t('common.actions.openSettings'), onPress: openAppSettings },
       { label: t('scan.actions.choosePhotoOrFile'), onPress: onChooseAnother },

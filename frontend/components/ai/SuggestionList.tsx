@@ -8,6 +8,7 @@ import type { Trip } from '../../domain/records/lists';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
 import { useStore } from '../../hooks/useStore';
 import { addTripItem } from '../../store/listActions';
+import { discardTripSuggestions } from '../../store/tripSuggestionActions';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -19,14 +20,14 @@ import { showToast } from '../toast';
 interface Props {
   trip: Trip;
   suggestions: readonly TripSuggestion[];
-  onDismiss: () => void;
 }
 
-export function SuggestionList({ trip, suggestions, onDismiss }: Props): ReactElement {
+export function SuggestionList({ trip, suggestions }: Props): ReactElement {
   const { t } = useTranslation();
   const store = useStore();
   const { requirePremium } = usePremiumAccess();
   const newSuggestions = useMemo(() => listNewSuggestions(suggestions, trip.items), [suggestions, trip.items]);
+  const dismissSuggestions = (): void => discardTripSuggestions(store, trip.id);
 
   function addSuggestion(text: string): void {
     if (countFreeSlots(trip.items) === 0) return showToast({ message: t('ai.trip.listFull'), tone: 'error' });
@@ -36,10 +37,14 @@ export function SuggestionList({ trip, suggestions, onDismiss }: Props): ReactEl
   }
 
   if (suggestions.length === 0) {
-    return <Banner tone="neutral" icon="map-marker-question" message={t('ai.trip.none')} onDismiss={onDismiss} />;
+    return (
+      <Banner tone="neutral" icon="map-marker-question" message={t('ai.trip.none')} onDismiss={dismissSuggestions} />
+    );
   }
   if (newSuggestions.length === 0) {
-    return <Banner tone="success" icon="check-circle" message={t('ai.trip.allListed')} onDismiss={onDismiss} />;
+    return (
+      <Banner tone="success" icon="check-circle" message={t('ai.trip.allListed')} onDismiss={dismissSuggestions} />
+    );
   }
   return (
     <>
@@ -63,7 +68,7 @@ export function SuggestionList({ trip, suggestions, onDismiss }: Props): ReactEl
           />
         ))}
       </RowGroup>
-      <Button variant="text" label={t('ai.trip.dismiss')} onPress={onDismiss} />
+      <Button variant="text" label={t('ai.trip.dismiss')} onPress={dismissSuggestions} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import { Section } from '../Section';
 import { ApiErrorBanner } from './ApiErrorBanner';
 import { SuggestionList } from './SuggestionList';
 import { TripConsentSheet } from './TripConsentSheet';
-import { useTripSuggestions } from './useTripSuggestions';
+import { useSuggestionRequest } from './useSuggestionRequest';
 
 interface Props {
   tripId: string;
@@ -24,12 +24,14 @@ export function TripSuggestions({ tripId }: Props): ReactElement | null {
   const isAiVisible = useIsAiVisible();
   const isFocused = useIsFocused();
   const trip = useAppState(({ data }) => data.trips.find(({ id }) => id === tripId));
-  const { state, askForConsent, sendTrip, reset } = useTripSuggestions();
+  const suggestions = useAppState(({ tripSuggestions }) => tripSuggestions[tripId]);
+  const { state, askForConsent, sendTrip, cancelRequest } = useSuggestionRequest();
   if (!isAiVisible || !trip) return null;
 
   return (
     <Section title={t('ai.trip.title')}>
-      {(state.type === 'idle' || state.type === 'consent') && (
+      {suggestions && <SuggestionList trip={trip} suggestions={suggestions} />}
+      {!suggestions && state.type !== 'sending' && (
         <Card>
           {state.type === 'idle' && state.error ? (
             <ApiErrorBanner error={state.error} />
@@ -47,18 +49,17 @@ export function TripSuggestions({ tripId }: Props): ReactElement | null {
           />
         </Card>
       )}
-      {state.type === 'sending' && (
+      {!suggestions && state.type === 'sending' && (
         <Card padded={false}>
           <LoadingState message={t('ai.trip.sending')} />
-          <Button variant="text" label={t('common.actions.cancel')} onPress={reset} />
+          <Button variant="text" label={t('common.actions.cancel')} onPress={cancelRequest} />
         </Card>
       )}
-      {state.type === 'ready' && <SuggestionList trip={trip} suggestions={state.suggestions} onDismiss={reset} />}
       <TripConsentSheet
         visible={state.type === 'consent' && isFocused}
         trip={trip}
         onSend={() => sendTrip(trip)}
-        onClose={reset}
+        onClose={cancelRequest}
       />
     </Section>
   );

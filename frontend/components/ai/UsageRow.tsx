@@ -8,9 +8,11 @@ import { countRemainingUses } from '../../domain/ai/aiGate';
 import { toLocalDate } from '../../domain/time/timeZones';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState, useStore } from '../../hooks/useStore';
+import type { ApiResult } from '../../services/api/Api';
 import { refreshAiUsage } from '../../store/accountActions';
 import { ProgressBar } from '../ProgressBar';
 import { ValueRow } from '../ValueRow';
+import { describeApiError } from './describeApiError';
 import { useAbortOnBlur } from './useAbortOnBlur';
 import { useAiUsage } from './useAiUsage';
 
@@ -22,18 +24,19 @@ export function UsageRow(): ReactElement {
   const usage = useAiUsage();
   const timeZone = useAppState((state) => state.timeZone);
   const { createSignal } = useAbortOnBlur();
-  const [isLoading, setIsLoading] = useState(true);
+  // Null while the request runs.
+  const [result, setResult] = useState<ApiResult | null>(null);
 
   const refreshUsage = useCallback(() => {
-    setIsLoading(true);
-    void refreshAiUsage(store, createSignal()).then(() => setIsLoading(false));
+    setResult(null);
+    void refreshAiUsage(store, createSignal()).then(setResult);
   }, [store, createSignal]);
   useFocusEffect(refreshUsage);
 
   const label = t('ai.settings.usage');
-  if (!usage && isLoading) return <ValueRow icon="creation" label={label} placeholder={t('common.controls.loading')} />;
+  if (!usage && !result) return <ValueRow icon="creation" label={label} placeholder={t('common.controls.loading')} />;
   if (!usage) {
-    const hint = t('ai.errors.service_unavailable');
+    const hint = result?.ok === false ? describeApiError(result.error, store.getState()) : undefined;
     return <ValueRow icon="creation" label={label} hint={hint} trailingIcon="refresh" onPress={refreshUsage} />;
   }
   const remainingCount = countRemainingUses(usage);

@@ -4,20 +4,20 @@ import { useCallback, useRef } from 'react';
 interface Abortable {
   /** Aborts the previous signal and returns a new one. */
   createSignal: () => AbortSignal;
-  abort: () => void;
+  abortTask: () => void;
 }
 
 /** For one task at a time, which is aborted when the user leaves the screen. */
 export function useAbortOnBlur(): Abortable {
   const controllerRef = useRef<AbortController>(null);
-  const abort = useCallback(() => controllerRef.current?.abort(), []);
+  const abortTask = useCallback(() => controllerRef.current?.abort(), []);
   const createSignal = useCallback(() => {
-    abort();
+    abortTask();
     controllerRef.current = new AbortController();
     return controllerRef.current.signal;
-  }, [abort]);
+  }, [abortTask]);
 
-  useFocusEffect(useCallback(() => abort, [abort]));
+  useFocusEffect(useCallback(() => abortTask, [abortTask]));
 
-  return { createSignal, abort };
+  return { createSignal, abortTask };
 }

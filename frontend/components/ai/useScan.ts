@@ -29,7 +29,7 @@ interface ScanFlow {
   sendPreview: (preview: DocumentPreview) => void;
   /** Stops the reading, or the request, whose preview then returns. */
   cancelTask: () => void;
-  reset: () => void;
+  resetFlow: () => void;
 }
 
 /** Loaded on first use, which keeps the check's term lists and the masking rules off the start-up path. */
@@ -43,12 +43,12 @@ export function useScan(onProposal: (proposal: DocumentProposal) => void): ScanF
   const store = useStore();
   const { documentPicker, textExtractor } = store.services;
   const { requireAi, redirectOnRefusal } = useAiGate();
-  const { createSignal, abort } = useAbortOnBlur();
+  const { createSignal, abortTask } = useAbortOnBlur();
   const isBusyRef = useRef(false);
   const [state, setState] = useState<ScanState>({ type: 'idle' });
 
   /** Ignores a second tap, which would open two pickers or spend two uses. */
-  function runExclusively(task: (signal: AbortSignal) => Promise<void>): void {
+  function runUnlessBusy(task: (signal: AbortSignal) => Promise<void>): void {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
     void task(createSignal()).finally(() => (isBusyRef.current = false));
@@ -75,7 +75,7 @@ export function useScan(onProposal: (proposal: DocumentProposal) => void): ScanF
   }
 
   const readRecoveredDocument = useEffectEvent((pickResult: PickResult) =>
-    runExclusively((signal) => readDocument(pickResult, signal)),
+    runUnlessBusy((signal) => readDocument(pickResult, signal)),
   );
 
   // While the screen is open, only signing in and Send make requests.
@@ -90,11 +90,9 @@ export function useScan(onProposal: (proposal: DocumentProposal) => void): ScanF
   return {
     state,
     pickDocument: (source) =>
-      requireAi(() =>
-        runExclusively(async (signal) => readDocument(await documentPicker.pickDocument(source), signal)),
-      ),
-    sendPreview: (preview) => requireAi(() => runExclusively((signal) => requestProposal(preview, signal))),
-    cancelTask: abort,
-    reset: () => setState({ type: 'idle' }),
+      requireAi(() => runUnlessBusy(async (signal) => readDocument(await documentPicker.pickDocument(source), signal))),
+    sendPreview: (preview) => requireAi(() => runUnlessBusy((signal) => requestProposal(preview, signal))),
+    cancelTask: abortTask,
+    resetFlow: () => setState({ type: 'idle' }),
   };
 }

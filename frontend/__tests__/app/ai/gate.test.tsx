@@ -1,17 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../app/navigation/navigationRef';
 import { MONTHLY_QUOTA } from '../../../dev/api/inMemoryServer';
 import { RESEND_DELAY_SECONDS } from '../../../domain/ai/signIn';
 import { refreshAiUsage } from '../../../store/accountActions';
-import { enterCode, pressButton, renderTrip, scanFile, SIGNED_IN, submitEmail } from '../../support/aiScreens';
+import { updateLocalState } from '../../../store/commit';
+import { enterCode, renderTrip, scanFile, SIGNED_IN, submitEmail } from '../../support/aiScreens';
+import { pressControl } from '../../support/reminderScreens';
 import { renderApp, type RenderedApp } from '../../support/renderApp';
 
 const getRouteName = () => navigationRef.getCurrentRoute()?.name;
 
 async function declareAge(app: RenderedApp) {
-  fireEvent.press(screen.getByRole('checkbox', { name: 'I am at least 16' }));
-  await pressButton(app, 'Continue');
+  await pressControl(app, 'I am at least 16', 'checkbox');
+  await pressControl(app, 'Continue');
 }
 
 async function renderSignIn() {
@@ -24,7 +26,7 @@ describe('gate', () => {
   test('asks for Premium, the age and a sign-in in that order, then continues the scan', async () => {
     const app = await renderApp();
     await scanFile(app);
-    await pressButton(app, /^Buy for/);
+    await pressControl(app, /^Buy for/);
     await declareAge(app);
     await submitEmail(app);
     await enterCode(app);
@@ -34,15 +36,15 @@ describe('gate', () => {
   test('stops when the user closes a step', async () => {
     const app = await renderApp({ premium: true });
     await scanFile(app);
-    await pressButton(app, 'Close');
+    await pressControl(app, 'Close');
     expect(getRouteName()).toBe('Scan');
     expect(screen.queryByTestId('document-consent')).toBeNull();
   });
 
   test('hides the trip button after a declined declaration', async () => {
     const app = await renderTrip({ premium: true });
-    await pressButton(app, 'Suggest seasonal items');
-    await pressButton(app, 'No, hide AI features');
+    await pressControl(app, 'Suggest seasonal items');
+    await pressControl(app, 'No, hide AI features');
     expect(getRouteName()).toBe('Trip');
     expect(screen.queryByRole('button', { name: 'Suggest seasonal items' })).toBeNull();
   });
@@ -50,7 +52,7 @@ describe('gate', () => {
   test('leaves Scan after a declined declaration', async () => {
     const app = await renderApp({ premium: true });
     await scanFile(app);
-    await pressButton(app, 'No, hide AI features');
+    await pressControl(app, 'No, hide AI features');
     expect(getRouteName()).toBe('Radar');
   });
 
@@ -70,7 +72,7 @@ describe('gate', () => {
     const app = await renderApp(SIGNED_IN);
     await scanFile(app);
     app.services.api.setFault(fault);
-    await pressButton(app, 'Send');
+    await pressControl(app, 'Send');
     expect(getRouteName()).toBe(routeName);
     expect(screen.getByText(/Your uses reset on 1 April/)).toBeOnTheScreen();
   });
@@ -80,7 +82,7 @@ describe('gate', () => {
     const { api } = app.services;
     await scanFile(app);
     api.queueReply({ status: 401 });
-    await pressButton(app, 'Send');
+    await pressControl(app, 'Send');
     api.clearRequests();
     await submitEmail(app);
     await enterCode(app);
@@ -113,12 +115,22 @@ describe('sign-in', () => {
     expect(app.store.getState().local.accountEmail).toBe('alice@example.com');
   });
 
+  test('closes on return when another screen covered it after the code was accepted', async () => {
+    const app = await renderSignIn();
+    await submitEmail(app);
+    app.services.billing.setDelay(5_000);
+    await enterCode(app);
+    await app.navigate('About');
+    await app.act(() => navigationRef.goBack());
+    expect(getRouteName()).toBe('Radar');
+  });
+
   test('offers a new code once the countdown has ended', async () => {
     const app = await renderSignIn();
     await submitEmail(app);
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
     await app.advanceTime(RESEND_DELAY_SECONDS * 1000);
-    await pressButton(app, 'Send a new code');
+    await pressControl(app, 'Send a new code');
     expect(app.services.api.listRoutes()).toEqual(['POST /auth/request-code', 'POST /auth/request-code']);
     expect(screen.getByText(/new code in 30 s/)).toBeOnTheScreen();
   });
@@ -132,11 +144,19 @@ describe('settings', () => {
     expect(screen.getByText('Resets on 1 April')).toBeOnTheScreen();
   });
 
+  test('names the refusal when no usage is cached', async () => {
+    const app = await renderApp(SIGNED_IN);
+    await app.act(() => updateLocalState(app.store, { aiUsage: undefined }));
+    app.services.api.setFault('premium_required');
+    await app.navigate('Settings');
+    expect(screen.getByText(/^We couldn’t confirm your Premium subscription/)).toBeOnTheScreen();
+  });
+
   test('deletes the account after a confirmation', async () => {
     const app = await renderApp(SIGNED_IN);
     await app.navigate('Settings');
-    await pressButton(app, 'Delete my account');
-    await pressButton(app, 'Delete account');
+    await pressControl(app, 'Delete my account');
+    await pressControl(app, 'Delete account');
     expect(app.services.api.listRoutes()).toContain('DELETE /account');
     expect(screen.getByRole('button', { name: /^Sign in/ })).toBeOnTheScreen();
   });

@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderTrip, TRIP } from '../../support/aiScreens';
+import { renderTrip, TRIP } from '../../support/aiScreens';
+import { pressControl } from '../../support/reminderScreens';
 import type { RenderedApp } from '../../support/renderApp';
 
 async function requestSuggestions(app: RenderedApp) {
-  await pressButton(app, 'Suggest seasonal items');
-  await pressButton(app, 'Send');
+  await pressControl(app, 'Suggest seasonal items');
+  await pressControl(app, 'Send');
 }
 
 test('sends nothing when the consent is cancelled', async () => {
   const app = await renderTrip();
-  await pressButton(app, 'Suggest seasonal items');
-  await pressButton(app, 'Cancel');
+  await pressControl(app, 'Suggest seasonal items');
+  await pressControl(app, 'Cancel');
   expect(app.services.api.listRoutes()).toEqual([]);
 });
 
@@ -33,11 +34,27 @@ test('proposes what is not on the list, marked "Verify", and adds nothing', asyn
 test('adds one suggestion, unchecked', async () => {
   const app = await renderTrip();
   await requestSuggestions(app);
-  await pressButton(app, 'Add Jumper');
+  await pressControl(app, 'Add Jumper');
   expect(app.store.getState().data.trips[0]?.items.slice(1)).toMatchObject([
     { text: 'Jumper', done: false, fromAi: true },
   ]);
   expect(screen.queryByRole('button', { name: 'Add Jumper' })).toBeNull();
+});
+
+test('shows the suggestions again after the user has left the trip', async () => {
+  const app = await renderTrip();
+  await requestSuggestions(app);
+  await pressControl(app, 'Back');
+  await app.navigate('Trip', { tripId: TRIP.id });
+  expect(screen.getByRole('button', { name: 'Add Jumper' })).toBeOnTheScreen();
+});
+
+test('offers a new request once the suggestions are dismissed', async () => {
+  const app = await renderTrip();
+  await requestSuggestions(app);
+  await pressControl(app, 'Dismiss suggestions');
+  expect(screen.queryByRole('button', { name: 'Add Jumper' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Suggest seasonal items' })).toBeOnTheScreen();
 });
 
 test('changes nothing on a malformed reply', async () => {
