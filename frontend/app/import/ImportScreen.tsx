@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +22,9 @@ const SATELLITES = ['calendar-month', 'format-list-checks', 'bell', 'repeat'] as
 export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { step, pickFile, confirm, undo, restart } = useImportFlow();
+  const { step, pickFile, saveEntries, removeImported, resetFlow } = useImportFlow();
+  // Android's back button and the iOS gesture act as the preview's back arrow does.
+  usePreventRemove(step.type === 'preview', resetFlow);
   const screenProps = { testID: 'import-screen', title: t('import.title'), onBack: () => navigation.goBack() };
 
   switch (step.type) {
@@ -68,7 +71,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
               entryCount: format.formatNumber(MAX_IMPORT_ENTRY_COUNT),
             })}
             action={{ label: t('import.pickAnother'), icon: 'folder-open', onPress: pickFile }}
-            secondaryAction={{ label: t('import.showSources'), onPress: restart }}
+            secondaryAction={{ label: t('import.showSources'), onPress: resetFlow }}
           />
         </StackScreen>
       );
@@ -79,9 +82,9 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
           fileName={step.fileName}
           entries={step.entries}
           isSaving={step.entriesToSave !== undefined}
-          onConfirm={confirm}
+          onConfirm={saveEntries}
           onPickFile={pickFile}
-          onBack={restart}
+          onBack={resetFlow}
         />
       );
 
@@ -102,7 +105,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
           >
             <View style={styles.doneActions}>
               <Button label={t('import.done.another')} variant="secondary" icon="folder-open" onPress={pickFile} />
-              <Button label={t('import.done.undo')} variant="text" icon="undo" onPress={undo} />
+              <Button label={t('import.done.undo')} variant="text" icon="undo" onPress={removeImported} />
             </View>
           </EmptyState>
         </StackScreen>

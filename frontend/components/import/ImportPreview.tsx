@@ -1,12 +1,15 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/tokens';
 import { countReminders } from '../../domain/import/applyImport';
 import { ENTRY_GROUPS, groupEntryIndexes, type EntryGroup } from '../../domain/import/groupEntries';
 import type { ImportableEntry, ImportEntry } from '../../domain/import/ImportEntry';
 import type { LabeledAction } from '../Banner';
 import { Button } from '../Button';
 import { HeroCard } from '../HeroCard';
+import { Note } from '../Note';
 import { ScreenList } from '../ScreenList';
 import { listSectionItems, type SectionItem } from '../sectionItems';
 import { StackScreen } from '../StackScreen';
@@ -72,11 +75,14 @@ export function ImportPreview({ fileName, entries, isSaving, onConfirm, onPickFi
     );
   }
 
+  function getConfirmLabel(): string {
+    if (isSaving) return t('import.preview.saving');
+    return reminderCount > 0 ? t('import.preview.confirm', { count: reminderCount }) : t('import.preview.noSelection');
+  }
+
   const footer = canImport ? (
     <Button
-      label={
-        reminderCount > 0 ? t('import.preview.confirm', { count: reminderCount }) : t('import.preview.noSelection')
-      }
+      label={getConfirmLabel()}
       disabled={reminderCount === 0}
       loading={isSaving}
       onPress={() => onConfirm(selectedEntries)}
@@ -100,13 +106,22 @@ export function ImportPreview({ fileName, entries, isSaving, onConfirm, onPickFi
         getItemType={(item) => item.type}
         renderItem={renderItem}
         ListHeaderComponent={
-          <HeroCard
-            overline={fileName}
-            title={canImport ? t('import.preview.toCreate', { count: reminderCount }) : t('import.preview.nothingNew')}
-            detail={summary}
-          />
+          <View style={styles.header}>
+            <HeroCard
+              overline={fileName}
+              title={
+                canImport ? t('import.preview.toCreate', { count: reminderCount }) : t('import.preview.nothingNew')
+              }
+              detail={summary}
+            />
+            {canImport && <Note message={t('import.preview.notImported')} />}
+          </View>
         }
       />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});

@@ -7,7 +7,10 @@ import { useStore } from '../../hooks/useStore';
 import { importEntries, pickImportFile, undoImport } from '../../store/importActions';
 import { showToast } from '../toast';
 
-export type ImportStep =
+/** Two frames, in which the busy state is rendered before the write blocks the JavaScript thread. */
+const WRITE_DELAY_MS = 32;
+
+type ImportStep =
   | { type: 'start' }
   | { type: 'reading'; progress: number }
   | { type: 'refused'; cause: FileRefusal }
@@ -17,9 +20,9 @@ export type ImportStep =
 interface ImportFlow {
   step: ImportStep;
   pickFile: () => void;
-  confirm: (entries: ImportableEntry[]) => void;
-  undo: () => void;
-  restart: () => void;
+  saveEntries: (entries: ImportableEntry[]) => void;
+  removeImported: () => void;
+  resetFlow: () => void;
 }
 
 export function useImportFlow(): ImportFlow {
@@ -28,14 +31,13 @@ export function useImportFlow(): ImportFlow {
   const [step, setStep] = useState<ImportStep>({ type: 'start' });
   const [isPicking, setIsPicking] = useState(false);
 
-  // The write is one synchronous commit, so it starts after the busy button has been drawn.
   useEffect(() => {
     if (step.type !== 'preview' || !step.entriesToSave) return undefined;
     const { entriesToSave, ...preview } = step;
     const timer = setTimeout(() => {
       const imported = importEntries(store, entriesToSave);
       setStep(imported ? { type: 'done', imported } : preview);
-    });
+    }, WRITE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [step, store]);
 
@@ -48,7 +50,7 @@ export function useImportFlow(): ImportFlow {
     if (pick.status === 'read') setStep({ type: 'preview', fileName: pick.fileName, entries: pick.entries });
   }
 
-  function undo(): void {
+  function removeImported(): void {
     if (step.type !== 'done' || !undoImport(store, step.imported)) return;
     setStep({ type: 'start' });
     showToast({ message: t('import.done.undone') });
@@ -57,9 +59,9 @@ export function useImportFlow(): ImportFlow {
   return {
     step,
     pickFile: () => void pickFile(),
-    confirm: (entriesToSave) =>
+    saveEntries: (entriesToSave) =>
       setStep((current) => (current.type === 'preview' ? { ...current, entriesToSave } : current)),
-    undo,
-    restart: () => setStep({ type: 'start' }),
+    removeImported,
+    resetFlow: () => setStep({ type: 'start' }),
   };
 }

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '../../../app/navigation/navigationRef';
 import type { QueuedPick } from '../../../dev/fakeFiles';
+import { listReminderTitles } from '../../support/backupScreens';
 import { readFixture } from '../../support/importFiles';
 import { pressControl } from '../../support/reminderScreens';
 import { renderApp, type RenderedApp } from '../../support/renderApp';
@@ -20,8 +22,6 @@ async function openAndPickFile(pick: QueuedPick): Promise<RenderedApp> {
   return app;
 }
 
-const listTitles = (app: RenderedApp) => Object.values(app.store.getState().data.reminders).map(({ title }) => title);
-
 afterEach(() => jest.restoreAllMocks());
 
 test('the preview gives each reason and stores nothing', async () => {
@@ -29,17 +29,17 @@ test('the preview gives each reason and stores nothing', async () => {
 
   expect(screen.getByText('It repeats more than 12 times a day.')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /^Read the meter.*gets its last day/ })).toBeChecked();
-  expect(listTitles(app)).toEqual([]);
+  expect(listReminderTitles(app)).toEqual([]);
 });
 
-test('an unticked entry is not imported', async () => {
+test('an unchecked entry is not imported', async () => {
   const app = await openAndPickFile(GOOGLE_FILE);
 
   await pressControl(app, /^Read the meter/, 'checkbox');
   await pressAndWait(app, 'Import 2 reminders');
 
   expect(screen.getByText('2 reminders imported')).toBeOnTheScreen();
-  expect(listTitles(app)).toEqual(['Dentist for Zoé', 'Swimming lesson']);
+  expect(listReminderTitles(app)).toEqual(['Dentist for Zoé', 'Swimming lesson']);
 });
 
 test('tasks without a date are imported only when selected', async () => {
@@ -49,7 +49,24 @@ test('tasks without a date are imported only when selected', async () => {
   await pressControl(app, 'Select all, No date');
   await pressAndWait(app, 'Import 3 reminders');
 
-  expect(listTitles(app)).toContain('Learn to juggle');
+  expect(listReminderTitles(app)).toContain('Learn to juggle');
+});
+
+test('the busy state is rendered before the write starts', async () => {
+  const app = await openAndPickFile(GOOGLE_FILE);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Import 3 reminders' }));
+
+  expect(screen.getByRole('button', { name: 'Importing…' })).toBeBusy();
+  expect(listReminderTitles(app)).toEqual([]);
+});
+
+test('the system’s back action returns from the preview to the first step', async () => {
+  const app = await openAndPickFile(GOOGLE_FILE);
+
+  await app.act(() => navigationRef.goBack());
+
+  expect(screen.getByText('Bring your reminders along')).toBeOnTheScreen();
 });
 
 test('an import can still be undone a minute later', async () => {
@@ -60,7 +77,7 @@ test('an import can still be undone a minute later', async () => {
   await pressControl(app, 'Undo this import');
 
   expect(screen.getByText('Import undone')).toBeOnTheScreen();
-  expect(listTitles(app)).toEqual([]);
+  expect(listReminderTitles(app)).toEqual([]);
 });
 
 test('the same file again offers nothing', async () => {
@@ -82,7 +99,7 @@ test('a failed write keeps the preview and its selection', async () => {
   await pressAndWait(app, 'Import 2 reminders');
 
   expect(screen.getByRole('button', { name: 'Import 2 reminders' })).toBeEnabled();
-  expect(listTitles(app)).toEqual([]);
+  expect(listReminderTitles(app)).toEqual([]);
 });
 
 test('a refusal names its cause and the limit', async () => {
