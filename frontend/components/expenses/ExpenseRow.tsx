@@ -3,9 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getNextDueDate } from '../../domain/expenses/dueDates';
+import { getDueDateSource } from '../../domain/expenses/linkedSchedules';
 import { getYearlyAmount, toMonthlyAmount } from '../../domain/expenses/summarizeExpenses';
 import type { Expense } from '../../domain/records/expense';
 import { useFormat } from '../../hooks/useFormat';
+import { useAppState } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/describeOccurrence';
 import { ListRow } from '../ListRow';
 import { joinLabels } from '../RowLabel';
@@ -24,9 +26,10 @@ function ExpenseRowContent({ expense }: Props): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const deleteWithUndo = useExpenseDeletion();
-  const { id, name, price, period } = expense;
+  const { id, name, price, period, reminderId } = expense;
+  const reminder = useAppState(({ data }) => (reminderId === undefined ? undefined : data.reminders[reminderId]));
   const { icon, color } = getExpenseIcon(expense.icon);
-  const nextDueDate = getNextDueDate(expense, format.today);
+  const nextDueDate = getNextDueDate(getDueDateSource(expense, reminder), format.today);
   const monthlyText = format.formatMoney(toMonthlyAmount(getYearlyAmount(expense)), price.currency);
   const periodText =
     period === 'monthly'

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getNextDueDate } from '../../domain/expenses/dueDates';
 import type { ExpenseFormValues, ReminderChoice, ValidExpenseForm } from '../../domain/expenses/expenseForm';
-import { buildRescheduledDraft } from '../../domain/expenses/linkedSchedules';
+import { buildRescheduledDraft, getDueDateSource } from '../../domain/expenses/linkedSchedules';
 import type { Expense } from '../../domain/records/expense';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState } from '../../hooks/useStore';
@@ -40,7 +40,9 @@ export function ExpenseScheduleRows({ control, expenseId, previousExpense, edita
   const linkedReminder = useAppState(({ data }) =>
     choice.type === 'existing' ? data.reminders[choice.reminderId] : undefined,
   );
-  const nextDueDate = period ? getNextDueDate({ period, firstDueDate }, format.today) : firstDueDate;
+  const nextDueDate = period
+    ? getNextDueDate(getDueDateSource({ period, firstDueDate }, linkedReminder), format.today)
+    : firstDueDate;
   const rescheduledDraft =
     period &&
     linkedReminder &&

@@ -1,9 +1,10 @@
 import { listDueDates } from '../expenses/dueDates';
+import { getDueDateSource } from '../expenses/linkedSchedules';
 import { listSlots } from '../occurrences/listSlots';
 import type { AppData } from '../records/appData';
 import type { Expense } from '../records/expense';
 import type { Money } from '../records/fields';
-import type { Reminder } from '../records/reminder';
+import type { Reminder, RemindersById } from '../records/reminder';
 import { listScheduleDates } from '../recurrence/listScheduleDates';
 import type { DateRange } from '../time/dates';
 
@@ -18,9 +19,10 @@ export interface Payment {
   reminderId?: string;
 }
 
-function listExpensePayments(expense: Expense, range: DateRange): Payment[] {
+function listExpensePayments(expense: Expense, reminders: RemindersById, range: DateRange): Payment[] {
   const { id, name, price, reminderId } = expense;
-  return listDueDates(expense, range).map((date) => ({
+  const reminder = reminderId === undefined ? undefined : reminders[reminderId];
+  return listDueDates(getDueDateSource(expense, reminder), range).map((date) => ({
     id: `${id}|${date}`,
     title: name,
     date,
@@ -55,7 +57,7 @@ export function listPayments(
   const linkedReminderIds = new Set(expenses.map(({ reminderId }) => reminderId));
   const renewals = Object.values(reminders).filter(({ id, type }) => type === 'renewal' && !linkedReminderIds.has(id));
   return [
-    ...expenses.flatMap((expense) => listExpensePayments(expense, range)),
+    ...expenses.flatMap((expense) => listExpensePayments(expense, reminders, range)),
     ...renewals.flatMap((reminder) => listRenewalPayments(reminder, range)),
   ];
 }

@@ -1,10 +1,10 @@
 import { EXPENSE_PERIODS, type Expense, type ExpensePeriod } from '../records/expense';
-import type { DateRule } from '../records/schedule';
+import type { DateRule, MonthlyRule } from '../records/schedule';
 import { listScheduleDates } from '../recurrence/listScheduleDates';
 import { addDays, maxDate, splitDate, type DateRange } from '../time/dates';
 
 type Repetition = Pick<DateRule, 'recurrence' | 'interval'>;
-export type DueDateSource = Pick<Expense, 'period' | 'firstDueDate'>;
+export type DueDateSource = Pick<Expense, 'period' | 'firstDueDate'> & Pick<DateRule, 'monthlyRule'>;
 
 const REPETITIONS: Record<ExpensePeriod, Repetition> = {
   weekly: { recurrence: 'weekly', interval: 1 },
@@ -13,11 +13,12 @@ const REPETITIONS: Record<ExpensePeriod, Repetition> = {
   yearly: { recurrence: 'yearly', interval: 1 },
 };
 
-const MAX_PERIOD_DAYS: Record<ExpensePeriod, number> = { weekly: 7, monthly: 31, quarterly: 92, yearly: 366 };
+/** The longest gap between two due dates. A weekday rule, such as the first Monday, rounds months up to whole weeks. */
+const MAX_PERIOD_DAYS: Record<ExpensePeriod, number> = { weekly: 7, monthly: 35, quarterly: 98, yearly: 366 };
 
-function toDateRule({ period, firstDueDate }: DueDateSource): DateRule {
+function toDateRule({ period, firstDueDate, monthlyRule }: DueDateSource): DateRule {
   const { recurrence, interval } = REPETITIONS[period];
-  return { startDate: firstDueDate, recurrence, interval };
+  return { startDate: firstDueDate, recurrence, interval, monthlyRule };
 }
 
 export function listDueDates(expense: DueDateSource, range: DateRange): string[] {
@@ -30,8 +31,16 @@ export function getNextDueDate(expense: DueDateSource, today: string): string {
   return listDueDates(expense, { fromDate, toDate: addDays(fromDate, MAX_PERIOD_DAYS[expense.period]) })[0]!;
 }
 
+/** Most months have no fifth such weekday. */
+function isFifthWeekday(rule: MonthlyRule | undefined): boolean {
+  return typeof rule === 'object' && 'ordinal' in rule && rule.ordinal === 5;
+}
+
 /** Returns the period that repeats as `rule` does, or undefined when none does, as for a one-off reminder. */
-export function findExpensePeriod(rule: Repetition & Pick<DateRule, 'weekdays'>): ExpensePeriod | undefined {
+export function findExpensePeriod(
+  rule: Repetition & Pick<DateRule, 'weekdays' | 'monthlyRule'>,
+): ExpensePeriod | undefined {
+  if (isFifthWeekday(rule.monthlyRule)) return undefined;
   if (rule.recurrence === 'monthly' && rule.interval === 12) return 'yearly';
   if (rule.recurrence === 'weekly' && (rule.weekdays?.length ?? 1) > 1) return undefined;
   return EXPENSE_PERIODS.find(

@@ -19,6 +19,13 @@ function hasSameDates(expense: DueDateSource, rule: DateRule): boolean {
   return listDueDates(expense, range).length > 0 && listScheduleDates(rule, range).length > 0;
 }
 
+/** An expense cannot store a rule such as "last day of the month", so it takes that of a reminder with the same dates. */
+export function getDueDateSource(expense: DueDateSource, reminder: DateRule | undefined): DueDateSource {
+  return reminder?.monthlyRule && hasSameDates(expense, reminder)
+    ? { ...expense, monthlyRule: reminder.monthlyRule }
+    : expense;
+}
+
 /**
  * Returns `expenses` as they are once the reminder `reminderId` has `editedRule`. A change of period is not applied,
  * because the price is for one period.

@@ -52,6 +52,15 @@ test.each(['2027-03-15', '2027-03-12'])('a bill with a reminder on %s appears an
   expect(getBriefing()).toMatchObject({ reminderCount: 0, billCount: 1, dueTotals: [PRICE] });
 });
 
+test('a bill on the second Wednesday is due on that weekday in a later month', () => {
+  const monthlyRule = { ordinal: 2, weekday: 3 } as const;
+  const reminderId = app.addReminder({ startDate: '2026-12-09', recurrence: 'monthly', monthlyRule });
+
+  addBill({ firstDueDate: '2026-12-09', reminderId });
+
+  expect(getBriefing().days[0]).toMatchObject({ date: '2027-03-10', dueTotals: [PRICE] });
+});
+
 test('a bill with a daily reminder counts once', () => {
   addBill({ firstDueDate: '2027-03-15', reminderId: app.addReminder({ recurrence: 'daily' }) });
 

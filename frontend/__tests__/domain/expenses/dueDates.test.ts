@@ -21,6 +21,7 @@ test.each([
   [{ recurrence: 'yearly' }, 'yearly'],
   [{ recurrence: 'none' }, undefined],
   [{ recurrence: 'monthly', interval: 6 }, undefined],
+  [{ recurrence: 'monthly', monthlyRule: { ordinal: 5, weekday: 1 } }, undefined],
 ] as const)('the schedule %j has the period %s', (fields, expected) => {
   expect(findExpensePeriod(buildDraft(fields))).toBe(expected);
 });
