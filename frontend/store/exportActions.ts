@@ -40,6 +40,10 @@ export function initializeLastExport(store: AppStore, exportedAt: number): void 
   if (local.lastExportAt === undefined) updateLocalState(store, { lastExportAt: Math.min(exportedAt, now) });
 }
 
+export function dismissExportSuggestion(store: AppStore): boolean {
+  return updateLocalState(store, { exportSuggestionDismissedAt: store.services.device.getNow() });
+}
+
 function isSnapshotDue(store: AppStore): boolean {
   const { snapshotFile, device } = store.services;
   const { data, local } = store.getState();

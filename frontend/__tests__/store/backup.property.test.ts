@@ -17,11 +17,11 @@ import { exportText, readRecords, restoreText } from '../support/storedRecords';
 
 const EXPORT_TIME = '2027-03-15 12:00';
 
-const text = fc
+const textArbitrary = fc
   .oneof(fc.string({ unit: 'binary', maxLength: 12 }), fc.constantFrom('"\\\n', '\uFEFF\u2028', '__proto__', '👩🏽‍⚕️'))
   .map((content) => `<${content}>`);
-const date = createDateArbitrary(400);
-const money = fc.record({
+const dateArbitrary = createDateArbitrary(400);
+const moneyArbitrary = fc.record({
   amount: fc.integer({ min: 1, max: 999_999_999 }),
   currency: fc.constantFrom('EUR', 'JPY', 'TND'),
 });
@@ -31,20 +31,33 @@ function createRecordsArbitrary<T>(fields: { [Name in keyof T]: fc.Arbitrary<T[N
   return recordsArbitrary.map((records) => records.map((record) => ({ id: createTestId(), ...record })));
 }
 
-const items = createRecordsArbitrary({ text, done: fc.boolean(), fromAi: createOptionalArbitrary(fc.boolean()) });
+const itemsArbitrary = createRecordsArbitrary({
+  text: textArbitrary,
+  done: fc.boolean(),
+  fromAi: createOptionalArbitrary(fc.boolean()),
+});
 
 const collectionsArbitrary = fc.record({
-  categories: createRecordsArbitrary({ name: text, color: fc.constantFrom(...CATEGORY_COLORS), icon: text }),
-  expenses: createRecordsArbitrary({
-    name: text,
-    price: money,
-    period: fc.constantFrom(...EXPENSE_PERIODS),
-    firstDueDate: date,
+  categories: createRecordsArbitrary({
+    name: textArbitrary,
+    color: fc.constantFrom(...CATEGORY_COLORS),
+    icon: textArbitrary,
   }),
-  monthlyIncome: fc.option(money),
-  shoppingLists: createRecordsArbitrary({ name: text, items }),
-  trips: createRecordsArbitrary({ destination: text, startDate: date, endDate: fc.constant('2030-01-01'), items }),
-  procedures: createRecordsArbitrary({ title: text, items }),
+  expenses: createRecordsArbitrary({
+    name: textArbitrary,
+    price: moneyArbitrary,
+    period: fc.constantFrom(...EXPENSE_PERIODS),
+    firstDueDate: dateArbitrary,
+  }),
+  monthlyIncome: fc.option(moneyArbitrary),
+  shoppingLists: createRecordsArbitrary({ name: textArbitrary, items: itemsArbitrary }),
+  trips: createRecordsArbitrary({
+    destination: textArbitrary,
+    startDate: dateArbitrary,
+    endDate: fc.constant('2030-01-01'),
+    items: itemsArbitrary,
+  }),
+  procedures: createRecordsArbitrary({ title: textArbitrary, items: itemsArbitrary }),
 });
 
 const settingsArbitrary = fc.record({
@@ -60,13 +73,18 @@ const ACTIONS = [...FINISHED_STATES, 'snooze', 'move', 'pause'] as const;
 const reminderArbitrary = fc.record({
   draft: draftArbitrary,
   details: fc.record({
-    title: text,
+    title: textArbitrary,
     type: fc.constantFrom(...REMINDER_TYPES),
-    notes: createOptionalArbitrary(text),
-    checklist: items,
-    health: fc.record({ doseLabel: text, instructions: createOptionalArbitrary(text) }),
-    renewal: fc.record({ price: money, noticePeriod: fc.constant({ amount: 2, unit: 'days' as const }) }),
-    purchase: fc.record({ store: text, price: money, purchaseDate: date, warrantyEnd: date }),
+    notes: createOptionalArbitrary(textArbitrary),
+    checklist: itemsArbitrary,
+    health: fc.record({ doseLabel: textArbitrary, instructions: createOptionalArbitrary(textArbitrary) }),
+    renewal: fc.record({ price: moneyArbitrary, noticePeriod: fc.constant({ amount: 2, unit: 'days' as const }) }),
+    purchase: fc.record({
+      store: textArbitrary,
+      price: moneyArbitrary,
+      purchaseDate: dateArbitrary,
+      warrantyEnd: dateArbitrary,
+    }),
   }),
   actions: fc.array(fc.constantFrom(...ACTIONS), { maxLength: 4 }),
 });

@@ -44,7 +44,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
     } catch (error) {
       console.warn('Exporting the backup failed', error);
       setExportStep({ type: 'failed' });
-      // History is read on demand, so an export can be the first to meet unreadable data.
+      // History is read on demand, so an export can be the first to encounter unreadable data.
       if (error instanceof UnreadableDataError) reportUnreadableData(store, error);
     }
   }

@@ -1,31 +1,19 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { BottomSheet } from '../BottomSheet';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { Checkbox } from '../Checkbox';
-import type { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmSheet } from '../ConfirmSheet';
 
-interface Props extends Omit<ComponentProps<typeof ConfirmSheet>, 'destructive' | 'cancelLabel'> {
+interface Props extends Omit<ComponentProps<typeof ConfirmSheet>, 'destructive' | 'confirmDisabled' | 'footerContent'> {
   /** The statement that the user must check before confirming. */
   acknowledgement: string;
 }
 
 /** Confirms an irreversible action. The button stays disabled until the checkbox is checked. */
-export function AcknowledgementSheet({
-  message,
-  acknowledgement,
-  confirmLabel,
-  loading,
-  onConfirm,
-  children,
-  ...sheetProps
-}: Props): ReactElement {
-  const { t } = useTranslation();
+export function AcknowledgementSheet({ acknowledgement, children, ...sheetProps }: Props): ReactElement {
   const { isLargeText } = useAppTheme();
   const [isChecked, setIsChecked] = useState(false);
   if (isChecked && !sheetProps.visible) setIsChecked(false);
@@ -37,33 +25,16 @@ export function AcknowledgementSheet({
         variant="choice"
         label={acknowledgement}
         checked={isChecked}
-        disabled={loading}
+        disabled={sheetProps.loading}
         onChange={setIsChecked}
       />
     </Card>
   );
   return (
-    <BottomSheet
-      {...sheetProps}
-      subtitle={message}
-      dismissible={!loading}
-      footer={
-        <>
-          {!isLargeText && checkbox}
-          <Button
-            label={confirmLabel}
-            variant="destructive"
-            disabled={!isChecked}
-            loading={loading}
-            onPress={onConfirm}
-          />
-          <Button label={t('common.actions.cancel')} variant="text" disabled={loading} onPress={sheetProps.onClose} />
-        </>
-      }
-    >
+    <ConfirmSheet {...sheetProps} destructive confirmDisabled={!isChecked} footerContent={!isLargeText && checkbox}>
       {children}
       {isLargeText && checkbox}
-    </BottomSheet>
+    </ConfirmSheet>
   );
 }
 

@@ -23,10 +23,16 @@ function corruptStorageAndSnapshot({ storage, snapshotFile }: FakeServices): voi
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 afterEach(() => jest.mocked(console.warn).mockRestore());
 
-test('"Try again" reports a lasting fault, and opens Radar once the storage is readable', async () => {
+test('"Try again" reports a persistent fault', async () => {
   const app = await restartWithFault(({ storage }) => storage.setReadsFail(true));
+
   await pressControl(app, 'Try again');
+
   expect(screen.getByText('Your data still can’t be read.')).toBeOnTheScreen();
+});
+
+test('"Try again" opens Radar once the storage is readable', async () => {
+  const app = await restartWithFault(({ storage }) => storage.setReadsFail(true));
 
   app.services.storage.clearFaults();
   await pressControl(app, 'Try again');
@@ -34,9 +40,14 @@ test('"Try again" reports a lasting fault, and opens Radar once the storage is r
   expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
 });
 
-test('a valid snapshot is offered with its date and contents instead of a reset, and restores the data', async () => {
-  const app = await restartWithFault(({ storage }) => storage.corrupt());
+test('no reset is offered beside a valid snapshot', async () => {
+  await restartWithFault(({ storage }) => storage.corrupt());
+
   expect(screen.queryByRole('button', { name: 'Start afresh' })).toBeNull();
+});
+
+test('a valid snapshot, shown with its date and contents, restores the data', async () => {
+  const app = await restartWithFault(({ storage }) => storage.corrupt());
 
   await pressControl(app, 'Automatic copy, Today 07:00 · 1 reminder and 5 categories');
   await pressControl(app, 'Restore');

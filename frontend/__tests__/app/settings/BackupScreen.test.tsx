@@ -39,7 +39,7 @@ test('a failed export is reported, and only a successful one is dated', async ()
   expect(screen.getByText('Today 07:00')).toBeOnTheScreen();
 });
 
-test('an export that meets corrupt History opens the recovery screen', async () => {
+test('an export that reads corrupt History opens the recovery screen', async () => {
   const app = await renderApp({ sampleData: true });
   await app.navigate('Backup');
   const [partitionKey] = await app.store.runtime.database!.listPartitionKeys();
@@ -51,11 +51,16 @@ test('an export that meets corrupt History opens the recovery screen', async () 
   expect(app.services.files.getState().sharedFiles).toEqual([]);
 });
 
-test('the review shows the file’s contents and the data to replace, and Cancel changes nothing', async () => {
-  const app = await openAndPickFile(await createBackupFile());
+test('the review shows the file’s contents and the data to replace', async () => {
+  await openAndPickFile(await createBackupFile());
+
   expect(screen.getByText('Saved on 10 March 2027 at 07:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Reminders, 1')).toBeOnTheScreen();
   expect(screen.getByText(/^You now have 1 reminder and 5 categories/)).toBeOnTheScreen();
+});
+
+test('cancelling the review changes nothing', async () => {
+  const app = await openAndPickFile(await createBackupFile());
 
   await pressControl(app, 'Cancel');
 
