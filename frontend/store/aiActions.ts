@@ -7,6 +7,7 @@ import { updateSession } from './account/session';
 import { syncAccount } from './account/syncAccount';
 import type { AppStore } from './AppStore';
 import { commit, updateLocalState } from './commit';
+import { cacheTripSuggestions } from './tripSuggestionActions';
 
 function recordConsent(store: AppStore): boolean {
   return commit(store, ({ data: { settings }, now }) => ({
@@ -41,15 +42,17 @@ async function sendWithConsent<Value extends { usage: AiUsage }>(
   });
 }
 
-/** Call it only from the consent sheet's Send button. It changes no trip. */
-export function requestTripSuggestions(
+/** Call it only from the consent sheet's Send button. It caches the suggestions and changes no trip. */
+export async function requestTripSuggestions(
   store: AppStore,
-  { destination, startDate, endDate }: Trip,
+  { id, destination, startDate, endDate }: Trip,
   cancelSignal: AbortSignal,
 ): Promise<ApiResult<{ suggestions: TripSuggestion[] }>> {
-  return sendWithConsent(store, cancelSignal, (api, options) =>
+  const result = await sendWithConsent(store, cancelSignal, (api, options) =>
     api.suggestTripItems({ destination, startDate, endDate }, options),
   );
+  if (result.ok) cacheTripSuggestions(store, id, result.value.suggestions);
+  return result;
 }
 
 /** Call it only from the consent sheet's Send button, with the previewed `text`. It creates no reminder. */

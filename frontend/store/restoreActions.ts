@@ -15,9 +15,8 @@ import { Database } from './persistence/Database';
 import { HistoryTable } from './persistence/HistoryTable';
 import { STORE_VERSION, writeManifest, type Manifest } from './persistence/manifest';
 import { JOURNAL_KEY } from './persistence/storageKeys';
+import { writeHistory } from './persistence/writeHistory';
 import { reportWriteFailure } from './writeChange';
-
-const ROWS_PER_CHUNK = 500;
 
 export type BackupPickResult = BackupParseResult | { status: 'cancelled' | 'tooLarge' };
 
@@ -58,18 +57,11 @@ function resumeData(store: AppStore, data: AppData, history: HistoryReader, inac
 async function writeGeneration(store: AppStore, backup: Backup, onProgress: ProgressCallback): Promise<string> {
   const { storage, device } = store.services;
   const generation = device.createUuid();
-  const table = new HistoryTable(generation, () => null);
-  const update = table.prepareUpdate([], []);
-  for (let start = 0; start < backup.history.length; start += ROWS_PER_CHUNK) {
-    await onProgress(start / backup.history.length / 2);
-    table.prepareUpdate(backup.history.slice(start, start + ROWS_PER_CHUNK), [], update);
-  }
-  table.applyUpdate(update);
+  await writeHistory(storage, generation, backup.history, onProgress);
 
-  const data = resumeData(store, backup.data, table.createReader(), backup.exportedAt);
-  const entries = [...serializeData(generation, data), ...table.serializeUpdate(update)];
-  for (const [index, [key, value]] of entries.entries()) {
-    await onProgress(0.5 + index / entries.length / 2);
+  const history = new HistoryTable(generation, (key) => storage.getItem(key)).createReader();
+  for (const [key, value] of serializeData(generation, resumeData(store, backup.data, history, backup.exportedAt))) {
+    await onProgress(1);
     if (value !== null) storage.setItem(key, value);
   }
   return generation;
@@ -94,17 +86,21 @@ export function removeObsoleteData(store: AppStore): Promise<void> {
 }
 
 /**
- * Switches to the generation that `prepare` returns. The manifest is one key, so the switch is all or nothing. Resolves
+ * Switches to the generation that `prepareManifest` names. The manifest is one key, so the switch is all or nothing. Resolves
  * to false, with the data unchanged, when a write fails.
  */
-function switchGeneration(store: AppStore, prepare: () => Promise<Omit<Manifest, 'version'>>): Promise<boolean> {
+function switchGeneration(
+  store: AppStore,
+  prepareManifest: () => Promise<Omit<Manifest, 'version'>>,
+): Promise<boolean> {
   return runExclusively(store, async () => {
     let isSwitched = false;
     try {
-      const manifest = await prepare();
+      const manifest = await prepareManifest();
       // The journal may be the unreadable value.
       if (!store.runtime.database) store.services.storage.removeItem(JOURNAL_KEY);
       writeManifest(store.services.storage, manifest);
+      store.setState({ tripSuggestions: {} });
       isSwitched = loadStore(store);
     } catch (error) {
       reportWriteFailure(store, error);
@@ -123,10 +119,20 @@ export function restoreBackup(store: AppStore, backup: Backup, listener?: Progre
     const current = store.runtime.database?.manifest;
     if (!current) return { generation, retainsUnreadableData: true };
     const { data } = store.getState();
-    // A fresh install has nothing to bring back.
+    // A fresh install has no data to retain.
     if (!data.settings.hasCompletedOnboarding && !hasUserRecords(data)) return { generation };
     return { generation, replaced: { generation: current.generation, replacedAt: store.services.device.getNow() } };
   });
+}
+
+function createEmptyBackup(store: AppStore): Backup {
+  const data = createEmptyData(store.getState().data.settings.language);
+  return { exportedAt: store.services.device.getNow(), data, history: [] };
+}
+
+/** Starts again with empty data. Unlike `deleteAllRecords`, it keeps unreadable keys stored. */
+export function restoreEmptyBackup(store: AppStore): Promise<boolean> {
+  return restoreBackup(store, createEmptyBackup(store));
 }
 
 /** Swaps the current data with the data that the last restore replaced. */
@@ -148,11 +154,9 @@ export function swapReplacedData(store: AppStore): Promise<boolean> {
 
 /** Removes every record, the snapshot, replaced data and cached account details. The subscription stays. */
 export async function deleteAllRecords(store: AppStore): Promise<boolean> {
-  const { snapshotFile, files, device } = store.services;
+  const { snapshotFile, files } = store.services;
   const isDeleted = await switchGeneration(store, async () => {
-    const data = createEmptyData(store.getState().data.settings.language);
-    const backup = { exportedAt: device.getNow(), data, history: [] };
-    const generation = await writeGeneration(store, backup, createProgressCallback());
+    const generation = await writeGeneration(store, createEmptyBackup(store), createProgressCallback());
     files.clearTemporaryFiles();
     snapshotFile.remove();
     return { generation };

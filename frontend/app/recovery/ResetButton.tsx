@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { AcknowledgementSheet } from '../../components/settings/AcknowledgementSheet';
-import { createEmptyData } from '../../domain/records/appData';
 import { useStore } from '../../hooks/useStore';
-import { restoreBackup } from '../../store/restoreActions';
+import { restoreEmptyBackup } from '../../store/restoreActions';
 
-/** Starts again with empty data. Restoring an empty backup, unlike deleting, keeps the unreadable keys stored. */
 export function ResetButton(): ReactElement {
   const { t } = useTranslation();
   const store = useStore();
@@ -15,9 +13,7 @@ export function ResetButton(): ReactElement {
 
   async function resetData(): Promise<void> {
     setStep('resetting');
-    const { now, data } = store.getState();
-    const emptyBackup = { exportedAt: now, data: createEmptyData(data.settings.language), history: [] };
-    setStep((await restoreBackup(store, emptyBackup)) ? 'idle' : 'confirming');
+    setStep((await restoreEmptyBackup(store)) ? 'idle' : 'confirming');
   }
 
   return (
