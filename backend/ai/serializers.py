@@ -1,15 +1,34 @@
+import re
 from typing import Any
 
 from django.conf import settings
 from rest_framework import serializers
+from rest_framework.validators import ProhibitSurrogateCharactersValidator
 
 from ai import documents, trips
 
 MAX_DOCUMENT_LENGTH = 20_000
 
+_SURROGATE = re.compile(r"[\ud800-\udfff]")
+
+
+class RegexSurrogateValidator(ProhibitSurrogateCharactersValidator):
+    """The same check as its base class, whose Python loop over each character takes milliseconds for a document."""
+
+    def __call__(self, value: str) -> None:
+        if match := _SURROGATE.search(value):
+            super().__call__(match[0])
+
 
 class DocumentTextField(serializers.CharField):
     """Replaces NUL, which PDF extraction yields for unmapped glyphs and CharField would reject."""
+
+    def __init__(self) -> None:
+        super().__init__(min_length=1, max_length=MAX_DOCUMENT_LENGTH)
+        self.validators = [
+            RegexSurrogateValidator() if isinstance(validator, ProhibitSurrogateCharactersValidator) else validator
+            for validator in self.validators
+        ]
 
     def to_internal_value(self, data: str) -> str:
         return super().to_internal_value(data).replace("\x00", " ").strip()
@@ -47,7 +66,7 @@ class TripSuggestionsResponseSerializer(serializers.Serializer[Any]):
 
 
 class DocumentRequestSerializer(serializers.Serializer[Any]):
-    text = DocumentTextField(min_length=1, max_length=MAX_DOCUMENT_LENGTH)
+    text = DocumentTextField()
     language = serializers.ChoiceField(choices=settings.LANGUAGES, help_text="The language of the proposal.")
 
 

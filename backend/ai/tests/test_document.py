@@ -118,6 +118,13 @@ def test_accepts_20000_characters_in_their_longest_encoding(premium_client):
     assert premium_client.post("/ai/document", body, content_type="application/json").status_code == 200
 
 
+@pytest.mark.parametrize("code_point", ["D800", "DFFF"])
+def test_rejects_a_lone_surrogate(premium_client, code_point):
+    body = json.dumps({"text": BILL + chr(int(code_point, 16)), "language": "en"})
+    response = premium_client.post("/ai/document", body, content_type="application/json")
+    assert response.json()["fieldErrors"] == {"text": [f"Surrogate characters are not allowed: U+{code_point}."]}
+
+
 def test_accepts_nul_characters_from_pdf_extraction(premium_client):
     assert post_document(premium_client, BILL.replace("to pay", "to\x00pay")).json()["proposal"]["amount"] == "161.93"
 
