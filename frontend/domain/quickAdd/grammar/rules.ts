@@ -60,6 +60,8 @@ const titlePhrase = skip(
     sequence(optional(either('topicPreposition', 'datePreposition', 'of')), 'article?', 'idiom'),
     sequence('of', 'namedHour'),
     durationPhrase,
+    // A date rule takes the valid dates, so this shields only "until the 30th of February".
+    sequence(either('until', 'starting'), 'article?', day, 'dayUnit?', 'of?', month),
     sequence('street', 'of?', day, 'of?', month),
     sequence(
       'numberLabel',
