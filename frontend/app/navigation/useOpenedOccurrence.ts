@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { parseOccurrenceId } from '../../domain/occurrences/occurrenceIds';
 import { useAppState, useStore } from '../../hooks/useStore';
@@ -16,6 +17,7 @@ export function useOpenedOccurrence(): void {
     clearOpenedOccurrence(store);
     const { reminderId } = parseOccurrenceId(occurrenceId);
     if (!store.getState().data.reminders[reminderId]) return;
+    Keyboard.dismiss();
     navigationRef.dispatch(StackActions.push('ReminderDetail', { reminderId, occurrenceId }));
   }, [store, occurrenceId]);
 }

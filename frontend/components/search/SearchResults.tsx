@@ -37,6 +37,11 @@ export function SearchResults({ query }: Props): ReactElement {
   );
 
   const title = toSingleLine(query);
+  function openEditor(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Editor', { draft: { title } });
+  }
+
   const emptyState =
     words.length === 0 ? (
       <EmptyState
@@ -52,11 +57,7 @@ export function SearchResults({ query }: Props): ReactElement {
         icon="magnify-close"
         title={t('search.noResults.title', { query: title })}
         message={t('search.noResults.message')}
-        action={{
-          label: t('search.noResults.create'),
-          icon: 'plus',
-          onPress: () => navigation.navigate('Editor', { draft: { title } }),
-        }}
+        action={{ label: t('search.noResults.create'), icon: 'plus', onPress: openEditor }}
       />
     );
 
