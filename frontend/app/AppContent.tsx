@@ -1,11 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../components/ErrorState';
-import { GUTTER } from '../constants/tokens';
+import { ScreenLayout } from '../components/ScreenLayout';
 import { useAppFonts } from '../hooks/useAppFonts';
-import { useAppTheme } from '../hooks/useAppTheme';
 import { useAppState, useStore } from '../hooks/useStore';
 import { useWriteFailureToast } from '../hooks/useWriteFailureToast';
 import { reportUnreadableData } from '../store/loadStore';
@@ -21,7 +19,6 @@ interface Props {
 /** Renders nothing, under the splash screen, until the fonts and the data have loaded. */
 export function AppContent({ onReady }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const store = useStore();
   const hasFonts = useAppFonts();
   const loadStatus = useAppState((state) => state.loadStatus.type);
@@ -40,9 +37,9 @@ export function AppContent({ onReady }: Props): ReactElement | null {
   function renderCrash(retry: () => void): ReactElement {
     const action = { label: t('common.actions.retry'), onPress: retry };
     return (
-      <View style={[styles.crash, { backgroundColor: colors.background }]}>
+      <ScreenLayout header={null}>
         <ErrorState title={t('app.crash.title')} message={t('app.crash.message')} action={action} />
-      </View>
+      </ScreenLayout>
     );
   }
 
@@ -54,7 +51,3 @@ export function AppContent({ onReady }: Props): ReactElement | null {
     </ErrorBoundary>
   );
 }
-
-const styles = StyleSheet.create({
-  crash: { flex: 1, padding: GUTTER },
-});
