@@ -1,33 +1,32 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { typeText } from '../support/editorScreens';
+import { pressControl } from '../support/reminderScreens';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
-async function pressButton(app: RenderedApp, name: string | RegExp) {
-  await app.act(() => fireEvent.press(screen.getAllByRole('button', { name })[0]!));
-}
-
 async function fillBill(app: RenderedApp, name: string, amount: string, period: string) {
-  await pressButton(app, 'Add a bill');
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
-  fireEvent.changeText(screen.getByLabelText('Amount'), amount);
-  await app.act(() => fireEvent.press(screen.getByRole('radio', { name: period })));
+  // The header and the body both have this button.
+  await app.act(() => fireEvent.press(screen.getAllByRole('button', { name: 'Add a bill' })[0]!));
+  await typeText(app, 'Name', name);
+  await typeText(app, 'Amount', amount);
+  await pressControl(app, period, 'radio');
 }
 
-test('check 6: totals are per currency, and the remainder is in the currency of the income', async () => {
+test('totals are per currency, and the remainder is in the currency of the income', async () => {
   const app = await renderApp({ premium: true, locale: { regionCode: 'US', currencyCode: 'EUR' } });
   await app.navigate('Expenses');
 
   await fillBill(app, 'Insurance', '120', 'Year');
-  await pressButton(app, 'Save');
+  await pressControl(app, 'Save');
   await fillBill(app, 'Internet', '50', 'Month');
-  await pressButton(app, 'Save');
+  await pressControl(app, 'Save');
   await fillBill(app, 'Storage', '30', 'Month');
-  await pressButton(app, 'Currency: EUR, Euro');
-  await app.act(() => fireEvent.press(screen.getByRole('radio', { name: 'US Dollar, USD' })));
-  await pressButton(app, 'Save');
-  await pressButton(app, 'Add my income');
-  fireEvent.changeText(screen.getByLabelText('Income per month'), '2000');
-  await pressButton(app, 'Save');
+  await pressControl(app, 'Currency: EUR, Euro');
+  await pressControl(app, 'US Dollar, USD', 'radio');
+  await pressControl(app, 'Save');
+  await pressControl(app, 'Add my income');
+  await typeText(app, 'Income per month', '2000');
+  await pressControl(app, 'Save');
 
   const euroTotals = within(screen.getByTestId('expense-totals'));
   expect(euroTotals.getByText('€60.00')).toBeOnTheScreen();

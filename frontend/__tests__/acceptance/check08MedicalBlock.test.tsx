@@ -5,7 +5,7 @@ import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
 import { scanFile, SIGNED_IN } from '../support/aiScreens';
 import { renderApp } from '../support/renderApp';
 
-test.each(['en', 'fr', 'es'] as const)('check 8: a prescription (%s) is blocked with no request', async (language) => {
+test.each(['en', 'fr', 'es'] as const)('a prescription (%s) is blocked with no request', async (language) => {
   const app = await renderApp(SIGNED_IN);
 
   await scanFile(app, createFakePhoto(SAMPLE_DOCUMENTS[language].prescription));

@@ -2,24 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { deleteAllData } from '../support/backupScreens';
 import { listAlertTimes, pressControl } from '../support/reminderScreens';
-import { renderApp, type RenderedApp } from '../support/renderApp';
-
-async function readRecords({ store }: RenderedApp) {
-  const database = store.runtime.database!;
-  const history = await database.readPartitions(await database.listPartitionKeys(), async () => undefined);
-  return { data: store.getState().data, history };
-}
+import { renderApp } from '../support/renderApp';
+import { readRecords } from '../support/storedRecords';
 
 test('every record and alert matches the original after an export, a deletion and a restore', async () => {
   const app = await renderApp({ sampleData: true, premium: true, themeId: 'peach-dark' });
-  const expectedRecords = await readRecords(app);
+  const expectedRecords = await readRecords(app.store);
   const expectedAlertTimes = listAlertTimes(app);
-  expect(expectedRecords.history).not.toEqual([]);
+  expect(expectedRecords.rows).not.toEqual([]);
 
   await app.navigate('Backup');
   await pressControl(app, 'Export a backup');
   await deleteAllData(app);
-  expect(await readRecords(app)).toMatchObject({ data: { expenses: [], trips: [] }, history: [] });
+  expect(await readRecords(app.store)).toMatchObject({ data: { expenses: [], trips: [] }, rows: [] });
   expect(listAlertTimes(app)).toEqual([]);
 
   app.services.files.queuePick(app.services.files.getState().sharedFiles[0]!);
@@ -28,6 +23,6 @@ test('every record and alert matches the original after an export, a deletion an
   expect(screen.getByText('Backup restored')).toBeOnTheScreen();
   await app.restart();
 
-  expect(await readRecords(app)).toEqual(expectedRecords);
+  expect(await readRecords(app.store)).toEqual(expectedRecords);
   expect(listAlertTimes(app)).toEqual(expectedAlertTimes);
 });

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderTrip, TRIP } from '../support/aiScreens';
+import { renderTrip, TRIP } from '../support/aiScreens';
+import { pressControl } from '../support/reminderScreens';
 
-test('check 11: in airplane mode, asking for suggestions shows an error and leaves the trip unchanged', async () => {
+test('in airplane mode, asking for suggestions shows an error and leaves the trip unchanged', async () => {
   const app = await renderTrip();
   app.services.connectivity.setOffline(true);
 
-  await pressButton(app, 'Suggest seasonal items');
+  await pressControl(app, 'Suggest seasonal items');
 
   expect(screen.getByText('Service unavailable, try later')).toBeOnTheScreen();
   expect(app.services.api.listRoutes()).toEqual([]);

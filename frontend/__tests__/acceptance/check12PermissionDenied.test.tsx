@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { typeText } from '../support/editorScreens';
 import { listAlertTimes, listRowLabels, pressControl, renderWithReminders } from '../support/reminderScreens';
 
 test('the banner shows and a reminder still saves', async () => {
   const app = await renderWithReminders([], { permission: 'denied' });
 
   await pressControl(app, 'New reminder');
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Dentist');
+  await typeText(app, 'Title', 'Dentist');
   await pressControl(app, 'Save');
   await app.restart();
 

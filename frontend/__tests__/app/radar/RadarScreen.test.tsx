@@ -23,15 +23,22 @@ function resumeAfter(app: RenderedApp, durationMs: number) {
 }
 
 describe('rows', () => {
-  test('the check completes with a haptic, and Undo reverts it', async () => {
+  test('the check completes with a haptic', async () => {
     const app = await renderWithReminders([RENT]);
 
     await pressControl(app, 'Rent, 09:00', 'checkbox');
+
     expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
     expect(screen.getByText('All done')).toBeOnTheScreen();
     expect(app.services.haptics.getState().played).toEqual(['success']);
+  });
+
+  test('Undo reverts a completion', async () => {
+    const app = await renderWithReminders([RENT]);
+    await pressControl(app, 'Rent, 09:00', 'checkbox');
 
     await pressControl(app, 'Undo');
+
     expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
   });
 
@@ -74,27 +81,28 @@ describe('rows', () => {
     expect(listAlertTimes(app)).toEqual(['09:00']);
   });
 
-  test('a row shows its dose, and a renewal its deadline and amount', async () => {
-    const renewal = { noticePeriod: { amount: 1, unit: 'months' }, price: { amount: 1_349, currency: 'EUR' } } as const;
-    await renderWithReminders([
-      { title: 'Iron', type: 'health', health: { doseLabel: '1 tablet' } },
-      { title: 'Gym', type: 'renewal', startDate: '2027-04-11', renewal },
-    ]);
+  test('a health reminder shows its dose', async () => {
+    await renderWithReminders([{ title: 'Iron', type: 'health', health: { doseLabel: '1 tablet' } }]);
 
-    expect(listRowLabels()).toEqual([
-      'Iron, 09:00 · 1 tablet, Today',
-      'Gym, Tomorrow · Last day to cancel · €13.49, Upcoming',
-    ]);
+    expect(listRowLabels()).toEqual(['Iron, 09:00 · 1 tablet, Today']);
   });
 
-  test('the swipe actions snooze and skip', async () => {
+  test('a renewal shows its deadline and amount', async () => {
+    const renewal = { noticePeriod: { amount: 1, unit: 'months' }, price: { amount: 1_349, currency: 'EUR' } } as const;
+    await renderWithReminders([{ title: 'Gym', type: 'renewal', startDate: '2027-04-11', renewal }]);
+
+    expect(listRowLabels()).toEqual(['Gym, Tomorrow · Last day to cancel · €13.49, Upcoming']);
+  });
+
+  test.each([
+    ['snooze', 'Rent, 07:30 · alert at 07:10, Snoozed'],
+    ['skip', 'Rent, 07:30, Skipped'],
+  ])('the swipe action %s changes the row', async (actionName, expectedLabel) => {
     const app = await renderWithReminders([{ ...RENT, times: ['07:30'] }]);
 
-    await runSwipeAction(app, 'snooze');
-    expect(listRowLabels()).toEqual(['Rent, 07:30 · alert at 07:10, Snoozed']);
+    await runSwipeAction(app, actionName);
 
-    await runSwipeAction(app, 'skip');
-    expect(listRowLabels()).toEqual(['Rent, 07:30, Skipped']);
+    expect(listRowLabels()).toEqual([expectedLabel]);
   });
 
   test('a failed write leaves the row pending and offers no Undo', async () => {
@@ -117,16 +125,29 @@ describe('rows', () => {
     expect(listRowLabels()).toEqual(['Rent, 09:00, Today']);
     expect(screen.getByText(/^Thursday,? 11 March/)).toBeOnTheScreen();
   });
+});
 
-  test('missed occurrences share a row, and are resolved one at a time or together', async () => {
+describe('missed occurrences that share a row', () => {
+  async function openMissedSheet() {
     const app = await renderWithReminders([{ ...RENT, recurrence: 'weekly' }]);
     await resumeAfter(app, 16 * DAY_MS);
-
     await pressControl(app, 'Rent, 3 missed', 'checkbox');
+    return app;
+  }
+
+  test('can be resolved one at a time', async () => {
+    const app = await openMissedSheet();
+
     await pressControl(app, /^Skip: Wednesday,? 17 March/);
+
     expect(screen.getByText(/^Missed 2 times/)).toBeOnTheScreen();
+  });
+
+  test('can be resolved together', async () => {
+    const app = await openMissedSheet();
 
     await pressControl(app, 'Mark all as done');
+
     expect(screen.queryByText('Overdue')).toBeNull();
   });
 });
@@ -173,14 +194,26 @@ describe('banners', () => {
 
     expect(screen.queryByText(app.t('occurrences.alertFailure.title'))).toBeNull();
   });
+});
 
-  test('the export suggestion leads to Backup, and stays dismissed', async () => {
+describe('the export suggestion', () => {
+  async function renderAfterThirtyDays() {
     const app = await renderWithReminders([{ startDate: '2027-12-01' }]);
     await resumeAfter(app, 30 * DAY_MS);
-    await pressControl(app, 'Back up');
-    expect(navigationRef.getCurrentRoute()?.name).toBe('Backup');
+    return app;
+  }
 
-    await app.act(() => navigationRef.goBack());
+  test('leads to Backup', async () => {
+    const app = await renderAfterThirtyDays();
+
+    await pressControl(app, 'Back up');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Backup');
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const app = await renderAfterThirtyDays();
+
     await pressControl(app, 'Dismiss');
     await app.restart();
 
