@@ -42,10 +42,10 @@ export function CorrectionSheet({ occurrenceId, onClose, showsReminderLink = tru
   const checklistText =
     checklist && t('common.progress', { done: checklist.filter(({ done }) => done).length, total: checklist.length });
 
-  const closeThen = (action: () => void) => (): void => {
+  function closeAndRun(action: () => void): void {
     onClose();
     action();
-  };
+  }
 
   return (
     <BottomSheet
@@ -63,7 +63,7 @@ export function CorrectionSheet({ occurrenceId, onClose, showsReminderLink = tru
               hint={state === status ? recordedText : undefined}
               icon={STATUS_STYLES[state].icon}
               selected={state === status}
-              onPress={state === status ? onClose : closeThen(() => actions.finish(occurrence, state))}
+              onPress={state === status ? onClose : () => closeAndRun(() => actions.finish(occurrence, state))}
             />
           ))}
         </RowGroup>
@@ -76,14 +76,14 @@ export function CorrectionSheet({ occurrenceId, onClose, showsReminderLink = tru
               icon="restore"
               label={t('occurrences.actions.reopen')}
               trailingIcon={null}
-              onPress={closeThen(() => actions.reopen(occurrence))}
+              onPress={() => closeAndRun(() => actions.reopen(occurrence))}
             />
           )}
           {showsReminderLink && (
             <ValueRow
               icon="bell-outline"
               label={t('occurrences.correction.openReminder')}
-              onPress={closeThen(() => actions.openDetail(occurrence))}
+              onPress={() => closeAndRun(() => actions.openDetail(occurrence))}
             />
           )}
         </RowGroup>

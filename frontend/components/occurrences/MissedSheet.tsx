@@ -31,7 +31,7 @@ export function MissedSheet({ reminderId, onClose }: Props): ReactElement | null
   const format = useFormat();
   const actions = useOccurrenceActions();
   const context = useOccurrenceContext();
-  // The next row takes the place of a resolved one, under the second press of a double tap.
+  // The next row replaces a resolved one, so it would receive the second press of a double tap.
   const runOnce = useDoublePressGuard();
   const shownId = useRetainedValue(reminderId);
   const reminder = useAppState(({ data }) => (shownId === null ? undefined : data.reminders[shownId]));

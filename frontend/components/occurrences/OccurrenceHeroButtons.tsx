@@ -6,7 +6,7 @@ import { HeroButton } from '../HeroButton';
 
 interface Props {
   title: string;
-  /** True offers Snooze in place of Skip. */
+  /** True offers Snooze instead of Skip. */
   isSnoozable: boolean;
   onFinish: (state: 'done' | 'skipped') => void;
   onSnooze: () => void;
@@ -14,7 +14,7 @@ interface Props {
 
 export function OccurrenceHeroButtons({ title, isSnoozable, onFinish, onSnooze }: Props): ReactElement {
   const { t } = useTranslation();
-  // The hero moves on at once, so the second press of a double tap would act on the next occurrence.
+  // The hero changes immediately, so the second press of a double tap would act on the next occurrence.
   const runOnce = useDoublePressGuard();
   const doneLabel = t('occurrences.actions.done');
   const secondaryLabel = t(isSnoozable ? 'occurrences.actions.snooze' : 'occurrences.actions.skip');

@@ -29,7 +29,7 @@ function OccurrenceRowContent({ occurrence, showsDate }: Props): ReactElement {
   const { id, title, status, localDate, localTime, doseLabel } = occurrence;
   const isResolved = isFinished(occurrence) && status !== 'missed';
   const dueText = showsDate ? describeDateTime(localDate, localTime, format) : format.formatTime(localTime);
-  // A dated row keeps to one line: an amount takes the place of the time, and a dose waits for its day.
+  // To fit one line, a row of another day shows an amount instead of the time, and omits an upcoming dose.
   const isOtherDay = showsDate && localDate !== format.today;
   const detail = joinDetails(
     isOtherDay && priceText ? format.formatRelativeDay(localDate) : dueText,

@@ -20,8 +20,8 @@ interface Props {
 }
 
 /**
- * A copy of `text` in the colour of its background lies under the input, draws the highlights and sets the height. The input itself holds
- * plain text, because restyling it on each keystroke interrupts the composition of Android keyboards.
+ * A copy of `text`, in the colour of its background, lies under the input, draws the highlights and sets the height.
+ * The input holds plain text, because restyling it on each keystroke interrupts the composition of Android keyboards.
  */
 export function PhraseField({ text, highlightedRanges, error, onChangeText, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();

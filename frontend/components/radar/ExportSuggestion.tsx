@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { shouldSuggestExport } from '../../domain/radar/shouldSuggestExport';
 import { useAppState, useStore } from '../../hooks/useStore';
-import { dismissExportSuggestion } from '../../store/exportSuggestionActions';
+import { dismissExportSuggestion } from '../../store/exportActions';
 import { Banner } from '../Banner';
 
 export function ExportSuggestion(): ReactElement | null {

@@ -21,7 +21,7 @@ import { SectionHeader } from '../SectionHeader';
 import { ExportSuggestion } from './ExportSuggestion';
 import { MissedRow } from './MissedRow';
 import { PausedSection } from './PausedSection';
-import { QuietWeek } from './QuietWeek';
+import { EmptyWeek } from './EmptyWeek';
 import { RadarHero } from './RadarHero';
 import { listRadarItems, type RadarItem } from './radarItems';
 import { TimeZonePrompt } from './TimeZonePrompt';
@@ -83,7 +83,7 @@ export function RadarList(): ReactElement {
         keyExtractor={getItemKey}
         getItemType={(item) => item.type}
         renderItem={renderItem}
-        ListEmptyComponent={<QuietWeek />}
+        ListEmptyComponent={<EmptyWeek />}
         ListFooterComponent={<PausedSection />}
         ListHeaderComponent={
           <View style={styles.header}>

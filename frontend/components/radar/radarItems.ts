@@ -11,9 +11,9 @@ export type RadarItem =
   /** `occurrences` are those that the header counts: for Today, they include today's overdue ones. */
   | { type: 'header'; key: string; group: RadarGroup; occurrences: Occurrence[] }
   | { type: 'occurrence'; key: string; occurrence: Occurrence; position: RowPosition; showsDate: boolean }
-  /** Stands for several missed occurrences of a reminder, of which `occurrence` is the oldest. */
+  /** Represents several missed occurrences of a reminder, of which `occurrence` is the oldest. */
   | { type: 'missed'; key: string; occurrence: Occurrence; position: RowPosition; missedCount: number }
-  /** Stands for the daily occurrences that a condensed week leaves out. */
+  /** Represents the daily occurrences that `condenseUpcoming` omits. */
   | { type: 'showMore'; key: string; hiddenCount: number };
 
 export function listRadarItems(

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import type { Occurrence } from '../../domain/occurrences/Occurrence';
 import { useFormat } from '../../hooks/useFormat';
 import { describeDateTime } from '../../i18n/describeOccurrence';
-import { OccurrenceBadge } from '../occurrences/OccurrenceBadge';
+import { Badge } from '../Badge';
+import { getStatusBadge } from '../occurrences/statusBadges';
 import { RowGroup } from '../RowGroup';
 import { joinLabels, RowLabel } from '../RowLabel';
 import { RowPressable } from '../RowPressable';
@@ -25,15 +26,16 @@ export function RecentHistorySection({ occurrences, onCorrect, onSeeAll }: Props
 
   function renderRow(occurrence: Occurrence): ReactElement {
     const label = describeDateTime(occurrence.localDate, occurrence.localTime, format);
+    const badge = getStatusBadge(occurrence, format.today, t);
     return (
       <RowPressable
         key={occurrence.id}
-        aria-label={joinLabels(label, t(`occurrences.status.${occurrence.status}`))}
+        aria-label={joinLabels(label, badge.label)}
         onPress={() => onCorrect(occurrence.id)}
         style={styles.row}
       >
         <RowLabel label={label} />
-        <OccurrenceBadge occurrence={occurrence} />
+        <Badge {...badge} />
       </RowPressable>
     );
   }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../EmptyState';
 
-/** Takes the place of Radar's groups when there are reminders but none falls within the week. */
-export function QuietWeek(): ReactElement {
+/** Replaces Radar's groups when there are reminders but none falls within the week. */
+export function EmptyWeek(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,10 +13,10 @@ export function QuietWeek(): ReactElement {
       compact
       icon="calendar-check"
       satellites={['coffee', 'flower', 'weather-sunny']}
-      title={t('radar.quietWeek.title')}
-      message={t('radar.quietWeek.message')}
+      title={t('radar.emptyWeek.title')}
+      message={t('radar.emptyWeek.message')}
       secondaryAction={{
-        label: t('radar.quietWeek.action'),
+        label: t('radar.emptyWeek.action'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
       }}
     />
