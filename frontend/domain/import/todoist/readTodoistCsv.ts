@@ -70,8 +70,10 @@ function convertTask(
     paragraphs.unshift(context.describeDeadline(row.deadline));
     adaptations.push({ type: 'deadline', text: toEntryTitle(row.deadline) });
   }
-  for (const reminderRow of reminderRows.filter((candidate) => !hasOffset(candidate))) {
-    const reminderText = reminderRow.reminder_date || reminderRow.reminder_type;
+  const otherReminderTexts = reminderRows
+    .filter((reminderRow) => !hasOffset(reminderRow))
+    .map(({ reminder_date, reminder_type }) => reminder_date || reminder_type);
+  for (const reminderText of new Set(otherReminderTexts)) {
     paragraphs.push(reminderText);
     adaptations.push({ type: 'alertInNotes', text: toEntryTitle(reminderText) });
   }
