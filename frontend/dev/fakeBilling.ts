@@ -1,8 +1,8 @@
+import { DAY_MS } from '../domain/time/dates';
 import type { Billing, Entitlement, Plan } from '../services/billing/Billing';
 import type { Device } from '../services/device/Device';
 import { createObservableState, type BackingStorage, type Observable } from './observableState';
 
-const DAY_MS = 86_400_000;
 const PERIOD_DURATION_MS: Record<Plan['period'], number> = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
 
 const FAKE_PLANS = [

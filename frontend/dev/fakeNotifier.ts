@@ -54,8 +54,6 @@ export interface FakeNotifier extends Notifier, Observable<FakeNotifierState> {
   deliverDueNotifications(): void;
   /** Taps an action of a displayed or pending notification. As on Android, only `open` dismisses it. */
   tapNotification(id: string, type: NotificationAction['type']): void;
-  /** Without a subscriber, `action` is held for the first one, like the action that launches the app. */
-  emitAction(action: NotificationAction): void;
 }
 
 function omitId<Item extends { id: string }>(items: Item[], id: string): Item[] {
@@ -111,6 +109,7 @@ export function createFakeNotifier({
     }
   }
 
+  /** Without a subscriber, `action` is held for the first one, like the action that launches the app. */
   function emitAction(action: NotificationAction): void {
     if (actionEmitter.hasListeners()) actionEmitter.emit(action);
     else heldActions.push(action);
@@ -193,6 +192,5 @@ export function createFakeNotifier({
       if (type === 'open') update({ displayed: omitId(displayed, id) });
       emitAction({ type, notificationId: id, occurrenceId: notification.occurrenceId });
     },
-    emitAction,
   };
 }

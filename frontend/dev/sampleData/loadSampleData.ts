@@ -35,15 +35,10 @@ function pickPastState(reminder: Reminder, index: number): FinishedState {
 function createPastRows(reminder: Reminder, leavesLatestOverdue: boolean, context: OccurrenceContext): HistoryRow[] {
   const past = listPendingThrough(reminder, context.now - HOUR_MS, context);
   return (leavesLatestOverdue ? past.slice(0, -1) : past).map((occurrence, index) => {
-    const state = pickPastState(reminder, index + reminder.title.length);
-    const actedAt = state === 'missed' ? undefined : occurrence.dueAt + ((index % 7) + 2) * MINUTE_MS;
     const isRecent = context.now - occurrence.dueAt < DAY_MS;
-    return createHistoryRow(
-      reminder,
-      occurrence,
-      isRecent ? 'done' : state,
-      actedAt ?? (isRecent ? occurrence.dueAt : undefined),
-    );
+    const state = isRecent ? 'done' : pickPastState(reminder, index + reminder.title.length);
+    const actedAt = state === 'missed' ? undefined : occurrence.dueAt + ((index % 7) + 2) * MINUTE_MS;
+    return createHistoryRow(reminder, occurrence, state, actedAt);
   });
 }
 
@@ -54,16 +49,16 @@ export function loadSampleData(store: AppStore, { language }: { language: Langua
   commit(store, (state) => {
     const { data, local, now, timeZone } = state;
     const createId = (): string => store.services.device.createUuid();
-    const text = createTextSelector(language);
+    const selectText = createTextSelector(language);
     const today = toLocalDate(now, timeZone);
     const hasPremium = isPremiumActive(local.entitlement, now);
-    const car: Category = { id: createId(), name: text('Car', 'Voiture', 'Coche'), color: 'rust', icon: 'car' };
+    const car: Category = { id: createId(), name: selectText('Car', 'Voiture', 'Coche'), color: 'rust', icon: 'car' };
     const categories = [...data.categories, car];
     const creationContext = { ...state, now: now - HISTORY_DAY_COUNT * DAY_MS };
 
     const samples = [
-      ...listSampleReminders(today, text),
-      ...(hasPremium ? listPremiumSampleReminders(today, text) : []),
+      ...listSampleReminders(today, selectText),
+      ...(hasPremium ? listPremiumSampleReminders(today, selectText) : []),
     ];
     const reminderIdsByKey: Record<string, string> = {};
     const reminders = samples.map(({ key, category, checklistTexts = [], ...fields }) => {
@@ -81,7 +76,7 @@ export function loadSampleData(store: AppStore, { language }: { language: Langua
       data: {
         categories,
         reminders: { ...data.reminders, ...indexById(reminders) },
-        ...(hasPremium && createSamplePremiumRecords({ today, text, createId, reminderIdsByKey })),
+        ...(hasPremium && createSamplePremiumRecords({ today, selectText, createId, reminderIdsByKey })),
       },
       local: { lastExportAt: now - 12 * DAY_MS },
       savedRows: reminders.flatMap((reminder) =>

@@ -8,12 +8,17 @@ type PremiumRecords = Pick<AppData, 'expenses' | 'monthlyIncome' | 'shoppingList
 
 interface SampleContext {
   today: string;
-  text: SelectText;
+  selectText: SelectText;
   createId: () => string;
   reminderIdsByKey: Record<string, string>;
 }
 
-export function createSamplePremiumRecords({ today, text, createId, reminderIdsByKey }: SampleContext): PremiumRecords {
+export function createSamplePremiumRecords({
+  today,
+  selectText,
+  createId,
+  reminderIdsByKey,
+}: SampleContext): PremiumRecords {
   const createItems = (doneCount: number, texts: string): ChecklistItem[] =>
     texts.split('|').map((itemText, index) => ({ id: createId(), text: itemText, done: index < doneCount }));
   const createExpense = (name: string, amount: number, icon: string, fields: Partial<Expense>): Expense => ({
@@ -29,20 +34,20 @@ export function createSamplePremiumRecords({ today, text, createId, reminderIdsB
   return {
     monthlyIncome: { amount: 240_000, currency: 'EUR' },
     expenses: [
-      createExpense(text('Rent', 'Loyer', 'Alquiler'), 95_000, 'home', {
+      createExpense(selectText('Rent', 'Loyer', 'Alquiler'), 95_000, 'home', {
         firstDueDate: `${today.slice(0, 7)}-01`,
         reminderId: reminderIdsByKey.rent,
       }),
-      createExpense(text('School canteen', 'Cantine', 'Comedor escolar'), 8_490, 'silverware-fork-knife', {
+      createExpense(selectText('School canteen', 'Cantine', 'Comedor escolar'), 8_490, 'silverware-fork-knife', {
         firstDueDate: addDays(today, -1),
         reminderId: reminderIdsByKey.canteen,
       }),
-      createExpense(text('Car insurance', 'Assurance auto', 'Seguro del coche'), 61_200, 'car', {
+      createExpense(selectText('Car insurance', 'Assurance auto', 'Seguro del coche'), 61_200, 'car', {
         period: 'yearly',
         firstDueDate: addDays(today, 175),
         reminderId: reminderIdsByKey.insurance,
       }),
-      createExpense(text('Water', 'Eau', 'Agua'), 13_500, 'water', {
+      createExpense(selectText('Water', 'Eau', 'Agua'), 13_500, 'water', {
         period: 'quarterly',
         firstDueDate: addDays(today, 2),
       }),
@@ -50,7 +55,7 @@ export function createSamplePremiumRecords({ today, text, createId, reminderIdsB
         firstDueDate: addDays(today, 5),
         reminderId: reminderIdsByKey.internet,
       }),
-      createExpense(text('Cloud storage', 'Stockage en ligne', 'Almacenamiento en la nube'), 0, 'cloud', {
+      createExpense(selectText('Cloud storage', 'Stockage en ligne', 'Almacenamiento en la nube'), 0, 'cloud', {
         price: { amount: 3_000, currency: 'USD' },
         firstDueDate: addDays(today, 12),
       }),
@@ -58,10 +63,10 @@ export function createSamplePremiumRecords({ today, text, createId, reminderIdsB
     shoppingLists: [
       {
         id: createId(),
-        name: text('Weekly groceries', 'Courses de la semaine', 'Compra semanal'),
+        name: selectText('Weekly groceries', 'Courses de la semaine', 'Compra semanal'),
         items: createItems(
           2,
-          text(
+          selectText(
             'Milk|Eggs|Bread|Tomatoes|Olive oil|Coffee|Apples|Washing-up liquid',
             'Lait|Œufs|Pain|Tomates|Huile d’olive|Café|Pommes|Liquide vaisselle',
             'Leche|Huevos|Pan|Tomates|Aceite de oliva|Café|Manzanas|Lavavajillas',
@@ -72,12 +77,12 @@ export function createSamplePremiumRecords({ today, text, createId, reminderIdsB
     trips: [
       {
         id: createId(),
-        destination: text('Lisbon', 'Lisbonne', 'Lisboa'),
+        destination: selectText('Lisbon', 'Lisbonne', 'Lisboa'),
         startDate: addDays(today, 12),
         endDate: addDays(today, 17),
         items: createItems(
           2,
-          text(
+          selectText(
             'Book the hotel|Passport|Phone charger|Walking shoes|Check in online',
             'Réserver l’hôtel|Passeport|Chargeur|Chaussures de marche|S’enregistrer en ligne',
             'Reservar el hotel|Pasaporte|Cargador|Zapatos cómodos|Facturar en línea',
@@ -88,10 +93,10 @@ export function createSamplePremiumRecords({ today, text, createId, reminderIdsB
     procedures: [
       {
         id: createId(),
-        title: text('Passport', 'Passeport', 'Pasaporte'),
+        title: selectText('Passport', 'Passeport', 'Pasaporte'),
         items: createItems(
           1,
-          text(
+          selectText(
             'Check the expiry date|Get photos taken|Fill in the form|Book an appointment|Hand in the application|Collect the passport',
             'Vérifier la date d’expiration|Faire des photos|Remplir le formulaire|Prendre rendez-vous|Déposer le dossier|Retirer le passeport',
             'Comprobar la caducidad|Hacerse fotos|Rellenar el formulario|Pedir cita|Entregar la solicitud|Recoger el pasaporte',

@@ -17,36 +17,36 @@ export function createTextSelector(language: Language): SelectText {
   return (en, fr, es) => ({ en, fr, es })[language];
 }
 
-export function listSampleReminders(today: string, text: SelectText): SampleReminder[] {
+export function listSampleReminders(today: string, selectText: SelectText): SampleReminder[] {
   const startDate = addDays(today, -40);
   return [
     {
       key: 'omega',
       category: 'health',
-      title: text('Omega 3', 'Oméga 3', 'Omega 3'),
+      title: selectText('Omega 3', 'Oméga 3', 'Omega 3'),
       type: 'health',
       startDate,
       recurrence: 'daily',
       times: ['08:00'],
-      health: { doseLabel: text('2 capsules', '2 gélules', '2 cápsulas') },
+      health: { doseLabel: selectText('2 capsules', '2 gélules', '2 cápsulas') },
     },
     {
       key: 'vitamin',
       category: 'health',
-      title: text('Vitamin D', 'Vitamine D', 'Vitamina D'),
+      title: selectText('Vitamin D', 'Vitamine D', 'Vitamina D'),
       type: 'health',
       startDate,
       recurrence: 'daily',
       times: ['12:30'],
       health: {
-        doseLabel: text('1 capsule', '1 gélule', '1 cápsula'),
-        instructions: text('With lunch', 'Pendant le déjeuner', 'Con la comida'),
+        doseLabel: selectText('1 capsule', '1 gélule', '1 cápsula'),
+        instructions: selectText('With lunch', 'Pendant le déjeuner', 'Con la comida'),
       },
     },
     {
       key: 'canteen',
       category: 'bills',
-      title: text('School canteen', 'Cantine', 'Comedor escolar'),
+      title: selectText('School canteen', 'Cantine', 'Comedor escolar'),
       startDate: addMonths(addDays(today, -1), -1),
       recurrence: 'monthly',
       times: ['18:00'],
@@ -54,7 +54,7 @@ export function listSampleReminders(today: string, text: SelectText): SampleRemi
     {
       key: 'rent',
       category: 'bills',
-      title: text('Rent', 'Loyer', 'Alquiler'),
+      title: selectText('Rent', 'Loyer', 'Alquiler'),
       startDate: `${startDate.slice(0, 7)}-01`,
       recurrence: 'monthly',
       times: ['09:00'],
@@ -71,27 +71,27 @@ export function listSampleReminders(today: string, text: SelectText): SampleRemi
     {
       key: 'dentist',
       category: 'appointments',
-      title: text('Dentist', 'Dentiste', 'Dentista'),
+      title: selectText('Dentist', 'Dentiste', 'Dentista'),
       startDate: today,
       times: ['16:15'],
       alertOffsetsMin: [0, 60],
-      notes: text('Second floor, door code 4512', 'Deuxième étage, code 4512', 'Segunda planta, código 4512'),
+      notes: selectText('Second floor, door code 4512', 'Deuxième étage, code 4512', 'Segunda planta, código 4512'),
       checklistTexts: [
-        text('Bring the insurance card', 'Prendre la carte de mutuelle', 'Llevar la tarjeta del seguro'),
-        text('Ask for the invoice', 'Demander la facture', 'Pedir la factura'),
+        selectText('Bring the insurance card', 'Prendre la carte de mutuelle', 'Llevar la tarjeta del seguro'),
+        selectText('Ask for the invoice', 'Demander la facture', 'Pedir la factura'),
       ],
     },
     {
       key: 'haircut',
       category: 'appointments',
-      title: text('Haircut', 'Coiffeur', 'Peluquería'),
+      title: selectText('Haircut', 'Coiffeur', 'Peluquería'),
       startDate: addDays(today, 9),
       times: ['11:00'],
     },
     {
       key: 'bins',
       category: 'home',
-      title: text('Take the bins out', 'Sortir les poubelles', 'Sacar la basura'),
+      title: selectText('Take the bins out', 'Sortir les poubelles', 'Sacar la basura'),
       startDate: addDays(today, -41),
       recurrence: 'weekly',
       times: ['19:00'],
@@ -99,7 +99,7 @@ export function listSampleReminders(today: string, text: SelectText): SampleRemi
     {
       key: 'plants',
       category: 'home',
-      title: text('Water the plants', 'Arroser les plantes', 'Regar las plantas'),
+      title: selectText('Water the plants', 'Arroser les plantes', 'Regar las plantas'),
       startDate: addDays(today, -37),
       recurrence: 'daily',
       interval: 4,
@@ -108,7 +108,7 @@ export function listSampleReminders(today: string, text: SelectText): SampleRemi
     {
       key: 'grandma',
       category: 'family',
-      title: text('Call Grandma', 'Appeler Mamie', 'Llamar a la abuela'),
+      title: selectText('Call Grandma', 'Appeler Mamie', 'Llamar a la abuela'),
       startDate: addDays(today, -35),
       recurrence: 'weekly',
       times: ['19:00'],
@@ -116,7 +116,7 @@ export function listSampleReminders(today: string, text: SelectText): SampleRemi
     {
       key: 'birthday',
       category: 'family',
-      title: text('Léa’s birthday', 'Anniversaire de Léa', 'Cumpleaños de Lea'),
+      title: selectText('Léa’s birthday', 'Anniversaire de Léa', 'Cumpleaños de Lea'),
       startDate: addDays(today, 17),
       recurrence: 'yearly',
       times: ['09:00'],
@@ -125,7 +125,11 @@ export function listSampleReminders(today: string, text: SelectText): SampleRemi
     {
       key: 'tyres',
       category: 'car',
-      title: text('Check the tyre pressure', 'Vérifier la pression des pneus', 'Revisar la presión de las ruedas'),
+      title: selectText(
+        'Check the tyre pressure',
+        'Vérifier la pression des pneus',
+        'Revisar la presión de las ruedas',
+      ),
       startDate: addDays(today, 3),
       recurrence: 'monthly',
       interval: 2,
@@ -134,27 +138,31 @@ export function listSampleReminders(today: string, text: SelectText): SampleRemi
   ];
 }
 
-export function listPremiumSampleReminders(today: string, text: SelectText): SampleReminder[] {
+export function listPremiumSampleReminders(today: string, selectText: SelectText): SampleReminder[] {
   return [
     {
       key: 'insurance',
       category: 'car',
-      title: text('Car insurance', 'Assurance auto', 'Seguro del coche'),
+      title: selectText('Car insurance', 'Assurance auto', 'Seguro del coche'),
       type: 'renewal',
       startDate: addMonths(addDays(today, 83), 3),
       recurrence: 'yearly',
       times: ['09:00'],
       renewal: { noticePeriod: { amount: 3, unit: 'months' }, price: { amount: 61200, currency: 'EUR' } },
       checklistTexts: [
-        text('Find last year’s contract', 'Retrouver le contrat de l’an dernier', 'Buscar el contrato del año pasado'),
-        text('Ask for two quotes', 'Demander deux devis', 'Pedir dos presupuestos'),
-        text('Send the notice letter', 'Envoyer la lettre de résiliation', 'Enviar la carta de baja'),
+        selectText(
+          'Find last year’s contract',
+          'Retrouver le contrat de l’an dernier',
+          'Buscar el contrato del año pasado',
+        ),
+        selectText('Ask for two quotes', 'Demander deux devis', 'Pedir dos presupuestos'),
+        selectText('Send the notice letter', 'Envoyer la lettre de résiliation', 'Enviar la carta de baja'),
       ],
     },
     {
       key: 'washer',
       category: 'home',
-      title: text('Washing machine', 'Lave-linge', 'Lavadora'),
+      title: selectText('Washing machine', 'Lave-linge', 'Lavadora'),
       type: 'purchase',
       startDate: addDays(today, 36),
       times: ['09:00'],

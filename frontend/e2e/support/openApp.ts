@@ -3,8 +3,8 @@ import type { JSHandle, Page } from 'playwright-core';
 import type { RootStackParamList } from '../../app/navigation/routes';
 import { formatLaunchPath, type LaunchOptions } from '../../dev/browser/launchOptions';
 import type { RunningApp } from '../../dev/browser/RunningApp';
-import { getTranslator } from '../../i18n/getTranslator';
 import { SCENARIO_DEFAULTS, type ScenarioOptions } from '../../dev/scenarioOptions';
+import { getTranslator } from '../../i18n/getTranslator';
 import { acquirePage, type PageOptions } from './acquirePage';
 import { waitUntilSettled } from './waitUntilSettled';
 
@@ -48,7 +48,7 @@ export async function openApp(options: OpenAppOptions = {}): Promise<AppDriver> 
     if (pageErrors.length > 0) throw new Error(`Uncaught in the page: ${pageErrors.join('\n')}`);
   }
 
-  async function launch(): Promise<JSHandle<RunningApp>> {
+  async function launchApp(): Promise<JSHandle<RunningApp>> {
     await page.goto(formatLaunchPath({ scenario, fontScale, usesBrowserServices, hasSafeAreaInsets: true }));
     // A development bundle shows console errors in a toast, which would cover the tab bar.
     await page.addStyleTag({ content: '#error-toast { display: none; }' });
@@ -63,7 +63,7 @@ export async function openApp(options: OpenAppOptions = {}): Promise<AppDriver> 
     }, READY_TIMEOUT_MS);
   }
 
-  let handle = await launch().catch(async (error) => {
+  let handle = await launchApp().catch(async (error) => {
     await close();
     throw error;
   });
@@ -78,7 +78,7 @@ export async function openApp(options: OpenAppOptions = {}): Promise<AppDriver> 
       await waitUntilSettled(page);
     },
     async restart() {
-      handle = await launch();
+      handle = await launchApp();
     },
     waitUntilSettled: () => waitUntilSettled(page),
     consoleErrors,

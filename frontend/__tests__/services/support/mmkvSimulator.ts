@@ -12,20 +12,21 @@ function withInstance<Result>(id: string, run: (values: Map<string, string | boo
 }
 
 /** The bindings discard MMKV's own result and return true. */
-function write(id: string, change: (values: Map<string, string | boolean>) => unknown) {
+function applyWrite(id: string, change: (values: Map<string, string | boolean>) => unknown) {
   return withInstance(id, (values) => {
     if (!faults.isDiskFull) change(values);
     return true;
   });
 }
 
-const setValue = (key: string, value: string | boolean, id: string) => write(id, (values) => values.set(key, value));
+const setValue = (key: string, value: string | boolean, id: string) =>
+  applyWrite(id, (values) => values.set(key, value));
 
 Object.assign(globalThis, {
   setupMMKVInstance: () => true,
   setStringMMKV: setValue,
   setBoolMMKV: setValue,
-  removeValueMMKV: (key: string, id: string) => write(id, (values) => values.delete(key)),
+  removeValueMMKV: (key: string, id: string) => applyWrite(id, (values) => values.delete(key)),
   getStringMMKV: (key: string, id: string) => withInstance(id, (values) => values.get(key) ?? null),
   containsKeyMMKV: (key: string, id: string) => withInstance(id, (values) => values.has(key)),
   getAllKeysMMKV: (id: string) => withInstance(id, (values) => [...values.keys()]),
