@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { EMPTY_HISTORY } from '../domain/history/HistoryReader';
 import { createEmptyData } from '../domain/records/appData';
 import { resolveLanguage } from '../i18n/languages';
 import type { Services } from '../services/Services';
@@ -13,7 +14,7 @@ export function createAppStore(services: Services): AppStore {
     loadStatus: { type: 'loading' },
     data: createEmptyData(resolveLanguage(deviceLocale.languageCodes)),
     local: {},
-    history: { getRow: () => undefined, listRows: () => [], getIndex: () => ({}) },
+    history: EMPTY_HISTORY,
     now: device.getNow(),
     timeZone: device.getTimeZone(),
     deviceLocale,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getRowId } from '../occurrences/occurrenceIds';
 import { collectionsShape, type AppData } from '../records/appData';
 import { hasUniqueIds, hasUniqueValues } from '../records/fields';
-import { historyRowSchema, type HistoryRow } from '../records/historyRow';
+import { groupRowsByDate, historyRowSchema, type HistoryRow } from '../records/historyRow';
 import { indexById } from '../records/recordLists';
 import { reminderSchema } from '../records/reminder';
 import { removeDanglingLinks } from '../reminders/reminderLinks';
@@ -59,16 +59,19 @@ async function parseInChunks<T>(schema: z.ZodType<T>, values: unknown[], onProgr
   return records;
 }
 
+/** Checks that each row is unique and has a reminder, and that each unresolved miss has a missed row. */
 function hasValidReferences({ data, history }: Backup): boolean {
-  const rowIds = history.map(getRowId);
-  const missedIds = new Set(rowIds.filter((_, index) => history[index]!.state === 'missed'));
-  return (
-    hasUniqueValues(rowIds) &&
-    history.every((row) => data.reminders[row.reminderId]) &&
-    Object.values(data.reminders).every(
-      (reminder) => reminder.deletedAt === undefined && reminder.unresolvedMissedIds.every((id) => missedIds.has(id)),
-    )
-  );
+  const reminders = Object.values(data.reminders);
+  const unmatchedMissedIds = new Set(reminders.flatMap(({ unresolvedMissedIds }) => unresolvedMissedIds));
+  // A row's ID contains its date, so one small set a date finds the duplicates.
+  for (const rows of groupRowsByDate(history).values()) {
+    if (!hasUniqueValues(rows.map(getRowId))) return false;
+    for (const row of rows) {
+      if (!data.reminders[row.reminderId]) return false;
+      if (row.state === 'missed') unmatchedMissedIds.delete(getRowId(row));
+    }
+  }
+  return unmatchedMissedIds.size === 0 && reminders.every(({ deletedAt }) => deletedAt === undefined);
 }
 
 async function parseCurrentVersion(json: unknown, onProgress: ProgressCallback): Promise<BackupParseResult> {

@@ -14,6 +14,18 @@ export type HistoryIndex = Record<string, MonthSummary>;
 export interface HistoryReader {
   getRow(occurrenceId: string): HistoryRow | undefined;
   /** Lists the rows whose `date` is `date`, in no particular order. Rows of deleted reminders may be among them. */
-  listRows(date: string): HistoryRow[];
+  listRows(date: string): readonly HistoryRow[];
   getIndex(reminderId: string): HistoryIndex;
+  /** Increases with each write. It starts again at 0 when the store is loaded. */
+  revision: number;
+  /** Lists the reminders whose rows have changed after `revision`. Reads no stored data. */
+  listChangedReminderIds(revision: number): string[];
 }
+
+export const EMPTY_HISTORY: HistoryReader = {
+  getRow: () => undefined,
+  listRows: () => [],
+  getIndex: () => ({}),
+  revision: 0,
+  listChangedReminderIds: () => [],
+};

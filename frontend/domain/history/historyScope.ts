@@ -1,4 +1,3 @@
-import { getOrCreate } from '../getOrCreate';
 import type { HistoryRow } from '../records/historyRow';
 import type { DateRange } from '../time/dates';
 import type { HistoryReader, MonthSummary } from './HistoryReader';
@@ -24,8 +23,12 @@ export function toDateInMonth(yearMonth: string, day: number): string {
 }
 
 function createMonth(yearMonth: string, summaries: MonthSummary[]): HistoryMonth {
-  const firstDay = Math.min(...summaries.map(({ days }) => days[0]!));
-  const lastDay = Math.max(...summaries.map(({ days }) => days[days.length - 1]!));
+  let firstDay = Infinity;
+  let lastDay = 0;
+  for (const { days } of summaries) {
+    firstDay = Math.min(firstDay, days[0]!);
+    lastDay = Math.max(lastDay, days[days.length - 1]!);
+  }
   return {
     yearMonth,
     summaries,
@@ -36,18 +39,18 @@ function createMonth(yearMonth: string, summaries: MonthSummary[]): HistoryMonth
 
 /** Reads the indexes of `reminderIds` and no partition. */
 export function createHistoryScope(history: HistoryReader, reminderIds: readonly string[]): HistoryScope {
-  const summariesByMonth = new Map<string, MonthSummary[]>();
+  const summariesByMonth: Record<string, MonthSummary[]> = {};
   for (const reminderId of reminderIds) {
-    for (const [month, summary] of Object.entries(history.getIndex(reminderId))) {
-      getOrCreate(summariesByMonth, month, () => []).push(summary);
-    }
+    const index = history.getIndex(reminderId);
+    const months = Object.keys(index);
+    Object.values(index).forEach((summary, position) => (summariesByMonth[months[position]!] ??= []).push(summary));
   }
   const idSet = new Set(reminderIds);
   return {
-    months: [...summariesByMonth.keys()]
+    months: Object.keys(summariesByMonth)
       .sort()
       .reverse()
-      .map((month) => createMonth(month, summariesByMonth.get(month)!)),
+      .map((month) => createMonth(month, summariesByMonth[month]!)),
     listRows: (date) => history.listRows(date).filter(({ reminderId }) => idSet.has(reminderId)),
   };
 }

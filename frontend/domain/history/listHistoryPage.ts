@@ -20,6 +20,8 @@ export interface HistoryPage {
   /** Newest first. */
   days: HistoryDay[];
   rowCount: number;
+  /** The rows in `days`, plus the partitions that were read without a match. */
+  scanCount: number;
 }
 
 function listCandidateDates(month: HistoryMonth, { range, state }: RowFilter): string[] {
@@ -38,15 +40,20 @@ function compareLatestFirst(first: HistoryRow, second: HistoryRow): number {
   return second.dueAt - first.dueAt || (first.reminderId < second.reminderId ? -1 : 1);
 }
 
-/** Lists whole days, newest first, until they hold `minRowCount` rows. Older partitions stay unread. */
-export function listHistoryPage(scope: HistoryScope, filter: RowFilter, minRowCount: number): HistoryPage {
-  const page: HistoryPage = { days: [], rowCount: 0 };
+/**
+ * Lists whole days, newest first, until `scanCount` reaches `minScanCount`. Older partitions stay unread, and a filter
+ * that few rows match gives a shorter page instead of a longer read.
+ */
+export function listHistoryPage(scope: HistoryScope, filter: RowFilter, minScanCount: number): HistoryPage {
+  const page: HistoryPage = { days: [], rowCount: 0, scanCount: 0 };
   for (const month of listOverlappingMonths(scope, filter.range)) {
     for (const date of listCandidateDates(month, filter)) {
       const rows = scope.listRows(date).filter(({ state }) => filter.state === null || state === filter.state);
-      if (rows.length > 0) page.days.push({ date, rows: rows.sort(compareLatestFirst) });
+      page.scanCount += Math.max(1, rows.length);
+      if (rows.length === 0) continue;
       page.rowCount += rows.length;
-      if (page.rowCount >= minRowCount) return page;
+      page.days.push({ date, rows: rows.sort(compareLatestFirst) });
+      if (page.scanCount >= minScanCount) return page;
     }
   }
   return page;

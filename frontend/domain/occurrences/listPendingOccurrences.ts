@@ -66,7 +66,8 @@ export function listPendingOccurrences(reminder: Reminder, range: DateRange, con
     const status = getPendingStatus(reminder, slot, open, context.now);
     if (status === null) continue;
     const id = createOccurrenceId(reminder.id, slot);
-    if (context.history.getRow(id)) continue;
+    // Most dates have no rows, and a lookup by date is cheaper than one by ID.
+    if (context.history.listRows(slot.date).length > 0 && context.history.getRow(id)) continue;
 
     const local = toDeviceDateTime(reminder, slot, context.timeZone);
     occurrences.push({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getOrCreate } from '../getOrCreate';
 import { dateSchema, idSchema, instantSchema, timeSchema } from './fields';
 
 export const FINISHED_STATES = ['done', 'skipped', 'missed'] as const;
@@ -20,3 +21,10 @@ export const historyRowSchema = z.strictObject({
 
 export type HistoryRow = z.infer<typeof historyRowSchema>;
 export type FinishedState = HistoryRow['state'];
+
+export function groupRowsByDate(rows: readonly HistoryRow[]): Map<string, HistoryRow[]> {
+  const rowsByDate = new Map<string, HistoryRow[]>();
+  const createGroup = (): HistoryRow[] => [];
+  for (const row of rows) getOrCreate(rowsByDate, row.date, createGroup).push(row);
+  return rowsByDate;
+}

@@ -3,10 +3,10 @@ import {
   addDays,
   fromDayNumber,
   getDateInMonth,
+  getDayOfMonth,
   getWeekday,
   maxDate,
   minDate,
-  splitDate,
   toDayNumber,
   toMonthNumber,
   type DateRange,
@@ -78,8 +78,8 @@ export function listScheduleDates(rule: DateRule, range: DateRange): string[] {
       return listPeriodicDates(monday, interval * 7, dayOffsets, bounds);
     }
     case 'monthly':
-      return listMonthlyDates(startDate, interval, rule.monthlyRule ?? { monthDay: splitDate(startDate).day }, bounds);
+      return listMonthlyDates(startDate, interval, rule.monthlyRule ?? { monthDay: getDayOfMonth(startDate) }, bounds);
     case 'yearly':
-      return listMonthlyDates(startDate, interval * 12, { monthDay: splitDate(startDate).day }, bounds);
+      return listMonthlyDates(startDate, interval * 12, { monthDay: getDayOfMonth(startDate) }, bounds);
   }
 }

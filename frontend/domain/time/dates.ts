@@ -21,8 +21,12 @@ function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : String(value);
 }
 
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8, 10));
+}
+
 export function splitDate(date: string): DateParts {
-  return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
+  return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: getDayOfMonth(date) };
 }
 
 export function joinDate(year: number, month: number, day: number): string {
@@ -87,7 +91,7 @@ export function getDateInMonth(monthNumber: number, day: number): string {
 
 /** Clamps to the last day of a shorter month. */
 export function addMonths(date: string, monthCount: number): string {
-  return getDateInMonth(toMonthNumber(date) + monthCount, splitDate(date).day);
+  return getDateInMonth(toMonthNumber(date) + monthCount, getDayOfMonth(date));
 }
 
 export function getMonthRange(date: string): DateRange {

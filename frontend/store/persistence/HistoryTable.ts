@@ -12,7 +12,11 @@ import { parseStoredValue, type StorageEntries } from './storedValues';
 const partitionSchema = z.custom<HistoryRow[]>(isPartition);
 const indexSchema = z.custom<HistoryIndex>(isHistoryIndex);
 
-type Partition = ReadonlyMap<string, HistoryRow>;
+interface Partition {
+  rows: readonly HistoryRow[];
+  /** Built on the first lookup by ID, since most partitions are only listed. */
+  rowsById?: ReadonlyMap<string, HistoryRow>;
+}
 
 /** The partitions and indexes that a change replaces, by date and by reminder ID. */
 export interface HistoryUpdate {
@@ -20,12 +24,15 @@ export interface HistoryUpdate {
   indexes: Map<string, HistoryIndex>;
 }
 
-const EMPTY_PARTITION: Partition = new Map();
+const EMPTY_PARTITION: Partition = { rows: [] };
 
 /** History as one partition a date and one index a reminder, each read on first use. */
 export class HistoryTable {
   private readonly partitions = new Map<string, Partition>();
   private readonly indexes = new Map<string, HistoryIndex>();
+  private revision = 0;
+  /** The revision at which each reminder's rows last changed. */
+  private readonly revisionsByReminderId = new Map<string, number>();
 
   constructor(
     private readonly generation: string,
@@ -35,20 +42,20 @@ export class HistoryTable {
   /** Returns a new object each time, so that a changed History is a changed reference in the app's state. */
   createReader(): HistoryReader {
     return {
-      getRow: (occurrenceId) => this.getPartition(getOccurrenceDate(occurrenceId)).get(occurrenceId),
-      listRows: (date) => [...this.getPartition(date).values()],
+      getRow: (occurrenceId) => this.getRowsById(getOccurrenceDate(occurrenceId)).get(occurrenceId),
+      listRows: (date) => this.getPartition(date).rows,
       getIndex: (reminderId) => this.getIndex(reminderId),
+      revision: this.revision,
+      listChangedReminderIds: (revision) =>
+        [...this.revisionsByReminderId.keys()].filter((id) => this.revisionsByReminderId.get(id)! > revision),
     };
   }
 
-  /** Adds removals and saves to `update`. The table is unchanged until `applyUpdate`. */
-  prepareUpdate(
-    savedRows: HistoryRow[],
-    removedRowIds: string[],
-    update: HistoryUpdate = { partitions: new Map(), indexes: new Map() },
-  ): HistoryUpdate {
+  /** Applies the removals, then the saves, to copies. The table is unchanged until `applyUpdate`. */
+  prepareUpdate(savedRows: HistoryRow[], removedRowIds: string[]): HistoryUpdate {
+    const update: HistoryUpdate = { partitions: new Map(), indexes: new Map() };
     const editPartition = (date: string): Map<string, HistoryRow> =>
-      getOrCreate(update.partitions, date, () => new Map(this.getPartition(date)));
+      getOrCreate(update.partitions, date, () => new Map(this.getRowsById(date)));
     const editIndex = (reminderId: string): HistoryIndex =>
       getOrCreate(update.indexes, reminderId, () => ({ ...this.getIndex(reminderId) }));
     const removeRow = (partition: Map<string, HistoryRow>, rowId: string): void => {
@@ -85,19 +92,30 @@ export class HistoryTable {
 
   /** Call it once the entries of `update` are stored. */
   applyUpdate({ partitions, indexes }: HistoryUpdate): void {
-    for (const [date, partition] of partitions) this.partitions.set(date, partition);
-    for (const [reminderId, index] of indexes) this.indexes.set(reminderId, index);
+    this.revision += 1;
+    for (const [date, rowsById] of partitions) this.partitions.set(date, { rows: [...rowsById.values()], rowsById });
+    for (const [reminderId, index] of indexes) {
+      this.indexes.set(reminderId, index);
+      this.revisionsByReminderId.set(reminderId, this.revision);
+    }
   }
 
   private getPartition(date: string): Partition {
-    return getOrCreate(this.partitions, date, () => {
-      const key = getPartitionKey(this.generation, date);
-      const text = this.read(key);
-      if (text === null) return EMPTY_PARTITION;
-      const partition = new Map<string, HistoryRow>();
-      for (const row of parseStoredValue(key, text, partitionSchema)) partition.set(getRowId(row), row);
-      return partition;
-    });
+    return this.partitions.get(date) ?? this.loadPartition(date);
+  }
+
+  private loadPartition(date: string): Partition {
+    const key = getPartitionKey(this.generation, date);
+    const text = this.read(key);
+    const partition = text === null ? EMPTY_PARTITION : { rows: parseStoredValue(key, text, partitionSchema) };
+    this.partitions.set(date, partition);
+    return partition;
+  }
+
+  private getRowsById(date: string): ReadonlyMap<string, HistoryRow> {
+    const partition = this.getPartition(date);
+    partition.rowsById ??= new Map(partition.rows.map((row) => [getRowId(row), row]));
+    return partition.rowsById;
   }
 
   private getIndex(reminderId: string): HistoryIndex {

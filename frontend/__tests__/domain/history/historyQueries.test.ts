@@ -1,6 +1,6 @@
 import { addRowToIndex } from '../../../domain/history/historyIndex';
 import { resolvePeriod, setRangeBound, type HistoryPeriod } from '../../../domain/history/historyPeriod';
-import type { HistoryIndex } from '../../../domain/history/HistoryReader';
+import { EMPTY_HISTORY, type HistoryIndex } from '../../../domain/history/HistoryReader';
 import { createHistoryScope } from '../../../domain/history/historyScope';
 import { layoutBars } from '../../../domain/history/layoutBars';
 import { listHistoryPage } from '../../../domain/history/listHistoryPage';
@@ -27,13 +27,13 @@ function createQuery(rows: HistoryRow[], period: HistoryPeriod) {
     readDates.push(date);
     return rows.filter((row) => row.date === date);
   };
-  const scope = createHistoryScope({ getRow: () => undefined, getIndex: () => index, listRows }, ['included']);
+  const scope = createHistoryScope({ ...EMPTY_HISTORY, getIndex: () => index, listRows }, ['included']);
   const ranges = resolvePeriod(period, scope, TODAY);
   return {
     readDates,
     summarize: (firstWeekday = MONDAY) => summarizeHistory(scope, ranges, firstWeekday),
-    listRows: (minRowCount = Infinity, state: HistoryRow['state'] | null = null) =>
-      listHistoryPage(scope, { range: ranges.rowRange, state }, minRowCount).days.flatMap((day) => day.rows),
+    listRows: (minScanCount = Infinity, state: HistoryRow['state'] | null = null) =>
+      listHistoryPage(scope, { range: ranges.rowRange, state }, minScanCount).days.flatMap((day) => day.rows),
   };
 }
 
@@ -59,6 +59,16 @@ describe('rows', () => {
 
     expect(query.listRows(50, 'missed').map(formatDateTime)).toEqual(['2025-05-05 09:00']);
     expect(query.readDates).toEqual(['2025-05-05']);
+  });
+
+  test('a page of a rare state ends at the first match after it has read its size in partitions', () => {
+    const rows = Array.from({ length: 28 }, (_, index) =>
+      buildRow(`${addDays('2027-02-28', -index)} 09:00`, { state: index % 7 === 6 ? 'missed' : 'done' }),
+    );
+    const query = createQuery(rows, ALL_TIME);
+
+    expect(query.listRows(10, 'missed').map(({ date }) => date)).toEqual(['2027-02-22', '2027-02-15']);
+    expect(query.readDates).toHaveLength(14);
   });
 
   test('an occurrence finished ahead of its date is listed and counted, outside the chart', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { EMPTY_HISTORY } from '../../../domain/history/HistoryReader';
 import type { Alert } from '../../../domain/notifications/listAlerts';
 import { createAlertId } from '../../../domain/notifications/notificationIds';
 import {
@@ -15,7 +16,6 @@ import { createTestId, parseInstant } from '../../support/builders';
 
 /** The oracle lists the alerts of this span. */
 const SPAN_MS = 20 * DAY_MS;
-const EMPTY_HISTORY = { getRow: () => undefined, listRows: () => [], getIndex: () => ({}) };
 
 interface PlannedCase {
   schedule: NotificationSchedule;
