@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import type { DeliveredNotification, FakeNotifierState } from '../../dev/fakeNotifier';
-import { buildRadar } from '../../domain/radar/buildRadar';
+import { buildRadar, type Radar } from '../../domain/radar/buildRadar';
 import type { HistoryRow } from '../../domain/records/historyRow';
 import type { Reminder } from '../../domain/records/reminder';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/dates';
@@ -132,7 +132,7 @@ export function checkTransition(transition: Transition): void {
 }
 
 /** Checks what the app shows and has scheduled against what is stored. */
-export function checkState(observation: Observation, state: AppState, notifier: FakeNotifierState): void {
+export function checkState(observation: Observation, state: AppState, notifier: FakeNotifierState, radar: Radar): void {
   assert.equal(state.loadStatus.type, 'ready');
   assert.equal(state.writeFailureCount, 0, 'A write was refused');
   assert.deepEqual(notifier.droppedIds, [], 'More than 64 notifications were pending');
@@ -142,8 +142,8 @@ export function checkState(observation: Observation, state: AppState, notifier: 
       `An alert is pending for the finished occurrence ${occurrenceId}`,
     );
   }
-  const { overdue, today } = buildRadar(state.data.reminders, state);
-  const shownIds = [...overdue, ...today].map(({ id }) => id);
+  assert.deepEqual(radar, buildRadar(state.data.reminders, state), 'The incremental Radar differs from a full build');
+  const shownIds = [...radar.overdue, ...radar.today].map(({ id }) => id);
   assert.equal(new Set(shownIds).size, shownIds.length, 'Radar shows an occurrence twice');
   for (const { id, dueAt, missAt } of findUnfinished(observation, observation.now).values()) {
     assert(missAt > observation.now, `${id} was not recorded as missed`);

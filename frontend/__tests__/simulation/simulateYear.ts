@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import { createFakeServices, type FakeServices } from '../../dev/createFakeServices';
 import { getOrCreate } from '../../domain/getOrCreate';
+import { createRadarBuilder } from '../../domain/radar/createRadarBuilder';
 import type { HistoryRow } from '../../domain/records/historyRow';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/dates';
 import type { AppStore } from '../../store/AppStore';
@@ -50,6 +51,7 @@ class Simulation {
   readonly log: string[] = [];
   private readonly services = createFakeServices({ now: START, permission: 'granted' });
   private readonly partitionsByText: PartitionCache = new Map();
+  private buildRadarIncrementally = createRadarBuilder();
   private process!: KillableProcess;
   private store!: AppStore;
   private observation!: Observation;
@@ -78,6 +80,7 @@ class Simulation {
   private startProcess(): void {
     this.process = createKillableProcess(this.services);
     this.store = createAppStore(this.process.services);
+    this.buildRadarIncrementally = createRadarBuilder();
   }
 
   private advanceClock(): void {
@@ -143,7 +146,8 @@ class Simulation {
       wasKilled,
       delivered: notifier.getState().deliveryLog.slice(deliveredCount),
     });
-    checkState(after, this.store.getState(), notifier.getState());
+    const state = this.store.getState();
+    checkState(after, state, notifier.getState(), this.buildRadarIncrementally(state.data.reminders, state));
     this.observation = after;
     this.result.stepCount += 1;
   }

@@ -25,6 +25,8 @@ export interface Radar {
   upcoming: Occurrence[];
 }
 
+export type RadarGroups = Omit<Radar, 'hero'>;
+
 function findSoonest(occurrences: Occurrence[]): Occurrence | undefined {
   const getNextAt = ({ dueAt, snoozedUntil }: Occurrence): number => Math.max(dueAt, snoozedUntil ?? dueAt);
   return occurrences.reduce<Occurrence | undefined>(
@@ -33,11 +35,11 @@ function findSoonest(occurrences: Occurrence[]): Occurrence | undefined {
   );
 }
 
-function findHero({ overdue, today, upcoming }: Omit<Radar, 'hero'>, now: number): Occurrence | undefined {
+export function findHero({ overdue, today, upcoming }: RadarGroups, now: number): Occurrence | undefined {
   const isAhead = ({ status }: Occurrence): boolean => status === 'upcoming' || status === 'snoozed';
   return (
     overdue.find(({ status, dueAt }) => status === 'overdue' && now - dueAt < DUE_NOW_MS) ??
-    findSoonest([...overdue, ...today].filter(isAhead)) ??
+    findSoonest(overdue.concat(today).filter(isAhead)) ??
     overdue[overdue.length - 1] ??
     findSoonest(upcoming.filter(isAhead))
   );
@@ -46,7 +48,7 @@ function findHero({ overdue, today, upcoming }: Omit<Radar, 'hero'>, now: number
 export function buildRadar(reminders: RemindersById, context: OccurrenceContext): Radar {
   const todayDate = toLocalDate(context.now, context.timeZone);
   const range = { fromDate: todayDate, toDate: addDays(todayDate, UPCOMING_DAY_COUNT) };
-  const groups: Omit<Radar, 'hero'> = { overdue: [], today: [], upcoming: [] };
+  const groups: RadarGroups = { overdue: [], today: [], upcoming: [] };
   const addToGroup = (occurrence: Occurrence): void => {
     const { status, localDate } = occurrence;
     if (status === 'overdue' || (status === 'snoozed' && localDate < todayDate)) groups.overdue.push(occurrence);
