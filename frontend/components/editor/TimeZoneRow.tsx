@@ -19,7 +19,7 @@ export function TimeZoneRow(): ReactElement {
   const { setValue } = useFormContext<EditorValues>();
   const deviceZone = useAppState((state) => state.timeZone);
   const { schedule, type } = useDerivedValue((values) => ({ schedule: values.schedule, type: values.type }));
-  // The reminder's own zone stays on offer after another is chosen.
+  // The reminder's own zone stays in `choices` after another is selected.
   const [initialZone] = useState(schedule.timezone);
   const choices: ZoneChoice[] = [
     { timezoneMode: 'device', timezone: deviceZone },
@@ -55,7 +55,8 @@ export function TimeZoneRow(): ReactElement {
               hint={describeEffect(choice)}
               selected={isSelected(choice)}
               onPress={() => {
-                setValue('schedule', { ...schedule, ...choice }, { shouldDirty: true });
+                // Selecting `device` again would move a health reminder whose time zone prompt is unanswered.
+                if (!isSelected(choice)) setValue('schedule', { ...schedule, ...choice }, { shouldDirty: true });
                 closeSheet();
               }}
             />
