@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -23,11 +23,12 @@ export function CalendarScreen(): ReactElement {
   const selectedDate = chosenDate ?? today;
   const { year, month } = splitDate(selectedDate);
   const monthNumber = toMonthNumber(selectedDate);
+  const selectDate = useCallback((date: string) => setChosenDate(date === today ? null : date), [today]);
 
   function showMonth(targetMonthNumber: number): void {
     if (targetMonthNumber === monthNumber || !isSupportedMonth(targetMonthNumber)) return;
     const date = getInitialDate(targetMonthNumber, today);
-    setChosenDate(date === today ? null : date);
+    selectDate(date);
     AccessibilityInfo.announceForAccessibility(formatMonthYear(date));
   }
 
@@ -84,7 +85,7 @@ export function CalendarScreen(): ReactElement {
       >
         <CalendarList
           selectedDate={selectedDate}
-          onSelectDate={setChosenDate}
+          onSelectDate={selectDate}
           onSwipe={(monthOffset) => showMonth(monthNumber + monthOffset)}
         />
       </TabScreen>

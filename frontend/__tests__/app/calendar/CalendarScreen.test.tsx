@@ -25,15 +25,22 @@ test('a day of the next month is labelled with its count and lists its occurrenc
   expect(listRowLabels()).toEqual(['Rent, 09:00, Upcoming']);
 });
 
-test('a swipe to the right shows the previous month, and Today comes back', async () => {
+test('a swipe to the right shows the previous month', async () => {
   const app = await openCalendar([]);
 
   await app.act(() =>
     fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX: 0 }, { translationX: 120 }]),
   );
+
   expect(getSelectedDay()).toHaveAccessibleName(/ 1 February/);
+});
+
+test('Today returns from another month', async () => {
+  const app = await openCalendar([]);
+  await pressControl(app, 'Previous month');
 
   await pressControl(app, 'Today');
+
   expect(getSelectedDay()).toHaveAccessibleName(/^Today, Wednesday,? 10 March, No reminders$/);
 });
 
@@ -60,6 +67,15 @@ test('a new reminder starts on the selected day', async () => {
 
 test('the selection follows today past midnight', async () => {
   const app = await openCalendar([]);
+
+  await app.advanceTime(DAY_MS);
+
+  expect(getSelectedDay()).toHaveAccessibleName(/^Today, Thursday,? 11 March/);
+});
+
+test('a tap on today keeps the selection following today', async () => {
+  const app = await openCalendar([]);
+  await pressControl(app, /^Today,/, 'radio');
 
   await app.advanceTime(DAY_MS);
 
