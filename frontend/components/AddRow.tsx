@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { IconName } from '../constants/icons';
 import { RADIUS, SIZES, SPACING } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { AppText } from './AppText';
@@ -10,18 +9,16 @@ import { PressableScale } from './PressableScale';
 
 interface Props {
   label: string;
-  icon?: IconName;
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
-export function AddRow({ label, icon = 'plus', style, ...pressableProps }: Props): ReactElement {
+export function AddRow({ label, style, ...pressableProps }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
     <PressableScale {...pressableProps} aria-label={label} style={[styles.row, { borderColor: colors.primary }, style]}>
-      <Icon name={icon} size={22} color="primary" />
+      <Icon name="plus" size={22} color="primary" />
       <AppText variant="rowTitle" color="primary" align="center">
         {label}
       </AppText>

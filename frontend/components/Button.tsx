@@ -35,7 +35,6 @@ interface Props {
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Button({
@@ -49,7 +48,6 @@ export function Button({
   disabled = false,
   accessibilityLabel,
   style,
-  testID,
 }: Props): ReactElement {
   const { colors } = useAppTheme();
   const { foreground, background } = VARIANT_ROLES[variant];
@@ -61,7 +59,6 @@ export function Button({
       disabled={disabled || loading}
       dimmed={disabled}
       onPress={onPress}
-      testID={testID}
       style={[
         styles.button,
         isCompact && styles.compact,

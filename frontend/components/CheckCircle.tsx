@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { DISABLED_OPACITY, RADIUS, SIZES } from '../constants/tokens';
+import { RADIUS, SIZES } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { CheckMark } from './CheckMark';
 import { usePressUnlessSwiped } from './swipeActions';
@@ -12,12 +12,10 @@ interface Props {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  disabled?: boolean;
-  testID?: string;
 }
 
 /** Completes the item of a row; pass it as the `control` of a `ListRow`. */
-export function CheckCircle({ checked, label, onPress, disabled, testID }: Props): ReactElement {
+export function CheckCircle({ checked, label, onPress }: Props): ReactElement {
   const { colors } = useAppTheme();
   const pressHandlers = useDoubleTapFilter(usePressUnlessSwiped(onPress));
   return (
@@ -26,13 +24,7 @@ export function CheckCircle({ checked, label, onPress, disabled, testID }: Props
       role="checkbox"
       aria-checked={checked}
       aria-label={label}
-      disabled={disabled}
-      testID={testID}
-      style={({ pressed }) => [
-        styles.target,
-        pressed && { backgroundColor: colors.successContainer },
-        disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && { backgroundColor: colors.successContainer }]}
     >
       <CheckMark checked={checked} shape="circle" color="success" />
     </Pressable>
@@ -47,5 +39,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  disabled: { opacity: DISABLED_OPACITY },
 });

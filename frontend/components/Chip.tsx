@@ -15,30 +15,24 @@ const PILL_INSET = 4;
 interface Props {
   label: string;
   icon?: IconName;
-  /** Makes the chip a choice: a radio button, or a checkbox with `multiple`. */
+  /** Makes the chip a radio button. */
   selected?: boolean;
-  multiple?: boolean;
   /** Shows a lock. The chip stays pressable, to lead to the Paywall. */
   locked?: boolean;
   onPress?: () => void;
   /** Adds a cross. Without `onPress`, the whole chip removes. */
   onRemove?: () => void;
   accessibilityLabel?: string;
-  disabled?: boolean;
-  testID?: string;
 }
 
 export function Chip({
   label,
   icon,
   selected,
-  multiple,
   locked,
   onPress,
   onRemove,
   accessibilityLabel = label,
-  disabled,
-  testID,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -46,7 +40,6 @@ export function Chip({
   const foreground = isFilled ? 'onPrimaryContainer' : 'onSurface';
   const choiceIcon = selected ? 'check' : icon;
   const leadingIcon = locked ? 'lock' : choiceIcon;
-  const choiceRole = multiple ? 'checkbox' : 'radio';
   const pressLabel = locked ? t('common.controls.locked', { label: accessibilityLabel }) : accessibilityLabel;
   const removeLabel = onRemove && t('common.controls.remove', { label: accessibilityLabel });
   const pillColors = isFilled
@@ -56,12 +49,10 @@ export function Chip({
   return (
     <View style={styles.container}>
       <PressableScale
-        role={selected === undefined ? 'button' : choiceRole}
+        role={selected === undefined ? 'button' : 'radio'}
         aria-checked={selected}
         aria-label={onPress ? pressLabel : (removeLabel ?? pressLabel)}
-        disabled={disabled}
         onPress={onPress ?? onRemove}
-        testID={testID}
         style={styles.target}
       >
         <View style={[styles.pill, pillColors, onRemove && styles.removablePill]}>
@@ -73,7 +64,7 @@ export function Chip({
         </View>
       </PressableScale>
       {onPress && onRemove && (
-        <PressableScale aria-label={removeLabel} disabled={disabled} onPress={onRemove} style={styles.removeTarget}>
+        <PressableScale aria-label={removeLabel} onPress={onRemove} style={styles.removeTarget}>
           {null}
         </PressableScale>
       )}

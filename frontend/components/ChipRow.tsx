@@ -1,23 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../constants/tokens';
 
 interface Props {
   /** Keeps the chips on one line that scrolls to the screen's edges, instead of wrapping. */
   scrollable?: boolean;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ChipRow({ scrollable, style, children }: Props): ReactElement {
-  if (!scrollable) return <View style={[styles.row, styles.wrapping, style]}>{children}</View>;
+export function ChipRow({ scrollable, children }: Props): ReactElement {
+  if (!scrollable) return <View style={[styles.row, styles.wrapping]}>{children}</View>;
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.row, styles.scrolling, style]}
+      style={[styles.row, styles.scrolling]}
       contentContainerStyle={styles.scrollContent}
     >
       {children}

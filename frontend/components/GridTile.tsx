@@ -22,10 +22,8 @@ interface Props {
   /** Large figure in the top corner, such as a count. */
   figure?: string;
   locked?: boolean;
-  accessibilityLabel?: string;
   onPress: () => void;
   onLongPress?: () => void;
-  testID?: string;
 }
 
 export function GridTile({
@@ -36,12 +34,11 @@ export function GridTile({
   badge,
   figure,
   locked,
-  accessibilityLabel,
   ...pressableProps
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const label = accessibilityLabel ?? joinLabels(title, figure, detail, badge?.label);
+  const label = joinLabels(title, figure, detail, badge?.label);
   return (
     <PressableScale
       {...pressableProps}

@@ -16,7 +16,6 @@ interface Props {
   onPress: () => void;
   accessibilityLabel?: string;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function HeroButton({

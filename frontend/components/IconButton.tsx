@@ -21,7 +21,6 @@ interface Props {
   color?: ColorRole;
   size?: number;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({ icon, label, variant = 'plain', color, size, ...pressableProps }: Props): ReactElement {

@@ -42,8 +42,6 @@ interface Props extends Pick<AccessibilityProps, 'accessibilityLabel' | 'accessi
   /** Static content under the detail line, such as a `ProgressBar`. */
   children?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
-  disabled?: boolean;
   testID?: string;
 }
 

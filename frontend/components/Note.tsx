@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { SPACING } from '../constants/tokens';
@@ -10,12 +10,11 @@ import { Icon } from './Icon';
 interface Props {
   message: string;
   icon?: IconName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Note({ message, icon = 'information', style }: Props): ReactElement {
+export function Note({ message, icon = 'information' }: Props): ReactElement {
   return (
-    <Card variant="filled" padded={false} style={[styles.note, style]}>
+    <Card variant="filled" padded={false} style={styles.note}>
       <Icon name={icon} size={20} color="onSurfaceVariant" />
       <AppText variant="secondary" color="onSurfaceVariant">
         {message}

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../constants/icons';
 import { SPACING } from '../constants/tokens';
@@ -23,10 +22,7 @@ interface Props {
   variant?: 'row' | 'card';
   /** True when several options of the set can be selected together. */
   multiple?: boolean;
-  /** Shows a lock in place of the check. The row stays pressable, to lead to the Paywall. */
-  locked?: boolean;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function OptionRow({
@@ -37,29 +33,22 @@ export function OptionRow({
   selected,
   variant = 'row',
   multiple,
-  locked,
   ...pressableProps
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const fullLabel = joinLabels(label, hint);
   const isOutlined = variant === 'card' && selected;
   const row = (
     <RowPressable
       {...pressableProps}
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
-      aria-label={locked ? t('common.controls.locked', { label: fullLabel }) : fullLabel}
+      aria-label={joinLabels(label, hint)}
       style={isOutlined && styles.outlinedContent}
     >
       {icon && <Icon name={icon} color="primary" />}
       {leading}
       <RowLabel label={label} hint={hint} weight={selected || hint || variant === 'card' ? 'bold' : 'regular'} />
-      {locked ? (
-        <Icon name="lock" size={22} color="onSurfaceVariant" />
-      ) : (
-        <CheckMark checked={selected} shape={multiple ? 'square' : 'circle'} color="primary" />
-      )}
+      <CheckMark checked={selected} shape={multiple ? 'square' : 'circle'} color="primary" />
     </RowPressable>
   );
   if (variant === 'row') return row;

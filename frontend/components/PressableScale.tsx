@@ -23,9 +23,9 @@ export function PressableScale({
 }: Props): ReactElement {
   const pressProgress = useSharedValue(0);
   const scaleRange = useReducedMotion() ? 0 : 0.03;
-  const restingOpacity = dimmed ? DISABLED_OPACITY : 1;
+  const baseOpacity = dimmed ? DISABLED_OPACITY : 1;
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity - pressProgress.get() * 0.15,
+    opacity: baseOpacity - pressProgress.get() * 0.15,
     transform: [{ scale: 1 - pressProgress.get() * scaleRange }],
   }));
   return (

@@ -7,17 +7,16 @@ import { Card } from './Card';
 
 interface Props {
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   /** Each direct child is one row; a fragment counts as one. */
   children: ReactNode;
 }
 
 /** One card of rows divided by hairlines. A virtualised list uses `GroupedRow` instead. */
-export function RowGroup({ style, testID, children }: Props): ReactElement {
+export function RowGroup({ style, children }: Props): ReactElement {
   const { colors } = useAppTheme();
   const dividerStyle = { borderTopWidth: SIZES.border, borderTopColor: colors.outlineVariant };
   return (
-    <Card padded={false} style={style} testID={testID}>
+    <Card padded={false} style={style}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (

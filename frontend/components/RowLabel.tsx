@@ -15,7 +15,6 @@ interface Props {
   hint?: string;
   color?: ColorRole;
   weight?: FontWeight;
-  struck?: boolean;
 }
 
 /** A row's label above its optional hint, filling the free width. */

@@ -14,11 +14,10 @@ interface Props {
   valueText?: string;
   min: number;
   max: number;
-  step?: number;
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, valueText, min, max, step = 1, onChange }: Props): ReactElement {
+export function Stepper({ label, value, valueText, min, max, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.stepper}>
@@ -27,7 +26,7 @@ export function Stepper({ label, value, valueText, min, max, step = 1, onChange 
         icon="minus"
         label={t('common.controls.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(value - 1)}
       />
       <AppText aria-live="polite" variant="rowTitle" align="center" style={styles.value}>
         {valueText ?? value}
@@ -37,7 +36,7 @@ export function Stepper({ label, value, valueText, min, max, step = 1, onChange 
         icon="plus"
         label={t('common.controls.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => onChange(value + 1)}
       />
     </View>
   );

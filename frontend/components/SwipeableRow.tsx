@@ -16,7 +16,7 @@ interface Props {
   actions: readonly SwipeAction[];
   /** Identifies the item shown. When a list recycles the row for another item, the row closes. */
   itemKey?: string;
-  /** A `ListRow` or `Checkbox` here offers `actions` as accessibility actions. */
+  /** A row here that calls `useSwipeAccessibility`, such as `ListRow`, offers `actions` as accessibility actions. */
   children: ReactNode;
 }
 

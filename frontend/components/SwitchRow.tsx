@@ -14,10 +14,9 @@ interface Props {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
-  testID?: string;
 }
 
-export function SwitchRow({ label, hint, icon, value, onChange, disabled, testID }: Props): ReactElement {
+export function SwitchRow({ label, hint, icon, value, onChange, disabled }: Props): ReactElement {
   return (
     <View style={styles.row}>
       {/* The text extends the switch's touch target; the switch alone is the accessible control. */}
@@ -32,7 +31,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled, testID
         <RowLabel label={label} hint={hint} />
       </Pressable>
       {/* The native Switch does not read `aria-label`. */}
-      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} disabled={disabled} testID={testID} />
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} disabled={disabled} />
     </View>
   );
 }

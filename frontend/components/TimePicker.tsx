@@ -5,6 +5,7 @@ import { ThemeProvider as PaperThemeProvider, useTheme, type MD3Theme } from 're
 import { TimePicker as TimeDial } from 'react-native-paper-dates';
 
 import { SPACING } from '../constants/tokens';
+import { DEFAULT_TIME } from '../domain/reminders/reminderDrafts';
 import { fromMinuteOfDay, toMinuteOfDay } from '../domain/time/dates';
 import { useFormat } from '../hooks/useFormat';
 import { useIsSpaceLimited } from '../hooks/useIsSpaceLimited';
@@ -16,15 +17,13 @@ import { IconButton } from './IconButton';
 import { usePickerLocale } from './usePickerLocale';
 
 const NOON = '12:00';
-const DEFAULT_TIME = '09:00';
-const DEFAULT_PRESETS = ['08:00', '09:00', '12:00', '18:00', '20:00', '22:00'];
+const PRESET_TIMES = ['08:00', '09:00', '12:00', '18:00', '20:00', '22:00'];
 
 interface Props {
   visible: boolean;
   title?: string;
   /** Every time is `HH:mm`. */
   value?: string | null;
-  presets?: readonly string[];
   /** Choosing a preset or confirming the dial calls `onClose`, then `onSelect`. */
   onSelect: (time: string) => void;
   onClose: () => void;
@@ -48,14 +47,7 @@ function createDialTheme(theme: MD3Theme): MD3Theme {
   return { ...theme, colors: { ...colors, primary: colors.inversePrimary, onPrimary: colors.onSurface } };
 }
 
-export function TimePicker({
-  visible,
-  title,
-  value,
-  presets = DEFAULT_PRESETS,
-  onSelect,
-  onClose,
-}: Props): ReactElement {
+export function TimePicker({ visible, title, value, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTime, uses24HourClock } = useFormat();
   const locale = usePickerLocale();
@@ -89,7 +81,7 @@ export function TimePicker({
   const minuteOfDay = toMinuteOfDay(draft.time);
   const presetChips = (
     <ChipRow scrollable>
-      {presets.map((time) => (
+      {PRESET_TIMES.map((time) => (
         <Chip
           key={time}
           label={formatTime(time)}

@@ -22,7 +22,6 @@ interface Props {
   trailingIcon?: IconName | null;
   onPress?: () => void;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function ValueRow({
