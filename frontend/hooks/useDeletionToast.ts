@@ -6,14 +6,14 @@ import { getUndoDeadline, purgeDeletedReminders, undoDeletion } from '../store/d
 import { getLocalization } from '../store/localization';
 import { useAppState, useStore } from './useStore';
 
-/** Shows Undo and purges when it ends. Returns the function that withdraws the offer without purging. */
-function offerUndo(store: AppStore, deadline: number, waitsForDismissal: boolean): () => void {
+/** Shows the Undo toast and purges at `deadline` or on dismissal. The returned function hides it without purging. */
+function showUndoToast(store: AppStore, deadline: number, isPersistent: boolean): () => void {
   const state = store.getState();
   const { t } = getLocalization(state);
   const { deletedReminders } = state.data;
   const remainingMs = deadline - store.services.device.getNow();
-  const purge = (): void => void purgeDeletedReminders(store);
-  const timer = waitsForDismissal ? undefined : setTimeout(purge, remainingMs);
+  const purgeReminders = (): void => void purgeDeletedReminders(store);
+  const timer = isPersistent ? undefined : setTimeout(purgeReminders, remainingMs);
   let isVisible = true;
 
   showToast({
@@ -23,9 +23,9 @@ function offerUndo(store: AppStore, deadline: number, waitsForDismissal: boolean
         : t('app.deletedReminders', { count: deletedReminders.length }),
     action: { label: t('common.actions.undo'), onPress: () => undoDeletion(store) },
     durationMs: remainingMs,
-    persistent: waitsForDismissal,
+    persistent: isPersistent,
     onHide: (reason) => {
-      if (isVisible && reason === 'dismissed') purge();
+      if (isVisible && reason === 'dismissed') purgeReminders();
       isVisible = false;
     },
   });
@@ -49,15 +49,15 @@ export function useDeletionToast(): void {
     const deadline = getUndoDeadline(store.getState().data);
     if (deadline === null) return undefined;
     let isCurrent = true;
-    let withdrawUndo: (() => void) | undefined;
+    let hideUndoToast: (() => void) | undefined;
     void store.services.device.isScreenReaderEnabled().then((isScreenReaderEnabled) => {
       if (!isCurrent) return;
       if (hasDeadlinePassed && !isScreenReaderEnabled) void purgeDeletedReminders(store);
-      else withdrawUndo = offerUndo(store, deadline, isScreenReaderEnabled);
+      else hideUndoToast = showUndoToast(store, deadline, isScreenReaderEnabled);
     });
     return () => {
       isCurrent = false;
-      withdrawUndo?.();
+      hideUndoToast?.();
     };
   }, [store, deletedReminders, hasDeadlinePassed]);
 }

@@ -10,7 +10,7 @@ import type { AppState, AppStore } from '../store/AppStore';
 /** Returns the store to pass to actions. It does not subscribe to the state. */
 export function useStore(): AppStore {
   const store = use(StoreContext);
-  if (!store) throw new Error('useStore needs a StoreContext');
+  if (!store) throw new Error('useStore requires a StoreContext ancestor.');
   return store;
 }
 

@@ -5,13 +5,13 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { showToast } from '../../components/toast';
 import { renderWithTheme } from './renderWithTheme';
 
-function renderSheet(visible: boolean) {
+function createSheet(visible: boolean) {
   return <BottomSheet visible={visible} title="Options" onClose={jest.fn()} />;
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
-  renderWithTheme(renderSheet(false));
+  renderWithTheme(createSheet(false));
 });
 
 test('a toast is announced to screen readers', () => {
@@ -73,11 +73,11 @@ test('a new toast replaces the current one', () => {
 });
 
 test('a toast shown above a sheet outlives the sheet', () => {
-  screen.rerender(renderSheet(true));
+  screen.rerender(createSheet(true));
   act(() => showToast({ message: 'Saved' }));
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 
-  screen.rerender(renderSheet(false));
+  screen.rerender(createSheet(false));
   act(() => jest.advanceTimersByTime(1000));
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();

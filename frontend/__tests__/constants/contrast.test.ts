@@ -8,7 +8,7 @@ const MIN_GRAPHIC_CONTRAST = 3;
 /** The foreground, then the layers under it, top first. The last layer is opaque. */
 type Stack = ColorRole[];
 
-function combine(foregrounds: ColorRole[], backgrounds: ColorRole[]): Stack[] {
+function combineRoles(foregrounds: ColorRole[], backgrounds: ColorRole[]): Stack[] {
   return foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 }
 
@@ -16,7 +16,7 @@ const TONES = Object.values(TONE_ROLES);
 const BANNER_TONES = TONES.filter((tone) => tone !== TONE_ROLES.accent);
 
 const TEXT_STACKS: Stack[] = [
-  ...combine(
+  ...combineRoles(
     ['onSurface', 'onSurfaceVariant', 'primary', 'error', 'success'],
     ['background', 'surface', 'surfaceVariant'],
   ),
@@ -25,18 +25,18 @@ const TEXT_STACKS: Stack[] = [
     ['onSurface', background],
     [foreground, 'surface'],
   ]),
-  ...combine(['onPrimary'], ['primary', 'actionStart', 'actionEnd']),
-  ...combine(['onHero'], ['heroStart', 'heroEnd']),
+  ...combineRoles(['onPrimary'], ['primary', 'actionStart', 'actionEnd']),
+  ...combineRoles(['onHero'], ['heroStart', 'heroEnd']),
   ['onHero', 'heroOverlay', 'heroStart'],
   ['onHero', 'heroOverlay', 'heroEnd'],
   ['surface', 'error'],
   ['onSurface', 'inversePrimary'],
-  ...combine(['inverseOnSurface', 'inversePrimary', 'inverseError'], ['inverseSurface']),
+  ...combineRoles(['inverseOnSurface', 'inversePrimary', 'inverseError'], ['inverseSurface']),
 ];
 
 const GRAPHIC_STACKS: Stack[] = [
-  ...combine(['outline'], ['background', 'surface']),
-  ...combine(['surface'], ['primary', 'success']),
+  ...combineRoles(['outline'], ['background', 'surface']),
+  ...combineRoles(['surface'], ['primary', 'success']),
   ['primary', 'outlineVariant'],
   ['accent', 'heroTrack', 'heroStart'],
   ['accent', 'heroTrack', 'heroEnd'],

@@ -35,7 +35,7 @@ export function DayCell({ date, marking = {}, onPress }: Props): ReactElement | 
 
   // A count of three digits leaves room for one dot on a narrow phone.
   const shownDotColors = count > 99 ? dotColors.slice(0, 1) : dotColors;
-  const restingColor = inactive ? 'onSurfaceVariant' : 'onSurface';
+  const unselectedColor = inactive ? 'onSurfaceVariant' : 'onSurface';
   return (
     <Pressable
       role="radio"
@@ -52,7 +52,7 @@ export function DayCell({ date, marking = {}, onPress }: Props): ReactElement | 
       <AppText
         variant="rowTitle"
         weight={inactive ? 'regular' : 'bold'}
-        color={selected ? 'onPrimary' : restingColor}
+        color={selected ? 'onPrimary' : unselectedColor}
         maxScale={GRID_MAX_FONT_SCALE}
       >
         {date.day}

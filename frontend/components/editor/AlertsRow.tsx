@@ -32,7 +32,7 @@ interface OptionsProps {
   onChange: (alerts: AlertValues) => void;
 }
 
-function sortUnique(offsets: number[]): number[] {
+function sortUniqueOffsets(offsets: number[]): number[] {
   return [...new Set(offsets)].sort((first, second) => first - second);
 }
 
@@ -42,12 +42,12 @@ function OffsetOptions({ alerts, onChange }: OptionsProps): ReactElement {
   const offsets = alerts.alertOffsetsMin;
   const isFull = offsets.length >= MAX_ALERT_COUNT;
   const changeOffsets = (nextOffsets: number[]): void =>
-    onChange({ ...alerts, alertOffsetsMin: sortUnique(nextOffsets) });
+    onChange({ ...alerts, alertOffsetsMin: sortUniqueOffsets(nextOffsets) });
 
   return (
     <>
       <RowGroup>
-        {sortUnique([...PRESET_OFFSETS_MIN, ...offsets]).map((offset) => {
+        {sortUniqueOffsets([...PRESET_OFFSETS_MIN, ...offsets]).map((offset) => {
           const isSelected = offsets.includes(offset);
           return (
             <OptionRow

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { resolveIconName } from '../../constants/icons';
 import { useAppState } from '../../hooks/useStore';
 import { AddRow } from '../AddRow';
+import { getCategoryAppearance } from '../categories/categoryAppearance';
 import { CategoryFormSheet } from '../categories/CategoryFormSheet';
 import { IconTile } from '../IconTile';
 import { OptionRow } from '../OptionRow';
@@ -25,21 +26,19 @@ function CategoryOptions({ selectedId, onSelect }: OptionsProps): ReactElement {
   return (
     <>
       <RowGroup>
-        {categories.map(({ id, name, icon, color }) => (
-          <OptionRow
-            key={id}
-            label={name}
-            leading={<IconTile icon={resolveIconName(icon)} color={color} size={TILE_SIZE} />}
-            selected={id === selectedId}
-            onPress={() => onSelect(id)}
-          />
-        ))}
-        <OptionRow
-          label={t('categories.uncategorized')}
-          leading={<IconTile icon="shape-outline" tone="neutral" size={TILE_SIZE} />}
-          selected={selectedId === null}
-          onPress={() => onSelect(null)}
-        />
+        {[...categories, undefined].map((category) => {
+          const categoryId = category?.id ?? null;
+          const { name, icon, color } = getCategoryAppearance(category, t);
+          return (
+            <OptionRow
+              key={categoryId}
+              label={name}
+              leading={<IconTile icon={icon} color={color} size={TILE_SIZE} />}
+              selected={categoryId === selectedId}
+              onPress={() => onSelect(categoryId)}
+            />
+          );
+        })}
       </RowGroup>
       <AddRow label={t('categories.create')} onPress={() => setIsCreating(true)} />
       <CategoryFormSheet visible={isCreating} onClose={() => setIsCreating(false)} onSaved={onSelect} />

@@ -23,7 +23,7 @@ interface Props extends Omit<ComponentProps<typeof TextField>, 'label'> {
   name: keyof typeof MAX_LENGTHS;
 }
 
-/** The input has no `maxLength`, which would cut pasted text without a word. Excess length is an error instead. */
+/** The input has no `maxLength`, which would truncate pasted text silently. Excess length is an error instead. */
 export function EditorTextField({ name, ...inputProps }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();

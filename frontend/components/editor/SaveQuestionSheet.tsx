@@ -27,15 +27,20 @@ export function SaveQuestionSheet({ question, onFinish, onOpenExpenseForm }: Pro
   const shownQuestion = useRetainedValue(question);
   if (!shownQuestion) return null;
   const { reminder } = shownQuestion;
-  const finish = (): void => onFinish(reminder.id);
+  const finishSaving = (): void => onFinish(reminder.id);
 
   function answerPrivacy(showsHealthDetailsInAlerts: boolean): void {
-    if (updateSettings(store, { showsHealthDetailsInAlerts })) finish();
+    if (updateSettings(store, { showsHealthDetailsInAlerts })) finishSaving();
   }
 
   if (shownQuestion.type === 'healthPrivacy') {
     return (
-      <HealthPrivacySheet visible={question !== null} reminder={reminder} onAnswer={answerPrivacy} onClose={finish} />
+      <HealthPrivacySheet
+        visible={question !== null}
+        reminder={reminder}
+        onAnswer={answerPrivacy}
+        onClose={finishSaving}
+      />
     );
   }
 
@@ -43,7 +48,7 @@ export function SaveQuestionSheet({ question, onFinish, onOpenExpenseForm }: Pro
 
   function acceptExpense(): void {
     if (action === 'add' && !findExpensePeriod(reminder)) onOpenExpenseForm(reminder.id, price);
-    else if (addExpenseForReminder(store, reminder.id, price)) finish();
+    else if (addExpenseForReminder(store, reminder.id, price)) finishSaving();
   }
 
   return (
@@ -54,7 +59,7 @@ export function SaveQuestionSheet({ question, onFinish, onOpenExpenseForm }: Pro
       confirmLabel={t(`editor.expenseOffer.${action}.confirm`)}
       cancelLabel={t('common.actions.notNow')}
       onConfirm={acceptExpense}
-      onClose={finish}
+      onClose={finishSaving}
     />
   );
 }

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addReminder } from '../../../store/reminderActions';
 import { buildDraft } from '../../support/builders';
+import { typeText } from '../../support/editorScreens';
 import { pressControl } from '../../support/reminderScreens';
-import { renderApp, type RenderedApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 /** "Bills" holds one reminder, which is overdue. */
 async function openCategories() {
@@ -17,15 +18,11 @@ async function openCategories() {
   return app;
 }
 
-function typeName(app: RenderedApp, name: string) {
-  return app.act(() => fireEvent.changeText(screen.getByLabelText('Name'), name));
-}
-
 test('a new category gets its name, colour and icon', async () => {
   const app = await openCategories();
 
   await pressControl(app, 'New category');
-  await typeName(app, 'Pets');
+  await typeText(app, 'Name', 'Pets');
   await pressControl(app, 'Green', 'radio');
   await pressControl(app, 'Paw', 'radio');
   await pressControl(app, 'Save');
@@ -38,7 +35,7 @@ test('a duplicate name is refused beside the field', async () => {
   const app = await openCategories();
 
   await pressControl(app, 'New category');
-  await typeName(app, ' bills');
+  await typeText(app, 'Name', ' bills');
   await pressControl(app, 'Save');
 
   expect(screen.getByText('A category already has this name.')).toBeOnTheScreen();
@@ -47,7 +44,7 @@ test('a duplicate name is refused beside the field', async () => {
 test('a failed write keeps the form open with its text', async () => {
   const app = await openCategories();
   await pressControl(app, 'New category');
-  await typeName(app, 'Pets');
+  await typeText(app, 'Name', 'Pets');
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   app.services.storage.setWritesFail(true);
 
@@ -59,7 +56,7 @@ test('a failed write keeps the form open with its text', async () => {
 test('closing the form with a typed name asks first', async () => {
   const app = await openCategories();
   await pressControl(app, 'New category');
-  await typeName(app, 'Pets');
+  await typeText(app, 'Name', 'Pets');
 
   await pressControl(app, 'Close panel');
 
@@ -71,7 +68,7 @@ test('a category can be renamed to its own name in another letter case', async (
 
   await app.act(() => fireEvent(screen.getByRole('button', { name: /^Bills/ }), 'longPress'));
   await pressControl(app, 'Edit category');
-  await typeName(app, 'BILLS');
+  await typeText(app, 'Name', 'BILLS');
   await pressControl(app, 'Save');
 
   expect(screen.getByRole('button', { name: 'BILLS, 1, 1 overdue' })).toBeOnTheScreen();

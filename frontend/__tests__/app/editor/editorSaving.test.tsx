@@ -25,7 +25,7 @@ test('a blank title is refused at its field', async () => {
   expect(listReminders(app)).toEqual([]);
 });
 
-test('a double tap on Save creates one reminder, and a toast says when it is due', async () => {
+test('a double tap on Save creates one reminder', async () => {
   const app = await openEditor({ title: 'Call the plumber' });
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
@@ -35,6 +35,13 @@ test('a double tap on Save creates one reminder, and a toast says when it is due
   });
 
   expect(listReminders(app)).toHaveLength(1);
+});
+
+test('a toast says when the saved reminder is due', async () => {
+  const app = await openEditor({ title: 'Call the plumber' });
+
+  await pressControl(app, 'Save');
+
   expect(screen.getByText('Saved. Next: Today 13:00')).toBeOnTheScreen();
 });
 
