@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { QuickAddSheet } from '../../components/quickAdd/QuickAddSheet';
@@ -11,9 +12,13 @@ import { TabScreen } from '../../components/TabScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState } from '../../hooks/useStore';
 
+/** The window width, at the default text size, from which any long date fits beside the header's buttons. */
+const MIN_LONG_DATE_WIDTH = 390;
+
 export function RadarScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatLongDate, today } = useFormat();
+  const { formatLongDate, formatWeekdayDate, today } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const hasReminders = useAppState(({ data }) => Object.keys(data.reminders).length > 0);
   const [isQuickAddVisible, setIsQuickAddVisible] = useState(false);
@@ -22,7 +27,7 @@ export function RadarScreen(): ReactElement {
     <>
       <TabScreen
         testID="radar-screen"
-        overline={formatLongDate(today)}
+        overline={width / fontScale >= MIN_LONG_DATE_WIDTH ? formatLongDate(today) : formatWeekdayDate(today)}
         title={t('app.tabs.radar')}
         actions={
           <>

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../../constants/icons';
+import { useIsSpaceLimited } from '../../hooks/useIsSpaceLimited';
+import { useAppState } from '../../hooks/useStore';
 import { EmptyState } from '../EmptyState';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 import { ExportSuggestion } from './ExportSuggestion';
@@ -12,11 +14,14 @@ const SATELLITES: IconName[] = ['pill', 'receipt-text', 'calendar', 'home'];
 export function RadarEmptyState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSpaceLimited = useIsSpaceLimited();
+  const hasPermissionBanner = useAppState(({ permission }) => permission !== null && permission !== 'granted');
   return (
     <>
       <PermissionBanner />
       <ExportSuggestion />
       <EmptyState
+        compact={isSpaceLimited || hasPermissionBanner}
         icon="radar"
         satellites={SATELLITES}
         title={t('radar.empty.title')}

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Reminder } from '../../domain/records/reminder';
-import { DAY_MS } from '../../domain/time/dates';
+import { DAY_MS, HOUR_MS } from '../../domain/time/dates';
 import type { AppDriver } from '../support/openApp';
 import { addReminder, pressButton, resumeAfter } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
@@ -51,6 +51,12 @@ async function openLongReminder(app: AppDriver): Promise<void> {
   await app.navigate('ReminderDetail', { reminderId });
 }
 
+async function openReminderWithoutDates(app: AppDriver): Promise<void> {
+  const dates = { startDate: '2027-03-01', endDate: '2027-03-05' };
+  const reminderId = await addReminder(app, { title: 'Yoga', recurrence: 'daily', ...dates });
+  await app.navigate('ReminderDetail', { reminderId });
+}
+
 async function openLongChecklist(app: AppDriver): Promise<void> {
   await openLongReminder(app);
   await pressButton(app, new RegExp(`^${app.t('detail.showAllItems')}`));
@@ -77,6 +83,10 @@ export const scenes: Scene[] = [
   createScene('ended', 'vitamin', (app, reminderId) =>
     app.evaluate(({ store, actions }, id) => actions.endReminder(store, id), reminderId),
   ),
+  createScene('ended-overdue', 'canteen', (app, reminderId) =>
+    app.evaluate(({ store, actions }, id) => actions.endReminder(store, id), reminderId),
+  ),
+  { name: 'no-dates', steps: openReminderWithoutDates },
   createScene('deleted', 'dentist', (app, reminderId) =>
     app.evaluate(({ store, actions }, id) => actions.deleteReminders(store, [id]), reminderId),
   ),
@@ -85,6 +95,11 @@ export const scenes: Scene[] = [
   createScene('sheet-menu', 'vitamin', (app) => pressButton(app, app.t('common.actions.more'))),
   createScene('sheet-snooze', 'vitamin', (app) => pressHeroButton(app, 'snooze')),
   createScene('sheet-move', 'canteen', (app) => chooseMenuAction(app, 'move')),
+  createScene('sheet-move-refused', 'canteen', async (app) => {
+    await resumeAfter(app, 7 * HOUR_MS);
+    await chooseMenuAction(app, 'move');
+    await pressButton(app, app.t('detail.move.confirm'));
+  }),
   createScene('sheet-pause', 'vitamin', (app) => chooseMenuAction(app, 'pause')),
   createScene('sheet-end', 'vitamin', (app) => chooseMenuAction(app, 'end')),
   createScene('sheet-correction', 'dentist', async (app) => {

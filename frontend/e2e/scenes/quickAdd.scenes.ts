@@ -20,5 +20,6 @@ export const scenes: Scene[] = [
     () => 'take Emma to the swimming pool every other Monday and Thursday at 5pm until June',
   ),
   createScene('no-date', () => 'read The 5th Wave'),
+  createScene('past-date', () => 'passport 1 March 2027'),
   createScene('too-long', () => 'call the town hall about the parking permit '.repeat(7)),
 ];
