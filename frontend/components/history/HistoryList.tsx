@@ -30,19 +30,19 @@ interface Props {
 export function HistoryList({ query: { filters, updateFilters, scope, ranges, rowFilter } }: Props): ReactElement {
   const { t } = useTranslation();
   const { today, firstWeekday, capitalize, formatLongDate, formatRelativeDay } = useFormat();
-  const [paging, setPaging] = useState({ filters, minRowCount: HISTORY_PAGE_ROW_COUNT });
+  const [paging, setPaging] = useState({ filters, minScanCount: HISTORY_PAGE_ROW_COUNT });
   const [correctedId, setCorrectedId] = useState<string | null>(null);
   const [isPeriodSheetVisible, setIsPeriodSheetVisible] = useState(false);
   // A change of filters starts again from the first page; a correction keeps the loaded ones.
-  const minRowCount = paging.filters === filters ? paging.minRowCount : HISTORY_PAGE_ROW_COUNT;
+  const minScanCount = paging.filters === filters ? paging.minScanCount : HISTORY_PAGE_ROW_COUNT;
 
   const summary = useMemo(() => summarizeHistory(scope, ranges, firstWeekday), [scope, ranges, firstWeekday]);
-  const page = useMemo(() => listHistoryPage(scope, rowFilter, minRowCount), [scope, rowFilter, minRowCount]);
+  const page = useMemo(() => listHistoryPage(scope, rowFilter, minScanCount), [scope, rowFilter, minScanCount]);
   const items = useMemo(() => page.days.flatMap(({ date, rows }) => listSectionItems(date, rows, getRowId)), [page]);
   const selectState = useCallback((state: FinishedState | null) => updateFilters({ state }), [updateFilters]);
 
   function loadNextPage(): void {
-    if (page.rowCount >= minRowCount) setPaging({ filters, minRowCount: page.rowCount + HISTORY_PAGE_ROW_COUNT });
+    if (page.scanCount >= minScanCount) setPaging({ filters, minScanCount: page.scanCount + HISTORY_PAGE_ROW_COUNT });
   }
 
   function describeDay(date: string): string {
