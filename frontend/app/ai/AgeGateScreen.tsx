@@ -25,7 +25,7 @@ export function AgeGateScreen({ navigation }: RootScreenProps<'AgeGate'>): React
 
   const footer = (
     <>
-      <Checkbox variant="choice" label={t('ai.age.declaration')} checked={isChecked} onChange={setIsChecked} />
+      <Checkbox label={t('ai.age.declaration')} checked={isChecked} onChange={setIsChecked} />
       <Button label={t('common.actions.continue')} disabled={!isChecked} onPress={() => saveAnswer(true)} />
       <Button variant="text" label={t('ai.age.decline')} onPress={() => saveAnswer(false)} />
     </>

@@ -64,6 +64,7 @@ export function AiSettings(): ReactElement {
             icon="logout"
             label={t('ai.settings.signOut.label')}
             hint={email}
+            trailingIcon={null}
             onPress={() => setOpenSheet('signOut')}
           />
         )}
@@ -72,6 +73,7 @@ export function AiSettings(): ReactElement {
             destructive
             icon="account-remove"
             label={t('ai.settings.deletion.label')}
+            trailingIcon={null}
             onPress={() => setOpenSheet('deleteAccount')}
           />
         )}

@@ -36,10 +36,17 @@ export function DocumentConsentSheet({ visible, preview, error, onSend, onClose 
       title={t('scan.consent.title')}
       message={t('scan.consent.message')}
       confirmLabel={t('ai.send')}
+      // The body may be scrolled to the end of the text when Send fails.
+      footerContent={
+        error && (
+          <View style={styles.error}>
+            <ApiErrorBanner error={error} />
+          </View>
+        )
+      }
       onConfirm={onSend}
       onClose={onClose}
     >
-      {error && <ApiErrorBanner error={error} />}
       <View style={styles.badges}>
         <Badge tone="success" icon="shield-check" label={t('scan.consent.checked')} />
         {maskedCount > 0 && <Badge icon="eye-off" label={t('scan.consent.masked', { count: maskedCount })} />}
@@ -60,5 +67,6 @@ export function DocumentConsentSheet({ visible, preview, error, onSend, onClose 
 }
 
 const styles = StyleSheet.create({
+  error: { marginBottom: SPACING.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { SPACING } from '../../constants/tokens';
 import type { ExtractionProgress } from '../../services/documents/TextExtractor';
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
@@ -25,7 +27,11 @@ export function ScanProgress({ task, progress, onCancel }: Props): ReactElement 
     >
       {progress && progress.pageCount > 1 ? (
         <>
-          <ProgressBar label={title} progress={(progress.pageNumber - 0.5) / progress.pageCount} />
+          <ProgressBar
+            label={title}
+            progress={(progress.pageNumber - 0.5) / progress.pageCount}
+            style={styles.progress}
+          />
           <AppText aria-live="polite" variant="label" align="center">
             {t('scan.reading.page', { ...progress })}
           </AppText>
@@ -36,3 +42,7 @@ export function ScanProgress({ task, progress, onCancel }: Props): ReactElement 
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginHorizontal: SPACING.xxl },
+});

@@ -21,13 +21,7 @@ export function AcknowledgementSheet({ acknowledgement, children, ...sheetProps 
   // The footer keeps the checkbox in view, but at large text sizes it would leave no room for the message.
   const checkbox = (
     <Card padded={false} style={styles.checkbox}>
-      <Checkbox
-        variant="choice"
-        label={acknowledgement}
-        checked={isChecked}
-        disabled={sheetProps.loading}
-        onChange={setIsChecked}
-      />
+      <Checkbox label={acknowledgement} checked={isChecked} disabled={sheetProps.loading} onChange={setIsChecked} />
     </Card>
   );
   return (
