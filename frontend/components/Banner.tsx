@@ -43,7 +43,7 @@ export function Banner({
   const { foreground, background } = TONE_ROLES[tone];
   return (
     <View testID={testID} style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon name={icon} size={22} color={foreground} />
+      <Icon name={icon} size={20} color={foreground} />
       <View style={styles.content}>
         <View
           role={tone === 'error' ? 'alert' : undefined}
@@ -88,7 +88,8 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: SPACING.md, padding: 14, borderRadius: RADIUS.card },
+  // The icon and the text align with those of a `Note`.
+  banner: { flexDirection: 'row', gap: 10, padding: SPACING.md + SIZES.border, borderRadius: RADIUS.card },
   content: { flex: 1 },
   texts: { gap: 2 },
   dismissibleTexts: { paddingRight: SPACING.xxl },

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   filling: { flexGrow: 1 },
   dense: { gap: SPACING.md, paddingVertical: SPACING.md },
   texts: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  actions: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.xs, marginTop: SPACING.xs },
+  actions: { alignSelf: 'center', minWidth: 160, maxWidth: '100%', gap: SPACING.xs, marginTop: SPACING.xs },
 });

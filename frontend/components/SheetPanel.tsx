@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,7 +7,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DURATIONS, GUTTER, RADIUS, SPACING } from '../constants/tokens';
+import { DURATIONS, GUTTER, RADIUS, SIZES, SPACING } from '../constants/tokens';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { BodyBottomPaddingContext } from './ScreenLayout';
@@ -55,6 +55,10 @@ export function SheetPanel({
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
   const scrollProps = useFocusedInputScroll();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The divider above the footer shows that the body scrolls. A difference under 1 dp is a rounding error.
+  const dividerColor = contentHeight - viewportHeight >= 1 ? colors.outlineVariant : 'transparent';
 
   useEffect(() => {
     const duration = visible ? DURATIONS.slow : DURATIONS.normal;
@@ -92,7 +96,7 @@ export function SheetPanel({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+        style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
       >
         <Animated.View
           testID={testID}
@@ -117,7 +121,10 @@ export function SheetPanel({
           {scrollable ? (
             <ScrollView
               {...scrollProps}
+              persistentScrollbar
               alwaysBounceVertical={false}
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               keyboardShouldPersistTaps="handled"
               style={styles.scroll}
               contentContainerStyle={styles.scrollContent}
@@ -135,7 +142,7 @@ export function SheetPanel({
               <BodyBottomPaddingContext value={SPACING.lg}>{children}</BodyBottomPaddingContext>
             </View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, { borderTopColor: dividerColor }]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -168,5 +175,11 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   scrollContent: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   fixedSubtitle: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
-  footer: { gap: SPACING.xs, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.xs,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+    borderTopWidth: SIZES.border,
+  },
 });
