@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
+import { DeletedReminderState } from '../../components/editor/DeletedReminderState';
 import { StackScreen } from '../../components/StackScreen';
 import { useAppState } from '../../hooks/useStore';
 import type { RootScreenProps } from '../navigation/routes';
 import { EditorFormScreen } from './EditorFormScreen';
 
 export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): ReactElement {
-  const { t } = useTranslation();
   const reminderId = route.params?.reminderId;
   const reminder = useAppState(({ data }) => (reminderId ? data.reminders[reminderId] : undefined));
 
@@ -16,12 +14,7 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
     const closeEditor = (): void => navigation.goBack();
     return (
       <StackScreen onClose={closeEditor}>
-        <EmptyState
-          icon="delete"
-          title={t('detail.deleted.title')}
-          message={t('detail.deleted.message')}
-          action={{ label: t('common.actions.back'), onPress: closeEditor }}
-        />
+        <DeletedReminderState onBack={closeEditor} />
       </StackScreen>
     );
   }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/tokens';
 import type { Reminder } from '../../domain/records/reminder';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../i18n/describeOccurrence';
@@ -28,14 +30,22 @@ export function HealthPrivacySheet({ visible, reminder, onAnswer, onClose }: Pro
       subtitle={t('editor.healthPrivacy.message')}
       onClose={onClose}
     >
-      <Card variant="filled" padded={false}>
-        <ListRow icon="bell" title={t('notifications.healthTitle')} detail={time} />
-      </Card>
-      <Button icon="eye-off" label={t('editor.healthPrivacy.hide')} onPress={() => onAnswer(false)} />
-      <Card variant="filled" padded={false}>
-        <ListRow icon="bell" title={reminder.title} detail={joinDetails(time, reminder.health?.doseLabel)} />
-      </Card>
-      <Button variant="secondary" icon="eye" label={t('editor.healthPrivacy.show')} onPress={() => onAnswer(true)} />
+      <View style={styles.option}>
+        <Card variant="filled" padded={false}>
+          <ListRow icon="bell" title={t('notifications.healthTitle')} detail={time} />
+        </Card>
+        <Button icon="eye-off" label={t('editor.healthPrivacy.hide')} onPress={() => onAnswer(false)} />
+      </View>
+      <View style={styles.option}>
+        <Card variant="filled" padded={false}>
+          <ListRow icon="bell" title={reminder.title} detail={joinDetails(time, reminder.health?.doseLabel)} />
+        </Card>
+        <Button variant="secondary" icon="eye" label={t('editor.healthPrivacy.show')} onPress={() => onAnswer(true)} />
+      </View>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { gap: 6, marginTop: SPACING.sm },
+});

@@ -7,9 +7,9 @@ import { adaptAlertsToType } from '../../domain/editor/editSchedule';
 import { isPremiumReminderType } from '../../domain/premium/access';
 import { REMINDER_TYPES, type ReminderType } from '../../domain/records/reminder';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
+import { Banner } from '../Banner';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
-import { Note } from '../Note';
 import { useDerivedValue, useEditorField } from './useEditorForm';
 
 /** The Premium chips normally come last, beyond the edge of a narrow screen, so a selected one is moved first. */
@@ -49,7 +49,8 @@ export function TypeChips(): ReactElement {
         ))}
       </ChipRow>
       {droppedDetails.length > 0 && (
-        <Note
+        <Banner
+          tone="error"
           icon="alert-circle"
           message={droppedDetails.map((group) => t(`editor.droppedDetails.${group}`)).join(' ')}
         />
