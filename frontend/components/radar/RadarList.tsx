@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import type { Occurrence } from '../../domain/occurrences/Occurrence';
-import { buildRadar } from '../../domain/radar/buildRadar';
+import { createRadarBuilder } from '../../domain/radar/createRadarBuilder';
 import { getHeroView } from '../../domain/radar/getHeroView';
 import { useFormat } from '../../hooks/useFormat';
 import { useAppState, useOccurrenceContext } from '../../hooks/useStore';
@@ -37,6 +37,7 @@ export function RadarList(): ReactElement {
   const context = useOccurrenceContext();
   const [missedReminderId, setMissedReminderId] = useState<string | null>(null);
   const [showsWholeWeek, setShowsWholeWeek] = useState(false);
+  const [buildRadar] = useState(createRadarBuilder);
   const listRef = useRef<FlashListRef<RadarItem>>(null);
   useScrollToTop(listRef);
 
@@ -46,7 +47,7 @@ export function RadarList(): ReactElement {
       items: listRadarItems(radar, reminders, today, showsWholeWeek),
       heroView: getHeroView(radar, reminders, context),
     };
-  }, [reminders, context, today, showsWholeWeek]);
+  }, [buildRadar, reminders, context, today, showsWholeWeek]);
 
   function describeProgress(occurrences: Occurrence[]): string {
     const count = occurrences.filter(({ status }) => status === 'done').length;
