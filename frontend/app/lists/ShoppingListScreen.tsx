@@ -28,7 +28,12 @@ export function ShoppingListScreen({ route }: RootScreenProps<'ShoppingList'>): 
         hero={list.items.length > 0 ? <ShoppingHero list={list} /> : null}
         sectionTitle={t('shopping.items')}
         addLabel={t('shopping.addItem')}
-        emptyState={{ icon: 'basket', title: t('shopping.noItems.title'), message: t('shopping.noItems.message') }}
+        emptyState={{
+          icon: 'basket',
+          satellites: ['food-apple', 'baguette', 'carrot'],
+          title: t('shopping.noItems.title'),
+          message: t('shopping.noItems.message'),
+        }}
         editActions={[renameAction]}
       />
       {renameSheet}

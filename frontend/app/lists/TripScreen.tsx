@@ -42,7 +42,12 @@ export function TripScreen({ navigation, route }: RootScreenProps<'Trip'>): Reac
       hero={<TripHero trip={trip} onReuse={canEdit && hasItems ? reuseChecklist : undefined} />}
       sectionTitle={t('trips.items')}
       addLabel={t('checklist.addItem')}
-      emptyState={{ icon: 'bag-suitcase', title: t('trips.noItems.title'), message: t('trips.noItems.message') }}
+      emptyState={{
+        icon: 'bag-suitcase',
+        satellites: ['tshirt-crew', 'passport', 'sunglasses'],
+        title: t('trips.noItems.title'),
+        message: t('trips.noItems.message'),
+      }}
       shareHeading={joinDetails(trip.destination, describeTripDates(trip, format))}
       editActions={editActions}
       footer={offersSuggestions ? <TripSuggestions tripId={tripId} /> : undefined}

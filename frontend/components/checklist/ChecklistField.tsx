@@ -66,6 +66,7 @@ export function ChecklistField({ value, onChange, error }: Props): ReactElement 
             <EmptyState
               compact
               icon="format-list-checks"
+              satellites={['check', 'pencil', 'content-paste']}
               title={t('checklist.emptyTitle')}
               message={t('checklist.templateHint')}
             />

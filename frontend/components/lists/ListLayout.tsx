@@ -3,7 +3,6 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../constants/icons';
 import { SPACING } from '../../constants/tokens';
 import { getListName, type ListCollection, type ListRecord } from '../../domain/lists/listRecords';
 import { usePremiumAccess } from '../../hooks/usePremiumAccess';
@@ -25,7 +24,7 @@ interface Props extends Pick<ComponentProps<typeof Checklist>, 'isNumbered' | 'C
   hero: ReactElement | null;
   sectionTitle: string;
   addLabel: string;
-  emptyState: { icon: IconName; title: string; message: string };
+  emptyState: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'satellites' | 'title' | 'message'>;
   /** The first line of the shared text. Defaults to the list's name. */
   shareHeading?: string;
   /** The menu's actions that need Premium. */

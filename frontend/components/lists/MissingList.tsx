@@ -12,9 +12,10 @@ export function MissingList(): ReactElement {
     <StackScreen onBack={goBack}>
       <EmptyState
         icon="delete"
+        satellites={['basket', 'bag-suitcase', 'clipboard-list']}
         title={t('checklist.missing.title')}
         message={t('checklist.missing.message')}
-        action={{ label: t('common.actions.back'), onPress: goBack }}
+        action={{ icon: 'arrow-left', label: t('common.actions.back'), onPress: goBack }}
       />
     </StackScreen>
   );
