@@ -1,5 +1,6 @@
 import { MIN_DATE } from '../../constants/limits';
 import type { OpenOccurrence, Reminder } from '../records/reminder';
+import type { Recurrence } from '../records/schedule';
 import { compareByDueAt } from '../recurrence/listOccurrences';
 import { searchForward } from '../recurrence/searchForward';
 import { maxDate, toDayNumber, type DateRange } from '../time/dates';
@@ -15,6 +16,9 @@ import { listSlots, listUnsuspendedSlots, toSingleDayRange } from './listSlots';
 import type { Occurrence, OccurrenceContext, OccurrenceStatus, Slot } from './Occurrence';
 import { createOccurrenceId } from './occurrenceIds';
 import { findOpenOccurrence } from './openOccurrences';
+
+/** A span in which a schedule usually has its next occurrence. A one-off has so few that one search covers all dates. */
+const SEARCH_DAY_COUNTS: Record<Recurrence, number> = { none: Infinity, daily: 2, weekly: 7, monthly: 31, yearly: 366 };
 
 /** Returns the instant after which every slot of `reminder` is an occurrence. */
 export function getTrackingStart(reminder: Reminder): number {
@@ -102,9 +106,10 @@ export function listPendingThrough(reminder: Reminder, instant: number, context:
 
 /** Lists the first `count` occurrences that await an action, overdue ones included, at any distance. */
 export function listNextOccurrences(reminder: Reminder, count: number, context: OccurrenceContext): Occurrence[] {
-  return searchForward(toLocalDate(context.now, reminder.timezone), count, ({ toDate }) =>
+  const listAwaiting = ({ toDate }: DateRange): Occurrence[] =>
     listPendingOccurrences(reminder, { fromDate: MIN_DATE, toDate }, context).filter(
       ({ status }) => status !== 'earlier',
-    ),
-  ).slice(0, count);
+    );
+  const today = toLocalDate(context.now, reminder.timezone);
+  return searchForward(today, count, listAwaiting, SEARCH_DAY_COUNTS[reminder.recurrence]).slice(0, count);
 }

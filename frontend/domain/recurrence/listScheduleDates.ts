@@ -74,7 +74,9 @@ export function listScheduleDates(rule: DateRule, range: DateRange): string[] {
     case 'weekly': {
       const startWeekday = getWeekday(startDate);
       const monday = toDayNumber(startDate) - (startWeekday - 1);
-      const dayOffsets = (rule.weekdays ?? [startWeekday]).map((weekday) => weekday - 1).sort((a, b) => a - b);
+      const dayOffsets = (rule.weekdays ?? [startWeekday])
+        .map((weekday) => weekday - 1)
+        .sort((first, second) => first - second);
       return listPeriodicDates(monday, interval * 7, dayOffsets, bounds);
     }
     case 'monthly':
