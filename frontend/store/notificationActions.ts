@@ -1,7 +1,7 @@
 import { TEST_NOTIFICATION_ID } from '../domain/notifications/notificationIds';
 import type { ReminderRule } from '../domain/occurrences/Occurrence';
 import { parseOccurrenceId } from '../domain/occurrences/occurrenceIds';
-import { setFinishedState, snooze } from '../domain/occurrences/occurrenceRules';
+import { setFinishedState, snoozeOccurrence } from '../domain/occurrences/occurrenceRules';
 import type { NotificationAction } from '../services/notifier/Notifier';
 import type { AppStore } from './AppStore';
 import { refreshClock } from './clockActions';
@@ -18,7 +18,7 @@ const TEST_ALERT_DELAY_MS = 5_000;
 function createActionRule(type: NotificationAction['type'], occurrenceId: string, snoozeMin: number): ReminderRule {
   return (reminder, context) => {
     if (type === 'open' || context.history.getRow(occurrenceId)?.actedAt !== undefined) return null;
-    if (type === 'snooze') return snooze(reminder, occurrenceId, snoozeMin, context);
+    if (type === 'snooze') return snoozeOccurrence(reminder, occurrenceId, snoozeMin, context);
     return setFinishedState(reminder, occurrenceId, 'done', context);
   };
 }

@@ -45,14 +45,16 @@ export function snoozeOccurrence(
   durationMin: number = store.getState().data.settings.snoozeMin,
 ): Undo | null {
   return commitWithUndo(store, getReminderId(occurrenceId), (reminder, context) =>
-    rules.snooze(reminder, occurrenceId, durationMin, context),
+    rules.snoozeOccurrence(reminder, occurrenceId, durationMin, context),
   );
 }
 
 /** Makes a finished occurrence pending again, or missed when its time is up. Returns null when the write failed. */
 export function reopenOccurrence(store: AppStore, occurrenceId: string): Undo | null {
   const reminderId = getReminderId(occurrenceId);
-  const undo = commitWithUndo(store, reminderId, (reminder, context) => rules.reopen(reminder, occurrenceId, context));
+  const undo = commitWithUndo(store, reminderId, (reminder, context) =>
+    rules.reopenOccurrence(reminder, occurrenceId, context),
+  );
   if (undo) applyClockRules(store, [reminderId]);
   return undo;
 }

@@ -1,4 +1,5 @@
 import { rescheduleLinkedExpense } from '../domain/expenses/linkedSchedules';
+import type { ZoneAnswer } from '../domain/radar/listZoneSchedules';
 import type { ReminderDraft } from '../domain/records/reminder';
 import { addLink, type ReminderLink } from '../domain/reminders/reminderLinks';
 import { createReminder, editReminder } from '../domain/reminders/saveReminder';
@@ -53,7 +54,7 @@ export function resumeReminder(store: AppStore, reminderId: string): boolean {
 }
 
 /** Answers the time zone prompt for every health reminder that it lists. */
-export function answerTimeZonePrompt(store: AppStore, answer: 'followDevice' | 'keepInstants'): boolean {
+export function answerTimeZonePrompt(store: AppStore, answer: ZoneAnswer): boolean {
   const state = store.getState();
   const reminderIds = listRemindersAwaitingZoneAnswer(state.data.reminders, state).map(({ id }) => id);
   return commitRule(

@@ -50,14 +50,18 @@ function getToday(store: AppStore): string {
   return toLocalDate(store.getState().now, store.getState().timeZone);
 }
 
-function withReminder(createStep: (context: StepContext, reminder: Reminder) => Step | undefined): StepFactory {
+function createReminderStepFactory(
+  createStep: (context: StepContext, reminder: Reminder) => Step | undefined,
+): StepFactory {
   return (context) => {
     const reminder = context.random.pickElement(Object.values(context.store.getState().data.reminders));
     return reminder && createStep(context, reminder);
   };
 }
 
-function withOccurrence(createStep: (context: StepContext, occurrence: Occurrence) => Step | undefined): StepFactory {
+function createOccurrenceStepFactory(
+  createStep: (context: StepContext, occurrence: Occurrence) => Step | undefined,
+): StepFactory {
   return (context) => {
     const state = context.store.getState();
     const { overdue, today, upcoming } = buildRadar(state.data.reminders, state);
@@ -73,7 +77,7 @@ const addReminder: StepFactory = ({ random, store }) => {
   return { description: `add ${JSON.stringify(draft)}`, run: () => reminderActions.addReminder(store, draft) };
 };
 
-const editReminder = withReminder(({ random, store }, reminder) => {
+const editReminder = createReminderStepFactory(({ random, store }, reminder) => {
   const scheduleEdits = [pickSchedule(random, getToday(store)), { times: pickTimes(random, reminder.recurrence) }];
   const fields: Partial<ReminderDraft> = random.pickElement([
     ...scheduleEdits,
@@ -87,7 +91,7 @@ const editReminder = withReminder(({ random, store }, reminder) => {
   };
 });
 
-const suspendOrResume = withReminder(({ random, store }, { id, recurrence, pause, endedAt }) => {
+const suspendOrResume = createReminderStepFactory(({ random, store }, { id, recurrence, pause, endedAt }) => {
   if (recurrence === 'none') return undefined;
   const untilDate = addDays(getToday(store), random.nextInteger(1, 20));
   const actions = {
@@ -100,7 +104,7 @@ const suspendOrResume = withReminder(({ random, store }, { id, recurrence, pause
   return { description: `${name} ${id} ${untilDate}`, rescheduledReminderId: id, run: actions[name] };
 });
 
-const deleteReminder = withReminder(({ random, store }, { id }) => {
+const deleteReminder = createReminderStepFactory(({ random, store }, { id }) => {
   const isUndone = random.nextBoolean(0.3);
   return {
     description: `delete ${id}${isUndone ? ' and undo' : ''}`,
@@ -109,7 +113,7 @@ const deleteReminder = withReminder(({ random, store }, { id }) => {
   };
 });
 
-const finishOccurrence = withOccurrence(({ random, store }, occurrence) => {
+const finishOccurrence = createOccurrenceStepFactory(({ random, store }, occurrence) => {
   const state = random.pickElement(isFinished(occurrence) ? FINISHED_STATES : (['done', 'done', 'skipped'] as const));
   const isUndone = random.nextBoolean(0.2);
   return {
@@ -121,17 +125,17 @@ const finishOccurrence = withOccurrence(({ random, store }, occurrence) => {
   };
 });
 
-const reopenOccurrence = withOccurrence(({ store }, { id }) => ({
+const reopenOccurrence = createOccurrenceStepFactory(({ store }, { id }) => ({
   description: 'reopen',
   run: () => occurrenceActions.reopenOccurrence(store, id),
 }));
 
-const snoozeOccurrence = withOccurrence(({ random, store }, { id }) => ({
+const snoozeOccurrence = createOccurrenceStepFactory(({ random, store }, { id }) => ({
   description: 'snooze',
   run: () => occurrenceActions.snoozeOccurrence(store, id, random.pickElement([5, 60, 600])),
 }));
 
-const moveOccurrence = withOccurrence(({ random, store }, occurrence) => {
+const moveOccurrence = createOccurrenceStepFactory(({ random, store }, occurrence) => {
   const state = store.getState();
   const reminder = state.data.reminders[occurrence.reminderId]!;
   const target = { date: addDays(getToday(store), random.nextInteger(0, 3)), time: random.pickElement(TIMES) };
@@ -143,7 +147,7 @@ const moveOccurrence = withOccurrence(({ random, store }, occurrence) => {
   };
 });
 
-const resolveMissed = withReminder(({ store }, { id, unresolvedMissedIds }) => ({
+const resolveMissed = createReminderStepFactory(({ store }, { id, unresolvedMissedIds }) => ({
   description: `resolve the missed occurrences of ${id}`,
   occurrenceIds: unresolvedMissedIds,
   run: () => occurrenceActions.resolveMissedOccurrences(store, id, 'done'),
@@ -164,7 +168,7 @@ export const tapAlert: StepFactory = ({ random, store, services }) => {
   };
 };
 
-const travel: StepFactory = ({ random, store, services }) => {
+const changeTimeZone: StepFactory = ({ random, store, services }) => {
   const timeZone = random.pickElement(TIME_ZONES);
   return {
     description: `travel to ${timeZone}`,
@@ -224,7 +228,7 @@ const WEIGHTED_FACTORIES: [number, StepFactory][] = [
   [10, moveOccurrence],
   [4, resolveMissed],
   [10, tapAlert],
-  [3, travel],
+  [3, changeTimeZone],
   [3, answerTimeZonePrompt],
   [2, moveClockBack],
   [1, restoreExport],

@@ -19,7 +19,6 @@ export interface HistoryDay {
 export interface HistoryPage {
   /** Newest first. */
   days: HistoryDay[];
-  rowCount: number;
   /** The rows in `days`, plus the partitions that were read without a match. */
   scanCount: number;
 }
@@ -45,13 +44,12 @@ function compareLatestFirst(first: HistoryRow, second: HistoryRow): number {
  * that few rows match gives a shorter page instead of a longer read.
  */
 export function listHistoryPage(scope: HistoryScope, filter: RowFilter, minScanCount: number): HistoryPage {
-  const page: HistoryPage = { days: [], rowCount: 0, scanCount: 0 };
+  const page: HistoryPage = { days: [], scanCount: 0 };
   for (const month of listOverlappingMonths(scope, filter.range)) {
     for (const date of listCandidateDates(month, filter)) {
       const rows = scope.listRows(date).filter(({ state }) => filter.state === null || state === filter.state);
       page.scanCount += Math.max(1, rows.length);
       if (rows.length === 0) continue;
-      page.rowCount += rows.length;
       page.days.push({ date, rows: rows.sort(compareLatestFirst) });
       if (page.scanCount >= minScanCount) return page;
     }

@@ -30,7 +30,7 @@ export interface HistorySummary {
   aheadCount: number;
 }
 
-export function sumStates({ done, skipped, missed }: StateCounts): number {
+function sumStates({ done, skipped, missed }: StateCounts): number {
   return done + skipped + missed;
 }
 

@@ -22,7 +22,7 @@ function listRegularTimes(reminder: Reminder, { dueAt, movedAt = -Infinity }: Oc
 }
 
 /** Lists the alerts of `occurrence` that have not fired yet, each instant once. */
-export function listOccurrenceAlerts(reminder: Reminder, occurrence: Occurrence, now: number): Alert[] {
+function listOccurrenceAlerts(reminder: Reminder, occurrence: Occurrence, now: number): Alert[] {
   if (occurrence.status === 'earlier') return [];
   const open = findOpenOccurrence(reminder, occurrence);
   const alerts: Alert[] = open?.needsLateAlert ? [{ reminder, occurrence, fireAt: now, kind: 'late' }] : [];

@@ -8,8 +8,8 @@ import { listAlertsThrough, type Alert } from './listAlerts';
 /** iOS keeps only this many pending requests. */
 const MAX_PENDING_NOTIFICATION_COUNT = 64;
 /** Two dated refresh prompts, the repeating one and the test alert. */
-export const RESERVED_NOTIFICATION_COUNT = 4;
-export const MAX_SCHEDULED_ALERT_COUNT = MAX_PENDING_NOTIFICATION_COUNT - RESERVED_NOTIFICATION_COUNT;
+const RESERVED_NOTIFICATION_COUNT = 4;
+const MAX_SCHEDULED_ALERT_COUNT = MAX_PENDING_NOTIFICATION_COUNT - RESERVED_NOTIFICATION_COUNT;
 
 /** Repeats displace at most this many first alerts, and none that fires within `PROTECTED_SPAN_MS`. */
 const MAX_DISPLACED_ALERT_COUNT = 15;
@@ -38,24 +38,28 @@ function compareAlerts(first: Alert, second: Alert): number {
 function listSoonestAlerts(
   reminders: RemindersById,
   context: OccurrenceContext,
-): Record<'firsts' | 'repeats', Alert[]> {
+): Record<'firstAlerts' | 'repeats', Alert[]> {
   let repeats: Alert[] = [];
-  const firsts = searchForward(toLocalDate(context.now, context.timeZone), MAX_SCHEDULED_ALERT_COUNT + 1, (range) => {
-    const rangeEnd = toInstant({ date: range.toDate, time: '23:59' }, context.timeZone);
-    const alerts = Object.values(reminders).flatMap((reminder) => listAlertsThrough(reminder, rangeEnd, context));
-    repeats = alerts.filter((alert) => alert.kind === 'repeat');
-    return alerts.filter((alert) => alert.kind !== 'repeat');
-  });
-  return { firsts: firsts.sort(compareAlerts), repeats: repeats.sort(compareAlerts) };
+  const firstAlerts = searchForward(
+    toLocalDate(context.now, context.timeZone),
+    MAX_SCHEDULED_ALERT_COUNT + 1,
+    (range) => {
+      const rangeEnd = toInstant({ date: range.toDate, time: '23:59' }, context.timeZone);
+      const alerts = Object.values(reminders).flatMap((reminder) => listAlertsThrough(reminder, rangeEnd, context));
+      repeats = alerts.filter((alert) => alert.kind === 'repeat');
+      return alerts.filter((alert) => alert.kind !== 'repeat');
+    },
+  );
+  return { firstAlerts: firstAlerts.sort(compareAlerts), repeats: repeats.sort(compareAlerts) };
 }
 
-function countSchedulableRepeats(firsts: Alert[], repeats: Alert[], now: number): number {
-  const protectedCount = firsts.filter((alert) => alert.fireAt <= now + PROTECTED_SPAN_MS).length;
+function countSchedulableRepeats(firstAlerts: Alert[], repeats: Alert[], now: number): number {
+  const protectedCount = firstAlerts.filter((alert) => alert.fireAt <= now + PROTECTED_SPAN_MS).length;
   const displaceableCount = Math.min(MAX_DISPLACED_ALERT_COUNT, MAX_SCHEDULED_ALERT_COUNT - protectedCount);
-  const budget = Math.max(0, MAX_SCHEDULED_ALERT_COUNT - firsts.length, displaceableCount);
+  const budget = Math.max(0, MAX_SCHEDULED_ALERT_COUNT - firstAlerts.length, displaceableCount);
   // A repeat never takes the request of a first alert that fires before it.
   const firstUnfitIndex = repeats.slice(0, budget).findIndex((repeat, index) => {
-    const displacedAlert = firsts[MAX_SCHEDULED_ALERT_COUNT - 1 - index];
+    const displacedAlert = firstAlerts[MAX_SCHEDULED_ALERT_COUNT - 1 - index];
     return displacedAlert !== undefined && displacedAlert.fireAt <= repeat.fireAt;
   });
   return firstUnfitIndex === -1 ? Math.min(budget, repeats.length) : firstUnfitIndex;
@@ -67,11 +71,11 @@ export function planNotificationSchedule(
   context: OccurrenceContext,
   { dropsAlertsWhenUnused }: { dropsAlertsWhenUnused: boolean },
 ): NotificationSchedule {
-  const { firsts, repeats } = listSoonestAlerts(reminders, context);
-  const repeatCount = countSchedulableRepeats(firsts, repeats, context.now);
-  const scheduledFirsts = firsts.slice(0, MAX_SCHEDULED_ALERT_COUNT - repeatCount);
-  const alerts = [...scheduledFirsts, ...repeats.slice(0, repeatCount)].sort(compareAlerts);
-  const unscheduledFirst = firsts[scheduledFirsts.length];
+  const { firstAlerts, repeats } = listSoonestAlerts(reminders, context);
+  const repeatCount = countSchedulableRepeats(firstAlerts, repeats, context.now);
+  const scheduledFirstAlerts = firstAlerts.slice(0, MAX_SCHEDULED_ALERT_COUNT - repeatCount);
+  const alerts = [...scheduledFirstAlerts, ...repeats.slice(0, repeatCount)].sort(compareAlerts);
+  const unscheduledFirst = firstAlerts[scheduledFirstAlerts.length];
   const unscheduledRepeat = repeats[repeatCount];
 
   const refreshPromptAlerts = unscheduledFirst ? [unscheduledFirst] : [];
@@ -79,7 +83,7 @@ export function planNotificationSchedule(
     refreshPromptAlerts.unshift(unscheduledRepeat);
   }
 
-  const scheduledThrough = scheduledFirsts[scheduledFirsts.length - 1]?.fireAt ?? null;
+  const scheduledThrough = scheduledFirstAlerts[scheduledFirstAlerts.length - 1]?.fireAt ?? null;
   const periodMs = Math.min(
     unscheduledFirst && scheduledThrough !== null ? scheduledThrough - context.now + DAY_MS : Infinity,
     dropsAlertsWhenUnused && alerts.length > 0 ? MAX_UNUSED_MS : Infinity,

@@ -20,7 +20,7 @@ function isInRange({ date }: LocalDateTime, range: DateRange): boolean {
   return date >= range.fromDate && date <= range.toDate;
 }
 
-function withDueAt<T extends LocalDateTime>(slot: T, timeZone: string): T & Slot {
+function addDueAt<T extends LocalDateTime>(slot: T, timeZone: string): T & Slot {
   return { ...slot, dueAt: toInstant(slot, timeZone) };
 }
 
@@ -38,7 +38,7 @@ function listCancellationSlots(draft: ReminderDraft, noticePeriod: NoticePeriod,
   const slots = listOccurrences(draft, renewalRange)
     .map(({ date, time }) => ({ date: getLastDayToCancel(date, noticePeriod), time, renewsOn: date }))
     .filter((slot) => isInRange(slot, range));
-  return mergeSlots(slots.map((slot) => withDueAt(slot, draft.timezone)));
+  return mergeSlots(slots.map((slot) => addDueAt(slot, draft.timezone)));
 }
 
 /** Lists the slots that the fields of `draft` define, without exclusions, moves or pauses. */
@@ -50,7 +50,7 @@ export function listRuleSlots(draft: ReminderDraft, range: DateRange): Slot[] {
   const warrantyEnd = draft.purchase?.warrantyEnd;
   if (!warrantyEnd) return slots;
   const warrantySlot = { date: addDays(warrantyEnd, -WARRANTY_NOTICE_DAYS), time: draft.times[0]!, isWarranty: true };
-  return isInRange(warrantySlot, range) ? mergeSlots([...slots, withDueAt(warrantySlot, draft.timezone)]) : slots;
+  return isInRange(warrantySlot, range) ? mergeSlots([...slots, addDueAt(warrantySlot, draft.timezone)]) : slots;
 }
 
 /** Lists the slots of `reminder` within `range`, whether or not a pause or the end of the series suspends them. */
@@ -64,7 +64,7 @@ export function listUnsuspendedSlots(reminder: SlotSource, range: DateRange): Sl
     addedSlots.some(({ movedFrom }) => movedFrom && isSameDateTime(movedFrom, slot));
   return mergeSlots([
     ...ruleSlots.filter((slot) => !isReplaced(slot)),
-    ...addedSlots.filter((slot) => isInRange(slot, range)).map((slot) => withDueAt(slot, reminder.timezone)),
+    ...addedSlots.filter((slot) => isInRange(slot, range)).map((slot) => addDueAt(slot, reminder.timezone)),
   ]);
 }
 

@@ -5,7 +5,7 @@ import { findOccurrence } from './findOccurrences';
 import { hasSlot } from './listSlots';
 import { isFinished, type Occurrence, type OccurrenceContext, type ReminderChange } from './Occurrence';
 import { createOccurrenceId } from './occurrenceIds';
-import { reopen } from './occurrenceRules';
+import { reopenOccurrence } from './occurrenceRules';
 import { findOpenOccurrence, pinOccurrence, removeOpenOccurrence, updateOpenOccurrence } from './openOccurrences';
 
 export type MoveError = 'inPast' | 'occupied';
@@ -48,7 +48,7 @@ export function moveOccurrence(
   const occurrence = findOccurrence(reminder, occurrenceId, context);
   if (!occurrence || !canMove(reminder, occurrence) || findMoveError(reminder, target, context)) return null;
 
-  const reopened = reopen(reminder, occurrenceId, context) ?? { reminder };
+  const reopened = reopenOccurrence(reminder, occurrenceId, context) ?? { reminder };
   const checkedItemIds = findOpenOccurrence(reopened.reminder, occurrence)?.checkedItemIds;
   const source = removeOpenOccurrence(reopened.reminder, occurrence);
   const slot = toReminderZone(reminder, target, context);

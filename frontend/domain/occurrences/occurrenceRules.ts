@@ -65,13 +65,17 @@ export function restorePendingState(reminder: Reminder, row: HistoryRow): Remind
 }
 
 /** Makes a finished occurrence pending again. One that is over 24 hours old becomes missed at the next refresh. */
-export function reopen(reminder: Reminder, occurrenceId: string, context: OccurrenceContext): ReminderChange | null {
+export function reopenOccurrence(
+  reminder: Reminder,
+  occurrenceId: string,
+  context: OccurrenceContext,
+): ReminderChange | null {
   const row = context.history.getRow(occurrenceId);
   return row ? { reminder: restorePendingState(reminder, row), removedRowIds: [occurrenceId] } : null;
 }
 
 /** Snoozes a pending occurrence, or a missed one that Radar still shows. */
-export function snooze(
+export function snoozeOccurrence(
   reminder: Reminder,
   occurrenceId: string,
   durationMin: number,

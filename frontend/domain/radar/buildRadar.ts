@@ -11,7 +11,7 @@ import type { RemindersById } from '../records/reminder';
 import { addDays, HOUR_MS } from '../time/dates';
 import { toLocalDate } from '../time/timeZones';
 
-export const UPCOMING_DAY_COUNT = 7;
+const UPCOMING_DAY_COUNT = 7;
 
 /** For this long after its due time, an occurrence comes before the next upcoming one in the hero. */
 const DUE_NOW_MS = 2 * HOUR_MS;

@@ -55,7 +55,7 @@ export function normalizeDraft(draft: ReminderDraft): ReminderDraft {
     endDate: recurrence === 'none' ? undefined : draft.endDate,
     weekdays: recurrence === 'weekly' && draft.weekdays ? [...draft.weekdays].sort() : undefined,
     monthlyRule: recurrence === 'monthly' ? draft.monthlyRule : undefined,
-    alertOffsetsMin: [...draft.alertOffsetsMin].sort((a, b) => a - b),
+    alertOffsetsMin: [...draft.alertOffsetsMin].sort((first, second) => first - second),
     alertRepeat: draft.alertOffsetsMin.length > 0 ? draft.alertRepeat : undefined,
     health: type === 'health' ? draft.health : undefined,
     renewal: type === 'renewal' ? draft.renewal : undefined,

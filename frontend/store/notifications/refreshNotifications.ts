@@ -72,8 +72,8 @@ async function submitRequests(
     if (isScheduled && submittedRequests.get(request.id) === serialized) continue;
     // Submitting a request again after its time would show it twice.
     const hasFallenDue = request.trigger.type === 'date' && request.trigger.fireAt <= device.getNow();
-    if (hasFallenDue && (isScheduled || displayedIds.includes(request.id) || submittedRequests.has(request.id)))
-      continue;
+    const wasSubmitted = isScheduled || displayedIds.includes(request.id) || submittedRequests.has(request.id);
+    if (hasFallenDue && wasSubmitted) continue;
     try {
       await notifier.schedule(request);
       submittedRequests.set(request.id, serialized);
@@ -94,7 +94,7 @@ function clearLateAlerts(store: AppStore, schedule: NotificationSchedule, displa
   }
 }
 
-async function reconcile(store: AppStore): Promise<void> {
+async function reconcileNotifications(store: AppStore): Promise<void> {
   const { notifier } = store.services;
   await configureNotifier(store);
   const [permission, scheduledIds, displayedIds] = await Promise.all([
@@ -144,7 +144,7 @@ export function refreshNotifications(store: AppStore): Promise<void> {
     runtime.lastNotificationRefresh = runtime.lastNotificationRefresh
       .then(() => {
         runtime.hasQueuedNotificationRefresh = false;
-        return reconcile(store);
+        return reconcileNotifications(store);
       })
       .catch((error: unknown) => {
         console.warn('Refreshing the notifications failed', error);

@@ -76,7 +76,8 @@ export function serializeData(generation: string, data: AppData, previous?: AppD
     validateChangedValue(storedValuesShape[name], data[name], previous?.[name]);
     entries.set(getValueKey(generation, name), JSON.stringify(data[name]));
   }
-  if (data.reminders !== previous?.reminders)
+  if (data.reminders !== previous?.reminders) {
     addReminderEntries(entries, generation, data.reminders, previous?.reminders);
+  }
   return entries;
 }

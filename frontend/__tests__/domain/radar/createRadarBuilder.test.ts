@@ -51,6 +51,19 @@ test('an occurrence is overdue again when its snooze ends', async () => {
   expect(buildCurrentRadar(buildIncrementally).overdue).toMatchObject([{ time: '08:00', status: 'overdue' }]);
 });
 
+test('an Earlier occurrence in another zone ends at midnight in that zone', async () => {
+  const id = app.addReminder({ recurrence: 'weekly', times: ['15:00'], timezone: TOKYO, timezoneMode: 'fixed' });
+  const listStatuses = (): string[] =>
+    buildCurrentRadar(buildIncrementally).today.flatMap(({ reminderId, status }) =>
+      reminderId === id ? [status] : [],
+    );
+  expect(listStatuses()).toEqual(['earlier']);
+
+  await app.resumeAt('16:00');
+
+  expect(listStatuses()).toEqual([]);
+});
+
 test('a restore of older History makes a completed occurrence overdue again', async () => {
   const backupText = await exportText(app);
   finishOccurrence(app.store, getOccurrenceId(doseId, '08:00'), 'done');
