@@ -1,7 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
@@ -32,6 +32,10 @@ export function EditorFormScreen({ reminder, ...screenProps }: Props): ReactElem
   const { t } = useTranslation();
   const { canEdit, requirePremium } = usePremiumAccess();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const purchaseOffsetRef = useRef(0);
+  const storePurchaseOffset = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+    purchaseOffsetRef.current = nativeEvent.layout.y;
+  }, []);
   const prefilledFields = screenProps.route.params?.draft ?? {};
   const form = useEditorForm(reminder ? toDraft(reminder) : prefilledFields);
   // A prefilled title comes from a typed phrase or a scanned document, which leaving would also lose.
@@ -48,7 +52,8 @@ export function EditorFormScreen({ reminder, ...screenProps }: Props): ReactElem
   function revealFirstError(errors: FieldErrors<EditorValues>): void {
     const field = VALIDATED_FIELDS.find((name) => errors[name]);
     if (field === 'schedule') scrollRef.current?.scrollTo({ y: 0 });
-    else if (field === 'warrantyEnd' || field === 'checklist') scrollRef.current?.scrollToEnd();
+    else if (field === 'warrantyEnd') scrollRef.current?.scrollTo({ y: purchaseOffsetRef.current });
+    else if (field === 'checklist') scrollRef.current?.scrollToEnd();
     else if (field) form.setFocus(field);
   }
 
@@ -79,7 +84,11 @@ export function EditorFormScreen({ reminder, ...screenProps }: Props): ReactElem
       }
     >
       <FormProvider {...form}>
-        <EditorFields reminder={reminder} focusesTitle={!reminder && !prefilledFields.title} />
+        <EditorFields
+          reminder={reminder}
+          focusesTitle={!reminder && !prefilledFields.title}
+          onPurchaseLayout={storePurchaseOffset}
+        />
       </FormProvider>
       <SaveQuestionSheet question={question} onFinish={finishSaving} onOpenExpenseForm={openExpenseForm} />
       {discardSheet}

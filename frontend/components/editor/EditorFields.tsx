@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import type { Reminder } from '../../domain/records/reminder';
 import { RowGroup } from '../RowGroup';
@@ -19,10 +20,16 @@ interface Props {
   /** The reminder being edited. */
   reminder?: Reminder;
   focusesTitle: boolean;
+  /** Reports the position of the purchase section in the scroll content. */
+  onPurchaseLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** The body of the Editor. It needs an enclosing `FormProvider`. */
-export const EditorFields = memo(function EditorFields({ reminder, focusesTitle }: Props): ReactElement {
+export const EditorFields = memo(function EditorFields({
+  reminder,
+  focusesTitle,
+  onPurchaseLayout,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const type = useDerivedValue((values) => values.type);
   return (
@@ -38,7 +45,11 @@ export const EditorFields = memo(function EditorFields({ reminder, focusesTitle 
       <WhenSection type={type} reminder={reminder} />
       {type === 'health' && <HealthSection />}
       {type === 'renewal' && <RenewalSection />}
-      {type === 'purchase' && <PurchaseSection />}
+      {type === 'purchase' && (
+        <View onLayout={onPurchaseLayout}>
+          <PurchaseSection />
+        </View>
+      )}
       <Section title={t('editor.sections.details')}>
         <RowGroup>
           <CategoryRow />

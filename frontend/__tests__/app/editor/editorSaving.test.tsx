@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import type { ReminderDraft } from '../../../domain/records/reminder';
 import { saveExpense } from '../../../store/expenseActions';
@@ -23,6 +24,16 @@ test('a blank title is refused at its field', async () => {
 
   expect(screen.getByText('Give the reminder a title.')).toBeOnTheScreen();
   expect(listReminders(app)).toEqual([]);
+});
+
+test('an invalid warranty end scrolls to the purchase section', async () => {
+  const purchase = { purchaseDate: '2027-03-06', warrantyEnd: '2027-03-01' };
+  const app = await openEditor({ title: 'Dishwasher', type: 'purchase', purchase }, { premium: true });
+  fireEvent(screen.getByText('Purchase and warranty'), 'layout', { nativeEvent: { layout: { y: 480 } } });
+
+  await pressControl(app, 'Save');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 480 });
 });
 
 test('a double tap on Save creates one reminder', async () => {
