@@ -58,6 +58,14 @@ export const scenes: Scene[] = [
       actions.endReminder(store, ended);
     }, ids);
   }),
+  createScene(
+    'uncategorized',
+    async (app) => {
+      await addReminder(app, { title: 'Garage' });
+      await app.navigate('Category', {});
+    },
+    false,
+  ),
   createScene('no-reminders', openBills, false),
   createScene('form-error', async (app) => {
     await pressButton(app, app.t('categories.create'));

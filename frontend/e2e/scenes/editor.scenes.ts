@@ -1,5 +1,6 @@
 import type { ReminderDraft } from '../../domain/records/reminder';
 import type { AppDriver } from '../support/openApp';
+import { addReminder, pressButton } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 const FREE = { sampleData: true };
@@ -31,14 +32,6 @@ const PURCHASE: Partial<ReminderDraft> = {
   },
 };
 
-async function pressButton(app: AppDriver, label: string): Promise<void> {
-  await app.page
-    .getByRole('button', { name: new RegExp(`^${label}`) })
-    .last()
-    .click();
-  await app.waitUntilSettled();
-}
-
 /** Opens the Editor on `draft`, then presses the buttons whose names start with `getLabels`' results. */
 function createScene(
   name: string,
@@ -51,7 +44,7 @@ function createScene(
     options,
     async steps(app) {
       await app.navigate('Editor', { draft });
-      for (const label of getLabels(app.t)) await pressButton(app, label);
+      for (const label of getLabels(app.t)) await pressButton(app, new RegExp(`^${label}`));
     },
   };
 }
@@ -63,6 +56,9 @@ export const scenes: Scene[] = [
   createScene('purchase', PURCHASE, undefined, PREMIUM),
   createScene('cancellation-passed', { ...RENEWAL, startDate: '2027-04-01' }, undefined, PREMIUM),
   createScene('invalid', { recurrence: 'weekly', endDate: '2027-03-01' }, (t) => [t('common.actions.save')]),
+  createScene('dose-too-long', { ...HEALTH, health: { doseLabel: '1 capsule, '.repeat(8) } }, (t) => [
+    t('common.actions.save'),
+  ]),
   createScene('past-without-alert', {
     title: 'Return the library books',
     startDate: '2027-03-08',
@@ -76,11 +72,19 @@ export const scenes: Scene[] = [
     { title: 'Book club', recurrence: 'monthly', monthlyRule: { ordinal: 2, weekday: 3 } },
     (t) => [t('editor.fields.repeats')],
   ),
+  createScene('repeats-month-day', { title: 'Rent', recurrence: 'monthly', startDate: '2027-03-31' }, (t) => [
+    t('editor.fields.repeats'),
+  ]),
   createScene('alerts', { ...HEALTH, alertOffsetsMin: [0, 10], alertRepeat: { intervalMin: 10, count: 3 } }, (t) => [
     t('editor.fields.alerts'),
   ]),
   createScene('custom-alert', HEALTH, (t) => [t('editor.fields.alerts'), t('editor.alerts.custom')]),
   createScene('time', { title: 'Yoga', times: ['18:00'] }, (t) => [`${t('editor.fields.time')},`]),
+  createScene('time-typed', { title: 'Yoga', times: ['18:00'] }, (t) => [
+    `${t('editor.fields.time')},`,
+    t('common.timePicker.useKeyboard'),
+  ]),
+  createScene('date', { title: 'Yoga' }, (t) => [`${t('editor.fields.date')},`]),
   createScene('category', HEALTH, (t) => [t('editor.fields.category')]),
   createScene('checklist', HEALTH, (t) => [t('checklist.title')]),
   createScene('time-zone', { title: 'Call with the team' }, (t) => [t('editor.fields.timeZone')]),
@@ -96,18 +100,21 @@ export const scenes: Scene[] = [
       await app.page.getByRole('radio', { name: app.t('editor.types.standard') }).click();
     },
   },
+  {
+    name: 'invalid-warranty',
+    options: PREMIUM,
+    async steps(app) {
+      const purchase = { ...PURCHASE.purchase, warrantyEnd: '2027-03-01' };
+      await app.navigate('Editor', { draft: { ...PURCHASE, purchase } });
+      await pressButton(app, app.t('common.actions.save'));
+    },
+  },
   { name: 'deleted', steps: (app) => app.navigate('Editor', { reminderId: '00000000-0000-4000-8000-000000000000' }) },
   {
     name: 'read-only',
     options: { premium: 'expired' },
     async steps(app) {
-      const draft = { times: ['09:00'], interval: 1, timezone: 'Europe/Paris', timezoneMode: 'device', ...RENEWAL };
-      const reminderId = await app.evaluate(({ store, actions }, renewal) => actions.addReminder(store, renewal), {
-        ...draft,
-        alertOffsetsMin: [0],
-        checklist: [],
-      } as ReminderDraft);
-      await app.navigate('Editor', { reminderId: reminderId! });
+      await app.navigate('Editor', { reminderId: await addReminder(app, RENEWAL) });
     },
   },
 ];
