@@ -1,9 +1,8 @@
 import type { AiUsage } from '../domain/ai/aiGate';
 import type { DocumentProposal, TripSuggestion } from '../domain/ai/proposals';
 import type { Trip } from '../domain/records/lists';
-import { createFailure, type ApiError, type ApiResult } from '../services/api/Api';
+import { createFailure, type ApiResult } from '../services/api/Api';
 import { callApiWithToken, runWithTimeout, type ApiCall } from './account/requests';
-import { updateSession } from './account/session';
 import { syncAccount } from './account/syncAccount';
 import type { AppStore } from './AppStore';
 import { commit, updateLocalState } from './commit';
@@ -15,14 +14,10 @@ function recordConsent(store: AppStore): boolean {
   }));
 }
 
-/** A refusal shows that a cache is out of date: the usage, or the record of what the server has received. */
-async function applyRefusal(store: AppStore, { code, resetAt }: ApiError): Promise<void> {
-  if (code === 'premium_required') await updateSession(store, { sentEntitlementKey: undefined });
-  if (code === 'age_declaration_required') await updateSession(store, { sentAgeDeclaration: undefined });
+function cacheExhaustedQuota(store: AppStore, resetAt: number | undefined): void {
   const { aiUsage } = store.getState().local;
-  if (code === 'quota_exhausted' && aiUsage) {
-    updateLocalState(store, { aiUsage: { ...aiUsage, used: aiUsage.limit, resetAt: resetAt ?? aiUsage.resetAt } });
-  }
+  if (!aiUsage) return;
+  updateLocalState(store, { aiUsage: { ...aiUsage, used: aiUsage.limit, resetAt: resetAt ?? aiUsage.resetAt } });
 }
 
 /** Sends nothing unless the consent is stored. The store reports that failed write itself, hence `cancelled`. */
@@ -37,7 +32,7 @@ async function sendWithConsent<Value extends { usage: AiUsage }>(
     if (!syncResult.ok) return syncResult;
     const result = await callApiWithToken(store, signal, call);
     if (result.ok) updateLocalState(store, { aiUsage: result.value.usage });
-    else await applyRefusal(store, result.error);
+    else if (result.error.code === 'quota_exhausted') cacheExhaustedQuota(store, result.error.resetAt);
     return result;
   });
 }

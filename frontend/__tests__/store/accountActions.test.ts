@@ -3,7 +3,7 @@ import { signInTestAccount, TEST_EMAIL } from '../../dev/api/signInTestAccount';
 import { findGateStep } from '../../domain/ai/aiGate';
 import { pauseBackgroundSync, startBackgroundSync } from '../../store/account/backgroundSync';
 import { REQUEST_TIMEOUT_MS } from '../../store/account/requests';
-import { deleteAccount, requestSignInCode, signIn, signOut } from '../../store/accountActions';
+import { deleteAccount, refreshAiUsage, requestSignInCode, signIn, signOut } from '../../store/accountActions';
 import { requestDocumentProposal } from '../../store/aiActions';
 import type { AppStore } from '../../store/AppStore';
 import { refreshEntitlement } from '../../store/billingActions';
@@ -210,6 +210,14 @@ describe('an AI request', () => {
     await request;
     expect(store.getState().local.aiUsage).toBeUndefined();
   });
+});
+
+test('after a 403 premium_required, the next usage refresh sends the receipt again', async () => {
+  const { store, services } = await launchSignedIn();
+  services.api.queueReply({ status: 403, body: { code: 'premium_required' } });
+  await refreshAiUsage(store);
+  await refreshAiUsage(store);
+  expect(services.api.listRoutes()).toEqual(['GET /ai/usage', 'PUT /account/receipt', 'GET /ai/usage']);
 });
 
 describe('signOut', () => {

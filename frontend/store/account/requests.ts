@@ -1,6 +1,6 @@
-import { createFailure, type Api, type ApiResult, type CallOptions } from '../../services/api/Api';
+import { createFailure, type Api, type ApiErrorCode, type ApiResult, type CallOptions } from '../../services/api/Api';
 import type { AppStore } from '../AppStore';
-import { endSession, readSession } from './session';
+import { endSession, readSession, updateSession } from './session';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -46,6 +46,13 @@ export async function callApi<Value>(
   return call(api, { signal, language: store.getState().data.settings.language });
 }
 
+/** A 401 ends the session. A 403 shows that the server lacks the receipt or the declaration, which the next sync sends. */
+async function invalidateSession(store: AppStore, code: ApiErrorCode): Promise<void> {
+  if (code === 'not_authenticated') await endSession(store);
+  if (code === 'premium_required') await updateSession(store, { sentEntitlementKey: undefined });
+  if (code === 'age_declaration_required') await updateSession(store, { sentAgeDeclaration: undefined });
+}
+
 /** Adds the session's token to the call, and signs out when the token is missing or refused. */
 export async function callApiWithToken<Value>(
   store: AppStore,
@@ -58,6 +65,6 @@ export async function callApiWithToken<Value>(
     : createFailure('not_authenticated');
   // After a sign-out or another sign-in during the request, its result belongs to no current account.
   if ((await readSession(store))?.token !== session?.token) return createFailure('not_authenticated');
-  if (!result.ok && result.error.code === 'not_authenticated') await endSession(store);
+  if (!result.ok) await invalidateSession(store, result.error.code);
   return result;
 }
