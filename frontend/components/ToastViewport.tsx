@@ -23,7 +23,8 @@ function ActiveToast({ position }: Props): ReactElement {
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : DURATIONS.normal;
-  const topOffset = insets.top + SPACING.sm;
+  // At this offset the card covers the whole title of a full-height sheet.
+  const topOffset = insets.top + SPACING.lg;
   // A footer rises with the keyboard, which covers the safe area.
   const bottomOffset =
     Math.max(bottomClearance - insets.bottom, 0) + Math.max(keyboardHeight, insets.bottom) + SPACING.md;
