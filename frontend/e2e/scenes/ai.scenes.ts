@@ -1,10 +1,16 @@
+import type { FakeFile } from '../../dev/documents/fakeFiles';
 import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
+import type { ExtractionFailureReason } from '../../services/documents/TextExtractor';
 import { pressButton, scanText } from '../support/aiSteps';
 import type { AppDriver } from '../support/openApp';
 import type { Scene } from '../support/Scene';
 
 const SIGNED_IN = { premium: true, signedIn: true };
 const WITH_TRIP = { ...SIGNED_IN, sampleData: true };
+
+interface FileFault extends Partial<Pick<FakeFile, 'name' | 'mimeType' | 'sizeBytes'>> {
+  reason?: ExtractionFailureReason;
+}
 
 async function getSamples(app: AppDriver) {
   return SAMPLE_DOCUMENTS[await app.evaluate(({ store }) => store.getState().data.settings.language)];
@@ -19,9 +25,23 @@ async function sendInvoice(app: AppDriver) {
   await pressButton(app, app.t('ai.send'));
 }
 
-async function openCodeStep(app: AppDriver) {
+async function scanFailingFile(app: AppDriver, fault: FileFault) {
+  await app.navigate('Scan');
+  await app.evaluate(({ services }, { reason = 'extractionFailed', ...fileFields }) => {
+    services.documents.queueFile({
+      name: 'contract.pdf',
+      mimeType: 'application/pdf',
+      sizeBytes: 1,
+      ...fileFields,
+      extractText: async () => ({ status: 'failed', reason }),
+    });
+  }, fault);
+  await pressButton(app, app.t('scan.sources.file.title'));
+}
+
+async function submitEmail(app: AppDriver, email = 'alice.fenwick@example.com') {
   await app.navigate('SignIn');
-  await app.page.getByLabel(app.t('ai.signIn.email.label')).fill('alice.fenwick@example.com');
+  await app.page.getByLabel(app.t('ai.signIn.email.label')).fill(email);
   await pressButton(app, app.t('ai.signIn.email.submit'));
 }
 
@@ -40,11 +60,20 @@ async function openAiSettings(app: AppDriver) {
 export const scenes: Scene[] = [
   { name: 'age-gate', options: { premium: true }, steps: (app) => app.navigate('AgeGate') },
   { name: 'sign-in-email', options: { premium: true }, steps: (app) => app.navigate('SignIn') },
+  { name: 'sign-in-invalid-email', options: { premium: true }, steps: (app) => submitEmail(app, 'alice@example') },
+  {
+    name: 'sign-in-offline',
+    options: { premium: true },
+    async steps(app) {
+      await app.evaluate(({ services }) => services.connectivity.setOffline(true));
+      await submitEmail(app);
+    },
+  },
   {
     name: 'sign-in-code',
     options: { premium: true },
     async steps(app) {
-      await openCodeStep(app);
+      await submitEmail(app);
       await app.page.getByLabel(app.t('ai.signIn.code.label')).fill('481');
     },
   },
@@ -52,7 +81,7 @@ export const scenes: Scene[] = [
     name: 'sign-in-wrong-code',
     options: { premium: true },
     async steps(app) {
-      await openCodeStep(app);
+      await submitEmail(app);
       await app.page.getByLabel(app.t('ai.signIn.code.label')).fill('000000');
       await app.evaluate(({ services }) => services.device.advanceClock(60_000));
       await app.page.getByRole('button', { name: app.t('ai.signIn.code.resend') }).waitFor();
@@ -99,6 +128,15 @@ export const scenes: Scene[] = [
       await scanInvoice(app);
     },
   },
+  { name: 'scan-password', options: SIGNED_IN, steps: (app) => scanFailingFile(app, { reason: 'passwordProtected' }) },
+  { name: 'scan-corrupt', options: SIGNED_IN, steps: (app) => scanFailingFile(app, { reason: 'corrupt' }) },
+  { name: 'scan-too-many-pages', options: SIGNED_IN, steps: (app) => scanFailingFile(app, { reason: 'tooManyPages' }) },
+  { name: 'scan-too-large', options: SIGNED_IN, steps: (app) => scanFailingFile(app, { sizeBytes: 2 ** 30 }) },
+  {
+    name: 'scan-unsupported',
+    options: SIGNED_IN,
+    steps: (app) => scanFailingFile(app, { name: 'bills.zip', mimeType: 'application/zip' }),
+  },
   { name: 'consent', options: SIGNED_IN, steps: scanInvoice },
   {
     name: 'consent-cut',
@@ -128,6 +166,14 @@ export const scenes: Scene[] = [
   },
   { name: 'review', options: SIGNED_IN, steps: sendInvoice },
   {
+    name: 'review-end',
+    options: SIGNED_IN,
+    async steps(app) {
+      await sendInvoice(app);
+      await app.page.getByLabel(app.t('scan.review.notes')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'review-incomplete',
     options: SIGNED_IN,
     async steps(app) {
@@ -138,6 +184,29 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'trip-consent', options: WITH_TRIP, steps: askForSuggestions },
+  {
+    name: 'trip-sending',
+    options: WITH_TRIP,
+    async steps(app) {
+      await app.evaluate(({ services }) => services.api.setDelay(60_000));
+      await askForSuggestions(app);
+      await pressButton(app, app.t('ai.send'));
+      await app.page.getByRole('button', { name: app.t('common.actions.cancel') }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'trip-no-suggestions',
+    options: WITH_TRIP,
+    async steps(app) {
+      await askForSuggestions(app);
+      await app.evaluate(({ services }) => {
+        const usage = { periodStart: '2027-03-01', resetAt: '2027-04-01T00:00:00Z', used: 1, limit: 30 };
+        services.api.queueReply({ status: 200, body: { suggestions: [], usage } });
+      });
+      await pressButton(app, app.t('ai.send'));
+      await app.page.getByText(app.t('ai.trip.none')).scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'trip-suggestions',
     options: WITH_TRIP,
@@ -158,6 +227,25 @@ export const scenes: Scene[] = [
   },
   { name: 'settings-signed-out', steps: openAiSettings },
   { name: 'settings-signed-in', options: SIGNED_IN, steps: openAiSettings },
+  {
+    name: 'settings-usage-refused',
+    options: SIGNED_IN,
+    async steps(app) {
+      await app.evaluate(({ store, services, actions }) => {
+        actions.updateLocalState(store, { aiUsage: undefined });
+        services.api.setFault('premium_required');
+      });
+      await openAiSettings(app);
+    },
+  },
+  {
+    name: 'settings-sign-out',
+    options: SIGNED_IN,
+    async steps(app) {
+      await openAiSettings(app);
+      await pressButton(app, app.t('ai.settings.signOut.label'));
+    },
+  },
   {
     name: 'settings-deletion',
     options: SIGNED_IN,

@@ -37,6 +37,28 @@ export const scenes: Scene[] = [
   },
   { name: 'preview-calendar', steps: (app) => previewFixture(app, 'google.ics') },
   { name: 'preview-todoist', steps: (app) => previewFixture(app, 'todoist.csv') },
+  {
+    name: 'preview-undated',
+    steps: async (app) => {
+      await previewFixture(app, 'todoist.csv');
+      await app.page.getByRole('checkbox').first().hover();
+      await app.page.mouse.wheel(0, 5_000);
+    },
+  },
+  {
+    name: 'saving',
+    steps: async (app) => {
+      await previewFixture(app, 'outlook.ics');
+      // Drops the short timer that starts the write.
+      await app.evaluate(() => {
+        const { setTimeout } = window;
+        Object.assign(window, {
+          setTimeout: (callback: () => void, delayMs = 0) => (delayMs < 50 ? 0 : setTimeout(callback, delayMs)),
+        });
+      });
+      await pressButton(app, app.t('import.preview.confirm', { count: 2 }));
+    },
+  },
   { name: 'done', steps: importOutlookFixture },
   {
     name: 'nothing-new',

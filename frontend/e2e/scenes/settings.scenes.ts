@@ -11,7 +11,10 @@ async function openSheet(app: AppDriver, rowLabel: string) {
 }
 
 async function openAppearanceInLavender(app: AppDriver) {
-  await app.evaluate(({ store, actions }) => actions.updateSettings(store, { themeId: 'lavender-light' }));
+  await app.evaluate(({ store, actions }) => {
+    const isDark = store.getState().data.settings.themeId.endsWith('dark');
+    actions.updateSettings(store, { themeId: isDark ? 'lavender-dark' : 'lavender-light' });
+  });
   await openAppearance(app);
 }
 
@@ -37,7 +40,21 @@ export const scenes: Scene[] = [
       await app.page.getByRole('radio', { name: app.t('settings.appearance.families.lavender') }).click();
     },
   },
-  { name: 'appearance-premium', options: { premium: true }, steps: openAppearanceInLavender },
+  {
+    name: 'appearance-premium',
+    options: { premium: true },
+    steps: async (app) => {
+      await openAppearanceInLavender(app);
+      await app.page.getByRole('radio', { name: app.t('settings.appearance.families.peach') }).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'appearance-lapsed', options: { premium: 'expired' }, steps: openAppearanceInLavender },
   { name: 'about', steps: (app) => app.navigate('About') },
+  {
+    name: 'about-end',
+    steps: async (app) => {
+      await app.navigate('About');
+      await app.page.getByText(app.t('settings.about.delivery')).scrollIntoViewIfNeeded();
+    },
+  },
 ];
