@@ -15,13 +15,13 @@ function SwitchablePreview({ family }: { family: ThemeFamily }): ReactElement {
   const [mode, setMode] = useState(useAppTheme().mode);
   return (
     <>
-      <ThemePreview family={family} mode={mode} />
       <SegmentedControl
         label={t('settings.appearance.mode')}
         options={THEME_MODES.map((value) => ({ value, label: t(`settings.appearance.modes.${value}`) }))}
         value={mode}
         onChange={setMode}
       />
+      <ThemePreview family={family} mode={mode} />
     </>
   );
 }
