@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import type { Tone } from '../constants/themeColors';
@@ -16,8 +16,11 @@ import { useSwipeAccessibility } from './swipeActions';
 
 /** Leaves more width to enlarged text. */
 const COMPACT_TILE_SIZE = 32;
-/** A longer `value` goes under the title, which would otherwise break inside a word in a narrow window. */
+/** A longer `value` goes under the title, which would otherwise break inside a word. */
 const MAX_INLINE_VALUE_LENGTH = 12;
+/** The same limit for a row with an icon in a window under `MIN_WIDE_WINDOW_WIDTH`. */
+const MAX_NARROW_INLINE_VALUE_LENGTH = 8;
+const MIN_WIDE_WINDOW_WIDTH = 360;
 
 type BadgeProps = ComponentProps<typeof Badge>;
 
@@ -64,7 +67,11 @@ export function ListRow({
 }: Props): ReactElement {
   const { isLargeText } = useAppTheme();
   const swipeAccessibility = useSwipeAccessibility();
-  const isStacked = isLargeText || (value ?? '').length > MAX_INLINE_VALUE_LENGTH;
+  const { width: windowWidth } = useWindowDimensions();
+  const hasIcon = Boolean(icon ?? leading);
+  const maxValueLength =
+    hasIcon && windowWidth < MIN_WIDE_WINDOW_WIDTH ? MAX_NARROW_INLINE_VALUE_LENGTH : MAX_INLINE_VALUE_LENGTH;
+  const isStacked = isLargeText || (value ?? '').length > maxValueLength;
   const trailingContent = (
     <>
       {value ? (
@@ -81,11 +88,7 @@ export function ListRow({
         {...pressableProps}
         {...swipeAccessibility}
         aria-label={accessibilityLabel ?? joinLabels(title, detail, badge?.label, value, trailingBadge?.label)}
-        style={[
-          styles.content,
-          Boolean(icon ?? leading) && styles.contentWithIcon,
-          Boolean(control) && styles.contentWithControl,
-        ]}
+        style={[styles.content, hasIcon && styles.contentWithIcon, Boolean(control) && styles.contentWithControl]}
       >
         {icon && (
           <IconTile icon={icon} color={iconColor} tone={iconTone} size={isLargeText ? COMPACT_TILE_SIZE : undefined} />
