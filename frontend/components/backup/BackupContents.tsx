@@ -32,6 +32,9 @@ export function BackupContents({ backup }: Props): ReactElement {
   const counts = [...countRecords(backup.data), { type: 'history', count: backup.history.length } as const];
   return (
     <Card>
+      <AppText role="heading" variant="rowTitle">
+        {t('backup.restore.contents')}
+      </AppText>
       {counts.map(({ type, count }) => {
         const label = t(`backup.records.${type}`);
         const value = format.formatNumber(count);

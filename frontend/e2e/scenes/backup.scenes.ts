@@ -77,6 +77,8 @@ export const scenes: Scene[] = [
     options: WITH_DATA,
     steps: async (app) => {
       await reviewBackup(app);
+      // The snapshot is written first, so that only the restore fails.
+      await app.evaluate(({ store, actions }) => actions.writeSnapshotIfDue(store));
       await app.evaluate(({ services }) => services.storage.setWritesFail(true));
       await pressButton(app, app.t('backup.restore.confirmReplace'));
     },
