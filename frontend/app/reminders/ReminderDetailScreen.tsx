@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
+import { DeletedReminderState } from '../../components/editor/DeletedReminderState';
 import { ReminderDetailView } from '../../components/reminders/ReminderDetailView';
 import { StackScreen } from '../../components/StackScreen';
 import type { Reminder } from '../../domain/records/reminder';
@@ -10,7 +9,6 @@ import { deleteReminders } from '../../store/deletionActions';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function ReminderDetailScreen({ navigation, route }: RootScreenProps<'ReminderDetail'>): ReactElement {
-  const { t } = useTranslation();
   const store = useStore();
   const { reminderId, occurrenceId } = route.params;
   // A reminder that is deleted here stays visible while the screen slides out.
@@ -26,12 +24,7 @@ export function ReminderDetailScreen({ navigation, route }: RootScreenProps<'Rem
   if (!reminder) {
     return (
       <StackScreen onBack={navigation.goBack}>
-        <EmptyState
-          icon="delete-outline"
-          title={t('detail.deleted.title')}
-          message={t('detail.deleted.message')}
-          action={{ label: t('common.actions.back'), onPress: navigation.goBack }}
-        />
+        <DeletedReminderState onBack={navigation.goBack} />
       </StackScreen>
     );
   }

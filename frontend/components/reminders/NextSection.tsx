@@ -23,9 +23,10 @@ export function NextSection({ detail: { shown, next, nextAlertAt }, onSelect }: 
   const timeZone = useAppState((state) => state.timeZone);
   if (next.length === 0 && nextAlertAt === undefined) return null;
 
-  function getLabel({ status, dueAt }: Occurrence): string {
+  function getLabel({ status, dueAt }: Occurrence, index: number): string {
     if (status !== 'upcoming') return t(`occurrences.status.${status}`);
-    return t(shown && shown.dueAt < dueAt ? 'detail.next.then' : 'detail.next.occurrence');
+    const isAfterHeroAndAlert = shown !== undefined && shown.dueAt < dueAt && dueAt !== nextAlertAt;
+    return t(index > 0 || isAfterHeroAndAlert ? 'detail.next.then' : 'detail.next.occurrence');
   }
 
   return (
@@ -35,11 +36,11 @@ export function NextSection({ detail: { shown, next, nextAlertAt }, onSelect }: 
         {nextAlertAt !== undefined && (
           <ValueRow icon="bell" label={t('detail.next.alert')} value={describeInstant(nextAlertAt, timeZone, format)} />
         )}
-        {next.map((occurrence) => (
+        {next.map((occurrence, index) => (
           <ValueRow
             key={occurrence.id}
             icon={occurrence.status === 'upcoming' ? 'calendar' : STATUS_STYLES[occurrence.status].icon}
-            label={getLabel(occurrence)}
+            label={getLabel(occurrence, index)}
             value={describeDateTime(occurrence.localDate, occurrence.localTime, format)}
             trailingIcon={null}
             onPress={() => onSelect(occurrence.id)}

@@ -47,6 +47,6 @@ export function ReminderHeading({ reminder }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { columnGap: SPACING.lg, rowGap: SPACING.sm, marginBottom: SPACING.xs },
-  horizontal: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flexShrink: 1, gap: 2 },
+  horizontal: { flexDirection: 'row' },
+  texts: { flexShrink: 1, justifyContent: 'center', gap: 2 },
 });

@@ -23,7 +23,11 @@ export function ScheduleSection({ reminder }: Props): ReactElement {
   return (
     <Section title={t('detail.schedule.title')}>
       <RowGroup>
-        <TextRow icon="repeat" label={t('detail.schedule.repeats')} text={describeSchedule(reminder, t, format)} />
+        <TextRow
+          icon={reminder.recurrence === 'none' ? 'calendar' : 'repeat'}
+          label={t('detail.schedule.repeats')}
+          text={describeSchedule(reminder, t, format)}
+        />
         {(reminder.timezoneMode === 'fixed' || !isInDeviceZone) && (
           <TextRow icon="earth" label={t('detail.schedule.timeZone')} text={reminder.timezone.replace(/_/g, ' ')} />
         )}

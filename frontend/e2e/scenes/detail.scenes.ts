@@ -77,6 +77,10 @@ export const scenes: Scene[] = [
     await pressButton(app, /^30/);
   }),
   createScene('finished', 'dentist', (app) => pressHeroButton(app, 'done')),
+  createScene('finished-in-series', 'vitamin', (app) => pressHeroButton(app, 'done')),
+  createScene('history', 'vitamin', ({ page, t }) =>
+    page.getByRole('button', { name: t('detail.history.seeAll') }).scrollIntoViewIfNeeded(),
+  ),
   createScene('paused', 'vitamin', (app, reminderId) =>
     app.evaluate(({ store, actions }, id) => actions.pauseReminder(store, id, '2027-04-01'), reminderId),
   ),
@@ -91,18 +95,18 @@ export const scenes: Scene[] = [
     app.evaluate(({ store, actions }, id) => actions.deleteReminders(store, [id]), reminderId),
   ),
   { name: 'long-content', steps: openLongReminder },
-  { name: 'sheet-checklist', steps: openLongChecklist },
-  createScene('sheet-menu', 'vitamin', (app) => pressButton(app, app.t('common.actions.more'))),
-  createScene('sheet-snooze', 'vitamin', (app) => pressHeroButton(app, 'snooze')),
-  createScene('sheet-move', 'canteen', (app) => chooseMenuAction(app, 'move')),
-  createScene('sheet-move-refused', 'canteen', async (app) => {
+  { name: 'checklist-sheet', steps: openLongChecklist },
+  createScene('menu-sheet', 'vitamin', (app) => pressButton(app, app.t('common.actions.more'))),
+  createScene('snooze-sheet', 'vitamin', (app) => pressHeroButton(app, 'snooze')),
+  createScene('move-sheet', 'canteen', (app) => chooseMenuAction(app, 'move')),
+  createScene('move-refused-sheet', 'canteen', async (app) => {
     await resumeAfter(app, 7 * HOUR_MS);
     await chooseMenuAction(app, 'move');
     await pressButton(app, app.t('detail.move.confirm'));
   }),
-  createScene('sheet-pause', 'vitamin', (app) => chooseMenuAction(app, 'pause')),
-  createScene('sheet-end', 'vitamin', (app) => chooseMenuAction(app, 'end')),
-  createScene('sheet-correction', 'dentist', async (app) => {
+  createScene('pause-sheet', 'vitamin', (app) => chooseMenuAction(app, 'pause')),
+  createScene('end-sheet', 'vitamin', (app) => chooseMenuAction(app, 'end')),
+  createScene('correction-sheet', 'dentist', async (app) => {
     await pressHeroButton(app, 'done');
     await pressButton(app, app.t('detail.hero.correct'));
   }),

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../app/navigation/navigationRef';
 import type { ReminderDraft } from '../../../domain/records/reminder';
+import { HOUR_MS } from '../../../domain/time/dates';
 import { deleteReminders } from '../../../store/deletionActions';
 import { pauseReminder } from '../../../store/reminderActions';
 import { buildChecklist, TORONTO } from '../../support/builders';
@@ -37,6 +38,14 @@ test('each occurrence has its own check marks', async () => {
   await pressControl(app, 'Then, Tomorrow 07:30');
 
   expect(screen.getByRole('checkbox', { name: 'Water' })).not.toBeChecked();
+});
+
+test('the occurrence at the time of the next alert is not labelled as following it', async () => {
+  const { app } = await renderDetail(DAILY);
+
+  await app.advanceTime(HOUR_MS);
+
+  expect(screen.getByRole('button', { name: 'Due, Tomorrow 07:30' })).toBeOnTheScreen();
 });
 
 test('a checklist of 1,000 items mounts a bounded number of rows', async () => {
