@@ -110,6 +110,15 @@ describe('editing a bill', () => {
     expect(getData().reminders).toEqual(expected);
   });
 
+  test('to another period keeps the schedule of a renewal', () => {
+    addLinkedRecords({ type: 'renewal' });
+    const expected = getData().reminders;
+
+    editExpense({ period: 'weekly' });
+
+    expect(getData().reminders).toEqual(expected);
+  });
+
   test('does not resume an ended series', () => {
     addLinkedRecords();
     endReminder(app.store, reminderId);

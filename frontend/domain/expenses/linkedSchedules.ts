@@ -54,6 +54,8 @@ export function buildRescheduledDraft(
 ): ReminderDraft | undefined {
   const hadSameDates = previousExpense.reminderId === reminder.id && hasSameDates(previousExpense, reminder);
   if (!hadSameDates || hasSameDates(editedExpense, reminder)) return undefined;
+  // A contract renews at the same interval when it is paid in instalments.
+  if (reminder.type === 'renewal' && editedExpense.period !== previousExpense.period) return undefined;
 
   const rule = toReminderRule(editedExpense, today);
   // A new schedule would resume an ended series, and cannot start after `endDate`.
