@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/tokens';
+import { GUTTER, SPACING } from '../../constants/tokens';
 import type { ReminderChoice } from '../../domain/expenses/expenseForm';
 import { listLinkableReminders } from '../../domain/expenses/expenseLinks';
 import { foldText } from '../../domain/text/foldText';
@@ -24,7 +24,7 @@ interface Props {
   onSelect: (choice: ReminderChoice) => void;
 }
 
-/** The body of the sheet that links a bill to a reminder. */
+/** The body of the sheet that links a bill to a reminder. The search field comes first, so the keyboard cannot cover it. */
 export function ReminderChoiceList({ expenseId, value, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -43,59 +43,57 @@ export function ReminderChoiceList({ expenseId, value, onSelect }: Props): React
 
   const header = (
     <View>
-      {foldedQuery === '' && (
-        <RowGroup>
-          <OptionRow
-            icon="bell-plus"
-            label={t('expenses.reminder.new')}
-            hint={t('expenses.reminder.newHint')}
-            selected={value.type === 'new'}
-            onPress={() => onSelect({ type: 'new' })}
-          />
-          <OptionRow
-            icon="bell-off"
-            label={t('expenses.reminder.none')}
-            hint={t('expenses.reminder.noneHint')}
-            selected={value.type === 'none'}
-            onPress={() => onSelect({ type: 'none' })}
-          />
-        </RowGroup>
-      )}
-      {linkableReminders.length > 0 && (
-        <>
-          <SectionHeader title={t('expenses.reminder.existing')} />
-          <SearchField
-            label={t('expenses.reminder.search')}
-            value={query}
-            onChangeText={setQuery}
-            style={styles.search}
-          />
-        </>
-      )}
+      <RowGroup>
+        <OptionRow
+          icon="bell-plus"
+          label={t('expenses.reminder.new')}
+          hint={t('expenses.reminder.newHint')}
+          selected={value.type === 'new'}
+          onPress={() => onSelect({ type: 'new' })}
+        />
+        <OptionRow
+          icon="bell-off"
+          label={t('expenses.reminder.none')}
+          hint={t('expenses.reminder.noneHint')}
+          selected={value.type === 'none'}
+          onPress={() => onSelect({ type: 'none' })}
+        />
+      </RowGroup>
+      {linkableReminders.length > 0 && <SectionHeader title={t('expenses.reminder.existing')} />}
     </View>
   );
 
   return (
-    <ScreenList
-      data={matches}
-      keyExtractor={({ id }) => id}
-      ListHeaderComponent={header}
-      ListEmptyComponent={foldedQuery ? <Note icon="magnify" message={t('expenses.reminder.noMatch')} /> : null}
-      renderItem={({ item: reminder, index }) => (
-        <GroupedRow position={getRowPosition(index, matches.length)}>
-          <OptionRow
-            leading={<ReminderIconTile reminderId={reminder.id} />}
-            label={reminder.title}
-            hint={describeRecurrence(reminder, t, format)}
-            selected={value.type === 'existing' && value.reminderId === reminder.id}
-            onPress={() => onSelect({ type: 'existing', reminderId: reminder.id })}
-          />
-        </GroupedRow>
+    <>
+      {linkableReminders.length > 0 && (
+        <SearchField
+          label={t('expenses.reminder.search')}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.search}
+        />
       )}
-    />
+      <ScreenList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={foldedQuery ? null : header}
+        ListEmptyComponent={foldedQuery ? <Note icon="magnify" message={t('expenses.reminder.noMatch')} /> : null}
+        renderItem={({ item: reminder, index }) => (
+          <GroupedRow position={getRowPosition(index, matches.length)}>
+            <OptionRow
+              leading={<ReminderIconTile reminderId={reminder.id} />}
+              label={reminder.title}
+              hint={describeRecurrence(reminder, t, format)}
+              selected={value.type === 'existing' && value.reminderId === reminder.id}
+              onPress={() => onSelect({ type: 'existing', reminderId: reminder.id })}
+            />
+          </GroupedRow>
+        )}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginBottom: SPACING.md },
+  search: { marginHorizontal: GUTTER, marginBottom: SPACING.sm },
 });
