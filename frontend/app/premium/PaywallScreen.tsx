@@ -58,18 +58,15 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
       {view === 'unreachable' && <Button label={t('common.actions.retry')} disabled={isBusy} onPress={reloadPlans} />}
       {view === 'ready' && selectedPlan && (
         <>
-          <AppText
-            aria-live="polite"
-            variant="secondary"
-            color="onSurfaceVariant"
-            align="center"
-            maxScale={1.3}
-            style={styles.terms}
-          >
-            {t(operation.type === 'purchasing' ? 'premium.paywall.purchasing' : 'premium.paywall.terms')}
+          <AppText variant="secondary" color="onSurfaceVariant" align="center" maxScale={1.3} style={styles.terms}>
+            {t('premium.paywall.terms')}
           </AppText>
           <Button
-            label={t('premium.paywall.buy', { price: describePrice(selectedPlan) })}
+            label={
+              operation.type === 'purchasing'
+                ? t('premium.paywall.purchasing')
+                : t('premium.paywall.buy', { price: describePrice(selectedPlan) })
+            }
             loading={operation.type === 'purchasing'}
             disabled={operation.type === 'restoring'}
             onPress={() => buyPlan(selectedPlan.id)}

@@ -97,7 +97,7 @@ export function PremiumHubScreen(): ReactElement {
             title={t('premium.hub.scan.title')}
             detail={t('premium.hub.scan.hint')}
             chevron={!isScanLocked}
-            trailingBadge={isScanLocked ? { icon: 'lock', label: t('premium.title') } : undefined}
+            badge={isScanLocked ? { icon: 'lock', label: t('premium.title') } : undefined}
             onPress={() => openFeature('scan')}
           />
         </Card>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { getProgress } from '../../domain/checklist/checklistRules';
 import type { ChecklistItem } from '../../domain/records/checklist';
@@ -12,6 +13,9 @@ import { HeroProgress } from './HeroProgress';
 import { useListUpdater } from './useListUpdater';
 import { useStepReminder } from './useStepReminder';
 
+/** In a narrower window, two French or Spanish buttons would stack. The step's row still has its reminder button. */
+const MIN_TWO_BUTTON_WIDTH = 360;
+
 interface Props {
   procedure: Procedure;
   step: ChecklistItem;
@@ -21,6 +25,7 @@ export function NextStepHero({ procedure, step }: Props): ReactElement {
   const { t } = useTranslation();
   const { toggleItem } = useChecklistActions(useListUpdater('procedures', procedure.id));
   const { badge, openReminder, offerCompletion } = useStepReminder(step);
+  const showsReminderButton = useWindowDimensions().width >= MIN_TWO_BUTTON_WIDTH;
   // The button applies to the next step immediately, so a double tap would check two steps.
   const runOnce = useDoublePressGuard();
 
@@ -36,7 +41,7 @@ export function NextStepHero({ procedure, step }: Props): ReactElement {
       actions={
         <>
           <HeroButton icon="check" label={t('procedures.hero.done')} onPress={() => runOnce(completeStep)} />
-          {openReminder && (
+          {showsReminderButton && openReminder && (
             <HeroButton
               variant="secondary"
               icon={badge ? 'bell' : 'bell-plus-outline'}
