@@ -1,3 +1,6 @@
+import type { ParseKeys } from 'i18next';
+
+import { pressLastButton } from '../support/listSteps';
 import type { AppDriver } from '../support/openApp';
 import type { Scene } from '../support/Scene';
 
@@ -6,9 +9,27 @@ const LAPSED = { premium: 'expired', sampleData: true } as const;
 
 const openExpenses = (app: AppDriver): Promise<void> => app.navigate('Expenses');
 
-async function openSampleBill(app: AppDriver): Promise<void> {
-  const expenseId = await app.evaluate(({ store }) => store.getState().data.expenses[2]?.id);
+async function openSampleBill(app: AppDriver, index = 2): Promise<void> {
+  const expenseId = await app.evaluate(({ store }, arg) => store.getState().data.expenses[arg]?.id, index);
   await app.navigate('ExpenseForm', { expenseId });
+}
+
+/** Returns the scenes of a form's sheet as it opens, and after a search without a match. */
+function createSheetScenes(name: string, buttonKey: ParseKeys, searchKey: ParseKeys): Scene[] {
+  async function openSheet(app: AppDriver): Promise<void> {
+    await app.navigate('ExpenseForm');
+    await pressLastButton(app, app.t(buttonKey));
+  }
+
+  async function searchWithoutMatch(app: AppDriver): Promise<void> {
+    await openSheet(app);
+    await app.page.getByPlaceholder(app.t(searchKey)).fill('zzz');
+  }
+
+  return [
+    { name, options: SUBSCRIBER, steps: openSheet },
+    { name: `${name}-no-match`, options: SUBSCRIBER, steps: searchWithoutMatch },
+  ];
 }
 
 export const scenes: Scene[] = [
@@ -38,6 +59,15 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'form-edit', options: SUBSCRIBER, steps: openSampleBill },
+  {
+    name: 'form-move-reminder',
+    options: SUBSCRIBER,
+    steps: async (app) => {
+      await openSampleBill(app, 0);
+      await app.page.getByRole('radio', { name: app.t('expenses.form.periodUnit.quarterly') }).click();
+      await app.page.getByText(app.t('expenses.form.icon'), { exact: true }).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'form-read-only', options: LAPSED, steps: openSampleBill },
   {
     name: 'form-errors',
@@ -48,24 +78,16 @@ export const scenes: Scene[] = [
       await app.page.getByRole('button', { name: app.t('common.actions.save') }).click();
     },
   },
-  {
-    name: 'currency-sheet',
-    options: SUBSCRIBER,
-    steps: async (app) => {
-      await app.navigate('ExpenseForm');
-      await app.page.getByRole('button', { name: app.t('expenses.currency.title') }).click();
-    },
-  },
-  {
-    name: 'reminder-sheet',
-    options: SUBSCRIBER,
-    steps: async (app) => {
-      await app.navigate('ExpenseForm');
-      await app.page
-        .getByRole('button', { name: `${app.t('expenses.reminder.label')}, ` })
-        .last()
-        .click();
-    },
-  },
+  ...createSheetScenes('currency-sheet', 'expenses.currency.title', 'expenses.currency.search'),
+  ...createSheetScenes('reminder-sheet', 'expenses.reminder.label', 'expenses.reminder.search'),
   { name: 'income', options: SUBSCRIBER, steps: (app) => app.navigate('IncomeForm') },
+  { name: 'income-read-only', options: LAPSED, steps: (app) => app.navigate('IncomeForm') },
+  {
+    name: 'income-only',
+    options: { premium: true },
+    steps: async (app) => {
+      await app.evaluate(({ store, actions }) => actions.setMonthlyIncome(store, { amount: 240_000, currency: 'EUR' }));
+      await openExpenses(app);
+    },
+  },
 ];

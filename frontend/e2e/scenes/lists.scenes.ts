@@ -54,6 +54,18 @@ function createListScene(name: string, collection: ListCollection, steps?: Scene
   };
 }
 
+function createTripScene(name: string, destination: string): Scene {
+  return {
+    name,
+    options: SUBSCRIBER,
+    steps: async (app) => {
+      await addVariedRecords(app);
+      await app.navigate('Trips');
+      await pressLastButton(app, destination);
+    },
+  };
+}
+
 function setFirstListItems(app: AppDriver, collection: ListCollection, state: 'empty' | 'complete'): Promise<boolean> {
   return app.evaluate(
     ({ store, actions }, arg) =>
@@ -71,6 +83,11 @@ function createListScenes(name: string, collection: ListCollection): Scene[] {
     createListScene(`${name}-complete`, collection, (app) => setFirstListItems(app, collection, 'complete')),
     { name: `${name}-read-only`, options: LAPSED, steps: (app) => openFirstList(app, collection) },
   ];
+}
+
+async function openReminderChecklist(app: AppDriver): Promise<void> {
+  await app.navigate('Editor');
+  await pressLastButton(app, app.t('checklist.title'));
 }
 
 export const scenes: Scene[] = [
@@ -100,14 +117,8 @@ export const scenes: Scene[] = [
   ...createOverviewScenes('trips', 'Trips'),
   ...createListScenes('trip', 'trips'),
   createListScene('trip-menu', 'trips', (app) => pressLastButton(app, app.t('common.actions.more'))),
-  {
-    name: 'trip-past',
-    options: SUBSCRIBER,
-    steps: async (app) => {
-      await addVariedRecords(app);
-      await app.navigate('Trip', { tripId: await app.evaluate(({ store }) => store.getState().data.trips[3]!.id) });
-    },
-  },
+  createTripScene('trip-ongoing', 'Bordeaux'),
+  createTripScene('trip-past', 'Chamonix'),
   createListScene('trip-form', 'trips', async (app) => {
     await pressLastButton(app, app.t('common.actions.more'));
     await pressLastButton(app, app.t('trips.edit'));
@@ -132,11 +143,11 @@ export const scenes: Scene[] = [
       await pressLastButton(app, app.t('procedures.templates.moving.title'));
     },
   },
+  { name: 'reminder-checklist-empty', steps: openReminderChecklist },
   {
     name: 'reminder-checklist',
     steps: async (app) => {
-      await app.navigate('Editor');
-      await pressLastButton(app, app.t('checklist.title'));
+      await openReminderChecklist(app);
       await app.page
         .getByRole('textbox', { name: app.t('checklist.addItem') })
         .fill('Wash hands\nTwo drops\nClose the cap');

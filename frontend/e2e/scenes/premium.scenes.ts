@@ -12,12 +12,30 @@ export const scenes: Scene[] = [
   { name: 'hub-active', options: SUBSCRIBER, steps: openHub },
   { name: 'hub-empty', options: { premium: true }, steps: openHub },
   { name: 'hub-free', steps: openHub },
+  {
+    name: 'hub-free-end',
+    steps: async (app) => {
+      await openHub(app);
+      await app.page.getByText(app.t('premium.hub.freeNote')).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'hub-lapsed', options: { premium: 'expired', sampleData: true }, steps: openHub },
   { name: 'briefing', options: SUBSCRIBER, steps: openBriefing },
   {
     name: 'briefing-bills',
     options: SUBSCRIBER,
     steps: async (app) => {
+      await openBriefing(app);
+      await app.page.getByRole('radio', { name: app.t('briefing.filter.payments') }).click();
+    },
+  },
+  {
+    name: 'briefing-no-bills',
+    options: SUBSCRIBER,
+    steps: async (app) => {
+      await app.evaluate(({ store, actions }) =>
+        store.getState().data.expenses.forEach(({ id }) => actions.deleteExpense(store, id)),
+      );
       await openBriefing(app);
       await app.page.getByRole('radio', { name: app.t('briefing.filter.payments') }).click();
     },
