@@ -41,7 +41,7 @@ export function CountStrip({ items }: Props): ReactElement {
               {value}
             </AppText>
             <View style={styles.label}>
-              {icon && <Icon name={icon} size={16} color={color} />}
+              {icon && <Icon name={icon} size={14} color={color} />}
               <AppText variant="label" color={color} align="center">
                 {label}
               </AppText>
@@ -70,5 +70,13 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.sm,
   },
-  label: { flexShrink: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 3,
+  },
 });

@@ -46,7 +46,7 @@ export function GridTile({
       style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
     >
       <IconTile icon={icon} color={iconColor} />
-      <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+      <AppText variant="rowTitle" style={styles.title}>
         {title}
       </AppText>
       <View style={styles.corner}>
@@ -64,7 +64,14 @@ export function GridTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: SPACING.lg, borderRadius: RADIUS.hero, borderWidth: SIZES.border },
+  // The smaller right padding keeps "Uncategorised" on one line at 320 dp.
+  tile: {
+    flexGrow: 1,
+    padding: SPACING.lg,
+    paddingRight: SPACING.sm,
+    borderRadius: RADIUS.hero,
+    borderWidth: SIZES.border,
+  },
   title: { marginTop: 14 },
   corner: { position: 'absolute', top: SPACING.lg, right: SPACING.lg, flexDirection: 'row', gap: SPACING.sm },
 });

@@ -10,7 +10,7 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 
-/** Degrees clockwise from the right, and colour, of each satellite. Every prefix of the list looks balanced. */
+/** Degrees clockwise from the right, and colour, of each satellite. */
 const SATELLITE_SLOTS: readonly { angle: number; color: CategoryColor | 'accent' }[] = [
   { angle: 228, color: 'teal' },
   { angle: 26, color: 'accent' },

@@ -24,8 +24,11 @@ export interface ScreenBodyProps {
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Fixed above the keyboard and the safe area. */
   footer?: ReactNode;
-  /** `bar` is a bordered surface, `plain` shows the page colour, and `floating` lies over the body. */
-  footerVariant?: 'bar' | 'plain' | 'floating';
+  /**
+   * `bar` is a bordered surface and `plain` shows the page colour. `floating` and `transparent` lie over the body, and
+   * `floating` fades it out.
+   */
+  footerVariant?: 'bar' | 'plain' | 'floating' | 'transparent';
   testID?: string;
   children: ReactNode;
 }
@@ -51,8 +54,7 @@ export function ScreenLayout({
   const footerHeight = footer ? measuredFooterHeight : 0;
   // A tab bar already covers the safe area.
   const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
-  const isFloating = footerVariant === 'floating';
-  const coveredHeight = isFloating ? footerHeight : 0;
+  const coveredHeight = footerVariant === 'floating' || footerVariant === 'transparent' ? footerHeight : 0;
   const bodyBottomPadding = SPACING.xl + (footer ? coveredHeight : bottomInset);
   useToastClearance(tabBarHeight + footerHeight);
 
@@ -79,7 +81,7 @@ export function ScreenLayout({
         footerVariant === 'plain' && { backgroundColor: colors.background },
       ]}
     >
-      {isFloating && (
+      {footerVariant === 'floating' && (
         <LinearGradient
           colors={[applyOpacity(colors.background, 0), colors.background]}
           locations={[0, 0.7]}

@@ -62,6 +62,7 @@ export function CalendarScreen(): ReactElement {
             {renderArrow(1)}
           </>
         }
+        footerVariant="transparent"
         footer={
           <View style={styles.footer}>
             {selectedDate !== today && (
@@ -107,5 +108,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     pointerEvents: 'box-none',
   },
-  todayButton: { flexShrink: 1, marginRight: 'auto', boxShadow: SHADOWS.subtle },
+  todayButton: { flexShrink: 1, marginRight: 'auto', boxShadow: SHADOWS.raised },
 });
