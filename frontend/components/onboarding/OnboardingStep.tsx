@@ -11,7 +11,7 @@ import { StepIndicator, type StepNumber } from './StepIndicator';
 
 /** The illustration takes the window height that the rest of the step leaves, within these bounds. */
 const ILLUSTRATION_SIZE = { min: 120, max: 300 };
-const RESERVED_HEIGHT = { withoutChoices: 480, withChoices: 650 };
+const RESERVED_HEIGHT = { withoutChoices: 480, withChoices: 680 };
 
 interface Props {
   stepNumber: StepNumber;

@@ -52,7 +52,7 @@ export function QuickAddSheet({ visible, onClose }: Props): ReactElement {
         onChangeText={changeText}
         onSubmit={openEditor}
       />
-      <View style={styles.results}>
+      <View style={!isTooLong && styles.results}>
         {!parsed && <PhraseExamples onSelect={changeText} />}
         {parsed && draft && (
           <>

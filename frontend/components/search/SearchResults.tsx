@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'reac
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import type { IconName } from '../../constants/icons';
 import { toSingleLine } from '../../domain/checklist/checklistText';
 import type { Reminder } from '../../domain/records/reminder';
 import { searchReminders, splitQuery } from '../../domain/search/searchReminders';
@@ -13,6 +14,8 @@ import { getRowPosition, GroupedRow } from '../GroupedRow';
 import { ScreenList } from '../ScreenList';
 import { SectionHeader } from '../SectionHeader';
 import { SearchResultRow } from './SearchResultRow';
+
+const SATELLITES: IconName[] = ['format-title', 'note-text', 'format-list-checks', 'pill'];
 
 interface Props {
   query: string;
@@ -47,7 +50,7 @@ export function SearchResults({ query }: Props): ReactElement {
       <EmptyState
         compact
         icon="magnify"
-        satellites={['format-title', 'note-text', 'format-list-checks']}
+        satellites={SATELLITES}
         title={t('search.intro.title')}
         message={t('search.intro.message')}
       />
@@ -55,6 +58,7 @@ export function SearchResults({ query }: Props): ReactElement {
       <EmptyState
         compact
         icon="magnify-close"
+        satellites={SATELLITES}
         title={t('search.noResults.title', { query: title })}
         message={t('search.noResults.message')}
         action={{ label: t('search.noResults.create'), icon: 'plus', onPress: openEditor }}
