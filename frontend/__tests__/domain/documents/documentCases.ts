@@ -10,6 +10,7 @@ export const DOCUMENT_CASES: { name: string; text: string; expected: string }[] 
   'mixed',
   'subtle',
   'overlapping',
+  'administrative',
 ].flatMap((fileName) =>
   readFileSync(path.join(__dirname, 'fixtures', `${fileName}.jsonl`), 'utf8')
     .trim()

@@ -1,4 +1,6 @@
 /**
+ * The model counts the terms of each kind, so run `npm run train:documents` after a change to a list.
+ *
  * - `clinical`: occurs almost only in medical documents. One is enough to block.
  * - `ambiguous`: usually medical, but other trades borrow it ("clinic", "prescription").
  * - `suggestive`: a body part, symptom or aid that everyday texts also mention ("knee", "fatigue", "glasses").
