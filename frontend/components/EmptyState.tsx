@@ -13,7 +13,7 @@ const SMALL_ILLUSTRATION_SIZE = 112;
 
 interface Props {
   icon: IconName;
-  satellites?: readonly IconName[];
+  ringIcons?: readonly IconName[];
   title: string;
   message?: string;
   action?: LabeledAction & { icon?: IconName };
@@ -27,7 +27,7 @@ interface Props {
 
 export function EmptyState({
   icon,
-  satellites,
+  ringIcons,
   title,
   message,
   action,
@@ -46,7 +46,7 @@ export function EmptyState({
     >
       <IconIllustration
         icon={icon}
-        satellites={satellites}
+        ringIcons={ringIcons}
         size={isSpaceLimited ? SMALL_ILLUSTRATION_SIZE : fullIllustrationSize}
         tone={tone}
       />

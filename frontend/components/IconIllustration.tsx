@@ -10,8 +10,8 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 
-/** Degrees clockwise from the right, and colour, of each satellite. */
-const SATELLITE_SLOTS: readonly { angle: number; color: CategoryColor | 'accent' }[] = [
+/** Degrees clockwise from the right, and colour, of each icon on the ring. */
+const RING_SLOTS: readonly { angle: number; color: CategoryColor | 'accent' }[] = [
   { angle: 228, color: 'teal' },
   { angle: 26, color: 'accent' },
   { angle: 317, color: 'amber' },
@@ -22,7 +22,7 @@ const SATELLITE_SLOTS: readonly { angle: number; color: CategoryColor | 'accent'
 interface Props {
   icon: IconName;
   /** Up to five icons on the dotted ring. */
-  satellites?: readonly IconName[];
+  ringIcons?: readonly IconName[];
   /** Width and height. */
   size?: number;
   tone?: 'primary' | 'error';
@@ -38,11 +38,11 @@ function createDiscStyle(diameter: number): ViewStyle {
   };
 }
 
-export function IconIllustration({ icon, satellites = [], size = 200, tone = 'primary' }: Props): ReactElement {
+export function IconIllustration({ icon, ringIcons = [], size = 200, tone = 'primary' }: Props): ReactElement {
   const { colors, mode } = useAppTheme();
   const center = size / 2;
-  const satelliteSize = size * 0.18;
-  const ringRadius = center - satelliteSize / 2;
+  const ringIconSize = size * 0.18;
+  const ringRadius = center - ringIconSize / 2;
   const isError = tone === 'error';
   const centerStyle = createDiscStyle(size * 0.3);
   const centerIcon = <Icon name={icon} size={size * 0.16} color={isError ? 'surface' : 'onHero'} />;
@@ -69,16 +69,16 @@ export function IconIllustration({ icon, satellites = [], size = 200, tone = 'pr
           {centerIcon}
         </Gradient>
       )}
-      {SATELLITE_SLOTS.map(({ angle, color }, index) => {
-        const satellite = satellites[index];
-        if (!satellite) return null;
+      {RING_SLOTS.map(({ angle, color }, index) => {
+        const ringIcon = ringIcons[index];
+        if (!ringIcon) return null;
         const radians = (angle * Math.PI) / 180;
         return (
           <View
             key={angle}
             style={[
-              createDiscStyle(satelliteSize),
-              styles.satellite,
+              createDiscStyle(ringIconSize),
+              styles.ringIcon,
               {
                 left: ringRadius * (1 + Math.cos(radians)),
                 top: ringRadius * (1 + Math.sin(radians)),
@@ -88,8 +88,8 @@ export function IconIllustration({ icon, satellites = [], size = 200, tone = 'pr
             ]}
           >
             <Icon
-              name={satellite}
-              size={satelliteSize * 0.52}
+              name={ringIcon}
+              size={ringIconSize * 0.52}
               tint={color === 'accent' ? colors.onAccent : getCategoryColors(color, mode).foreground}
             />
           </View>
@@ -101,5 +101,5 @@ export function IconIllustration({ icon, satellites = [], size = 200, tone = 'pr
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'center' },
-  satellite: { position: 'absolute', boxShadow: SHADOWS.raised },
+  ringIcon: { position: 'absolute', boxShadow: SHADOWS.raised },
 });

@@ -36,7 +36,7 @@ export function AgeGateScreen({ navigation }: RootScreenProps<'AgeGate'>): React
       <StepIntroduction
         compact
         icon="creation"
-        satellites={['file-document', 'bag-suitcase', 'shield-check']}
+        ringIcons={['file-document', 'bag-suitcase', 'shield-check']}
         title={t('ai.age.title')}
         message={t('ai.age.message')}
       />

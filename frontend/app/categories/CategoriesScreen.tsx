@@ -51,7 +51,7 @@ export function CategoriesScreen(): ReactElement {
         ) : (
           <EmptyState
             icon="shape"
-            satellites={['medication', 'receipt-text', 'cake-variant', 'car', 'home']}
+            ringIcons={['medication', 'receipt-text', 'cake-variant', 'car', 'home']}
             title={t('categories.empty.title')}
             message={t('categories.empty.message')}
             action={{ label: t('categories.create'), icon: 'plus', onPress: openForm }}

@@ -68,7 +68,7 @@ export function CategoryScreen({ navigation, route }: RootScreenProps<'Category'
         ) : (
           <EmptyState
             icon={icon}
-            satellites={['bell', 'calendar', 'repeat', 'clock-outline']}
+            ringIcons={['bell', 'calendar', 'repeat', 'clock-outline']}
             title={t('categories.emptyCategory.title')}
             message={t('categories.emptyCategory.message')}
           />

@@ -71,7 +71,7 @@ export function ExpensesScreen({ navigation }: RootScreenProps<'Expenses'>): Rea
       ) : (
         <EmptyState
           icon="wallet"
-          satellites={['water', 'flash', 'wifi', 'home', 'car']}
+          ringIcons={['water', 'flash', 'wifi', 'home', 'car']}
           title={t('expenses.empty.title')}
           message={t('expenses.empty.message')}
           action={{ icon: 'plus', label: t('expenses.add'), onPress: addExpense }}

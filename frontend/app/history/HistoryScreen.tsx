@@ -25,7 +25,7 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
       {isEmpty ? (
         <EmptyState
           icon="history"
-          satellites={['check-circle', 'redo', 'chart-bar', 'calendar']}
+          ringIcons={['check-circle', 'redo', 'chart-bar', 'calendar']}
           title={t('history.empty.title')}
           message={t('history.empty.message')}
           action={{ label: t('history.empty.action'), onPress: goBack }}

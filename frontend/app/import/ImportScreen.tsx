@@ -17,7 +17,7 @@ import { MAX_IMPORT_ENTRY_COUNT, MAX_IMPORT_SIZE_MB } from '../../domain/import/
 import { useFormat } from '../../hooks/useFormat';
 import type { RootScreenProps } from '../navigation/routes';
 
-const SATELLITES = ['calendar-month', 'format-list-checks', 'bell', 'repeat'] as const;
+const RING_ICONS = ['calendar-month', 'format-list-checks', 'bell', 'repeat'] as const;
 
 export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
           <EmptyState
             compact
             icon="tray-arrow-down"
-            satellites={SATELLITES}
+            ringIcons={RING_ICONS}
             title={t('import.start.title')}
             message={t('import.start.message')}
           />
@@ -51,7 +51,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
         <StackScreen {...screenProps}>
           <EmptyState
             icon="file-search"
-            satellites={SATELLITES}
+            ringIcons={RING_ICONS}
             title={t('import.reading.title')}
             message={t('import.reading.message')}
           >
@@ -95,7 +95,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactEl
         <StackScreen {...screenProps} footer={<Button label={t('import.done.action')} onPress={openRadar} />}>
           <EmptyState
             icon="check-bold"
-            satellites={SATELLITES}
+            ringIcons={RING_ICONS}
             title={t('import.done.title', { count: reminders.length })}
             message={
               categories.length > 0

@@ -34,7 +34,7 @@ export function ProcedureScreen({ route }: RootScreenProps<'Procedure'>): ReactE
         addLabel={t('procedures.addStep')}
         emptyState={{
           icon: 'format-list-numbered',
-          satellites: ['file-document', 'bell', 'email', 'stamper'],
+          ringIcons: ['file-document', 'bell', 'email', 'stamper'],
           title: t('procedures.noSteps.title'),
           message: t('procedures.noSteps.message'),
         }}

@@ -48,7 +48,7 @@ export function ProceduresScreen({ navigation }: RootScreenProps<'Procedures'>):
         emptyState={{
           compact: true,
           icon: 'format-list-numbered',
-          satellites: ['file-document', 'email', 'bell', 'stamper'],
+          ringIcons: ['file-document', 'email', 'bell', 'stamper'],
           title: t('procedures.empty.title'),
           message: t('procedures.empty.message'),
         }}

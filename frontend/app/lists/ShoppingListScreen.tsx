@@ -30,7 +30,7 @@ export function ShoppingListScreen({ route }: RootScreenProps<'ShoppingList'>): 
         addLabel={t('shopping.addItem')}
         emptyState={{
           icon: 'basket',
-          satellites: ['food-apple', 'baguette', 'carrot', 'cheese'],
+          ringIcons: ['food-apple', 'baguette', 'carrot', 'cheese'],
           title: t('shopping.noItems.title'),
           message: t('shopping.noItems.message'),
         }}

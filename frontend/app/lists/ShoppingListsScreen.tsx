@@ -32,7 +32,7 @@ export function ShoppingListsScreen({ navigation }: RootScreenProps<'ShoppingLis
         onAdd={() => setIsNaming(true)}
         emptyState={{
           icon: 'basket',
-          satellites: ['food-apple', 'baguette', 'carrot', 'cheese', 'bottle-soda-classic'],
+          ringIcons: ['food-apple', 'baguette', 'carrot', 'cheese', 'bottle-soda-classic'],
           title: t('shopping.empty.title'),
           message: t('shopping.empty.message'),
         }}

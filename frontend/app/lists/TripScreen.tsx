@@ -44,7 +44,7 @@ export function TripScreen({ navigation, route }: RootScreenProps<'Trip'>): Reac
       addLabel={t('checklist.addItem')}
       emptyState={{
         icon: 'bag-suitcase',
-        satellites: ['tshirt-crew', 'passport', 'sunglasses', 'camera'],
+        ringIcons: ['tshirt-crew', 'passport', 'sunglasses', 'camera'],
         title: t('trips.noItems.title'),
         message: t('trips.noItems.message'),
       }}

@@ -26,7 +26,7 @@ export function TripsScreen({ navigation }: RootScreenProps<'Trips'>): ReactElem
       onAdd={() => navigation.navigate('TripForm')}
       emptyState={{
         icon: 'bag-suitcase',
-        satellites: ['airplane', 'passport', 'beach', 'train', 'camera'],
+        ringIcons: ['airplane', 'passport', 'beach', 'train', 'camera'],
         title: t('trips.empty.title'),
         message: t('trips.empty.message'),
       }}

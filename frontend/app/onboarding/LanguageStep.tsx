@@ -10,7 +10,7 @@ import type { IconName } from '../../constants/icons';
 import { useAppState } from '../../hooks/useStore';
 import type { OnboardingStepProps } from './routes';
 
-const SATELLITES: IconName[] = ['calendar', 'translate', 'receipt-text', 'pill'];
+const RING_ICONS: IconName[] = ['calendar', 'translate', 'receipt-text', 'pill'];
 
 export function LanguageStep({ navigation }: OnboardingStepProps<'LanguageStep'>): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function LanguageStep({ navigation }: OnboardingStepProps<'LanguageStep'>
     <OnboardingStep
       stepNumber={1}
       icon="radar"
-      satellites={SATELLITES}
+      ringIcons={RING_ICONS}
       title={t('onboarding.language.title')}
       message={t('onboarding.language.message')}
       primaryButton={

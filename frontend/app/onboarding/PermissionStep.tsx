@@ -9,7 +9,7 @@ import { enableNotifications } from '../../store/notificationActions';
 import { completeOnboarding, updateSettings } from '../../store/settingsActions';
 import type { OnboardingStepProps } from './routes';
 
-const SATELLITES: IconName[] = ['medication', 'cake-variant', 'receipt-text', 'home', 'car'];
+const RING_ICONS: IconName[] = ['medication', 'cake-variant', 'receipt-text', 'home', 'car'];
 
 export function PermissionStep({ navigation, route }: OnboardingStepProps<'PermissionStep'>): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function PermissionStep({ navigation, route }: OnboardingStepProps<'Permi
     <OnboardingStep
       stepNumber={3}
       icon="bell-ring"
-      satellites={SATELLITES}
+      ringIcons={RING_ICONS}
       title={t('onboarding.permission.title')}
       message={t(isRestored ? 'onboarding.permission.restoredMessage' : 'onboarding.permission.message')}
       onBack={isRestored ? undefined : navigation.goBack}

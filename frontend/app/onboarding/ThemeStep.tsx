@@ -8,7 +8,7 @@ import { ThemeModeControl } from '../../components/settings/ThemeModeControl';
 import type { IconName } from '../../constants/icons';
 import type { OnboardingStepProps } from './routes';
 
-const SATELLITES: IconName[] = ['leaf', 'white-balance-sunny', 'flower', 'weather-night'];
+const RING_ICONS: IconName[] = ['leaf', 'white-balance-sunny', 'flower', 'weather-night'];
 
 export function ThemeStep({ navigation }: OnboardingStepProps<'ThemeStep'>): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function ThemeStep({ navigation }: OnboardingStepProps<'ThemeStep'>): Rea
     <OnboardingStep
       stepNumber={2}
       icon="palette"
-      satellites={SATELLITES}
+      ringIcons={RING_ICONS}
       title={t('onboarding.theme.title')}
       message={t('onboarding.theme.message')}
       onBack={navigation.goBack}

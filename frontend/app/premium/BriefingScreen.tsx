@@ -17,7 +17,7 @@ export function BriefingScreen({ navigation }: RootScreenProps<'Briefing'>): Rea
       ) : (
         <EmptyState
           icon="lock"
-          satellites={['calendar-week', 'wallet', 'autorenew', 'bell']}
+          ringIcons={['calendar-week', 'wallet', 'autorenew', 'bell']}
           title={t('briefing.locked.title')}
           message={t('briefing.locked.message')}
           action={{ label: t(`premium.subscribe.${status}`), onPress: () => navigation.navigate('Paywall') }}

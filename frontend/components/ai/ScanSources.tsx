@@ -33,7 +33,7 @@ export function ScanSources({ onPick }: Props): ReactElement {
       {isExhausted && <ApiErrorBanner error={{ code: 'quota_exhausted', resetAt: usage.resetAt }} />}
       <StepIntroduction
         icon="line-scan"
-        satellites={['receipt-text', 'calendar', 'shield-check']}
+        ringIcons={['receipt-text', 'calendar', 'shield-check']}
         title={t('scan.introduction.title')}
         message={t('scan.introduction.message')}
       />

@@ -9,19 +9,19 @@ import { IconIllustration } from '../IconIllustration';
 
 interface Props {
   icon: IconName;
-  satellites?: readonly IconName[];
+  ringIcons?: readonly IconName[];
   /** Leaves room for a keyboard or a tall footer: the illustration is smaller, or absent when space is limited. */
   compact?: boolean;
   title: string;
   message: string;
 }
 
-export function StepIntroduction({ icon, satellites, compact, title, message }: Props): ReactElement {
+export function StepIntroduction({ icon, ringIcons, compact, title, message }: Props): ReactElement {
   const isSpaceLimited = useIsSpaceLimited();
   return (
     <View style={styles.container}>
       {!(compact && isSpaceLimited) && (
-        <IconIllustration icon={icon} satellites={satellites} size={compact || isSpaceLimited ? 120 : 176} />
+        <IconIllustration icon={icon} ringIcons={ringIcons} size={compact || isSpaceLimited ? 120 : 176} />
       )}
       <AppText role="heading" variant="headline" align="center">
         {title}

@@ -96,7 +96,7 @@ export function BriefingList(): ReactElement {
       <EmptyState
         compact
         icon="wallet"
-        satellites={['receipt-text', 'autorenew', 'calendar-check', 'cash']}
+        ringIcons={['receipt-text', 'autorenew', 'calendar-check', 'cash']}
         title={t('briefing.empty.noPayments')}
         action={{ icon: 'plus', label: t('expenses.add'), onPress: () => navigation.navigate('ExpenseForm') }}
       />
@@ -104,7 +104,7 @@ export function BriefingList(): ReactElement {
       <EmptyState
         compact
         icon="calendar-check"
-        satellites={['coffee', 'white-balance-sunny', 'flower', 'book-open-variant']}
+        ringIcons={['coffee', 'white-balance-sunny', 'flower', 'book-open-variant']}
         title={t('briefing.empty.title')}
         message={t('briefing.empty.message')}
         action={{ icon: 'plus', label: t('briefing.empty.addReminder'), onPress: () => navigation.navigate('Editor') }}

@@ -66,7 +66,7 @@ export function ChecklistField({ value, onChange, error }: Props): ReactElement 
             <EmptyState
               compact
               icon="format-list-checks"
-              satellites={['check', 'pencil', 'content-paste', 'repeat']}
+              ringIcons={['check', 'pencil', 'content-paste', 'repeat']}
               title={t('checklist.emptyTitle')}
               message={t('checklist.templateHint')}
             />

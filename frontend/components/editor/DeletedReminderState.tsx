@@ -13,7 +13,7 @@ export function DeletedReminderState({ onBack }: Props): ReactElement {
   return (
     <EmptyState
       icon="delete"
-      satellites={['bell-off', 'calendar-remove', 'history', 'repeat']}
+      ringIcons={['bell-off', 'calendar-remove', 'history', 'repeat']}
       title={t('detail.deleted.title')}
       message={t('detail.deleted.message')}
       action={{ label: t('common.actions.back'), onPress: onBack }}

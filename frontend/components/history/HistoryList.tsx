@@ -86,7 +86,7 @@ export function HistoryList({ query: { filters, updateFilters, scope, ranges, ro
           <EmptyState
             compact
             icon="filter-remove"
-            satellites={['calendar-range', 'shape']}
+            ringIcons={['calendar-range', 'shape']}
             title={t('history.noMatches.title')}
             message={t('history.noMatches.message')}
             action={{

@@ -24,7 +24,7 @@ interface Props extends Pick<ComponentProps<typeof Checklist>, 'isNumbered' | 'C
   hero: ReactElement | null;
   sectionTitle: string;
   addLabel: string;
-  emptyState: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'satellites' | 'title' | 'message'>;
+  emptyState: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'ringIcons' | 'title' | 'message'>;
   /** The first line of the shared text. Defaults to the list's name. */
   shareHeading?: string;
   /** The menu's actions that need Premium. */

@@ -12,7 +12,7 @@ export function MissingList(): ReactElement {
     <StackScreen onBack={goBack}>
       <EmptyState
         icon="delete"
-        satellites={['basket', 'bag-suitcase', 'clipboard-list', 'restore']}
+        ringIcons={['basket', 'bag-suitcase', 'clipboard-list', 'restore']}
         title={t('checklist.missing.title')}
         message={t('checklist.missing.message')}
         action={{ icon: 'arrow-left', label: t('common.actions.back'), onPress: goBack }}

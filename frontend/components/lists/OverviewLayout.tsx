@@ -28,7 +28,7 @@ interface Props<List> {
   addLabel: string;
   /** Runs once the user has Premium. */
   onAdd: () => void;
-  emptyState: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'satellites' | 'title' | 'message' | 'compact'>;
+  emptyState: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'ringIcons' | 'title' | 'message' | 'compact'>;
   /** Shown to a subscriber, under the lists or the empty state. */
   footer?: ReactElement;
 }

@@ -53,7 +53,7 @@ export function CurrencyList({ value, onSelect }: Props): ReactElement {
           <EmptyState
             compact
             icon="magnify"
-            satellites={['currency-usd', 'currency-eur', 'currency-gbp', 'currency-jpy']}
+            ringIcons={['currency-usd', 'currency-eur', 'currency-gbp', 'currency-jpy']}
             title={t('expenses.currency.noMatch')}
             message={t('expenses.currency.noMatchHint')}
           />

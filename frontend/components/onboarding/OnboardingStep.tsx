@@ -16,7 +16,7 @@ const RESERVED_HEIGHT = { withoutChoices: 480, withChoices: 680 };
 interface Props {
   stepNumber: StepNumber;
   icon: IconName;
-  satellites: readonly IconName[];
+  ringIcons: readonly IconName[];
   title: string;
   message: string;
   primaryButton: ReactElement;
@@ -29,7 +29,7 @@ interface Props {
 export function OnboardingStep({
   stepNumber,
   icon,
-  satellites,
+  ringIcons,
   title,
   message,
   primaryButton,
@@ -53,7 +53,7 @@ export function OnboardingStep({
     <StackScreen onBack={onBack} footer={footer} footerVariant="plain">
       <View style={styles.body}>
         {hasIllustration && (
-          <IconIllustration icon={icon} satellites={satellites} size={Math.min(freeHeight, ILLUSTRATION_SIZE.max)} />
+          <IconIllustration icon={icon} ringIcons={ringIcons} size={Math.min(freeHeight, ILLUSTRATION_SIZE.max)} />
         )}
         <View style={styles.texts}>
           <AppText role="heading" variant="figure" align="center">

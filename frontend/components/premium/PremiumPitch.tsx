@@ -30,7 +30,7 @@ export function PremiumPitch({ compact, children }: Props): ReactElement {
       {!isSpaceLimited && !compact && height >= MIN_ILLUSTRATED_HEIGHT && (
         <IconIllustration
           icon="seal-variant"
-          satellites={['wallet', 'basket', 'bag-suitcase', 'palette']}
+          ringIcons={['wallet', 'basket', 'bag-suitcase', 'palette']}
           size={height / 5}
         />
       )}

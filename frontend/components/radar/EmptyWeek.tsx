@@ -12,7 +12,7 @@ export function EmptyWeek(): ReactElement {
     <EmptyState
       compact
       icon="calendar-check"
-      satellites={['coffee', 'flower', 'weather-sunny', 'book-open-variant']}
+      ringIcons={['coffee', 'flower', 'weather-sunny', 'book-open-variant']}
       title={t('radar.emptyWeek.title')}
       message={t('radar.emptyWeek.message')}
       secondaryAction={{

@@ -9,7 +9,7 @@ import { EmptyState } from '../EmptyState';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 import { ExportSuggestion } from './ExportSuggestion';
 
-const SATELLITES: IconName[] = ['pill', 'receipt-text', 'calendar', 'home'];
+const RING_ICONS: IconName[] = ['pill', 'receipt-text', 'calendar', 'home'];
 
 export function RadarEmptyState(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function RadarEmptyState(): ReactElement {
       <EmptyState
         compact={isSpaceLimited || hasPermissionBanner}
         icon="radar"
-        satellites={SATELLITES}
+        ringIcons={RING_ICONS}
         title={t('radar.empty.title')}
         message={t('radar.empty.message')}
         action={{ label: t('radar.empty.create'), icon: 'plus', onPress: () => navigation.navigate('Editor') }}

@@ -15,7 +15,7 @@ import { ScreenList } from '../ScreenList';
 import { SectionHeader } from '../SectionHeader';
 import { SearchResultRow } from './SearchResultRow';
 
-const SATELLITES: IconName[] = ['format-title', 'note-text', 'format-list-checks', 'pill'];
+const RING_ICONS: IconName[] = ['format-title', 'note-text', 'format-list-checks', 'pill'];
 
 interface Props {
   query: string;
@@ -50,7 +50,7 @@ export function SearchResults({ query }: Props): ReactElement {
       <EmptyState
         compact
         icon="magnify"
-        satellites={SATELLITES}
+        ringIcons={RING_ICONS}
         title={t('search.intro.title')}
         message={t('search.intro.message')}
       />
@@ -58,7 +58,7 @@ export function SearchResults({ query }: Props): ReactElement {
       <EmptyState
         compact
         icon="magnify-close"
-        satellites={SATELLITES}
+        ringIcons={RING_ICONS}
         title={t('search.noResults.title', { query: title })}
         message={t('search.noResults.message')}
         action={{ label: t('search.noResults.create'), icon: 'plus', onPress: openEditor }}
