@@ -48,7 +48,7 @@ SUGGESTIONS = {
             ("Chubasquero ligero", "Los chubascos son frecuentes en esta época."),
             ("Jersey", "Las noches suelen ser frescas."),
             ("Paraguas plegable", "El tiempo puede cambiar a lo largo del día."),
-            ("Calzado cómodo", "Los días templados invitan a caminar."),
+            ("Zapatos cómodos", "Los días templados invitan a caminar."),
             ("Gafas de sol", "El sol está bajo y deslumbra entre chubascos."),
             ("Mochila pequeña", "Para guardar una capa a mediodía."),
         ],

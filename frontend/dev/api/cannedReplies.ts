@@ -17,7 +17,7 @@ const SUGGESTIONS: Record<Language, [text: string, reason: string][]> = {
   es: [
     ['Chubasquero ligero', 'Los chubascos son frecuentes en esta época.'],
     ['Jersey', 'Las noches suelen ser frescas.'],
-    ['Calzado cómodo', 'Los días templados invitan a caminar.'],
+    ['Zapatos cómodos', 'Los días templados invitan a caminar.'],
     ['Gafas de sol', 'El sol está bajo y deslumbra entre chubascos.'],
   ],
 };
