@@ -1,3 +1,4 @@
+import { MAX_BACKUP_SIZE_BYTES } from '../../constants/limits';
 import type { QueuedFile } from '../../dev/fakeFiles';
 import { pressRow, queueCurrentBackup } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
@@ -34,6 +35,16 @@ function blockLongTasks(app: AppDriver) {
   });
 }
 
+/** Pads one reminder's notes in memory only, since the browser's storage cannot hold `MAX_BACKUP_SIZE_BYTES`. */
+function exceedBackupSizeLimit(app: AppDriver) {
+  return app.evaluate(async ({ store, actions }, sizeBytes) => {
+    await actions.writeSnapshotIfDue(store);
+    const { data } = store.getState();
+    const reminder = { ...Object.values(data.reminders)[0]!, notes: 'x'.repeat(sizeBytes) };
+    store.setState({ data: { ...data, reminders: { ...data.reminders, [reminder.id]: reminder } } });
+  }, MAX_BACKUP_SIZE_BYTES);
+}
+
 export const scenes: Scene[] = [
   { name: 'never-exported', steps: (app) => app.navigate('Backup') },
   {
@@ -51,6 +62,15 @@ export const scenes: Scene[] = [
         store.setState({ hasSnapshotFailed: true });
       });
       await pressOnBackupScreen(app, app.t('backup.export.action'));
+    },
+  },
+  {
+    name: 'export-too-large',
+    options: WITH_DATA,
+    steps: async (app) => {
+      await exceedBackupSizeLimit(app);
+      await pressOnBackupScreen(app, app.t('backup.export.action'));
+      await app.page.getByText(app.t('backup.export.tooLargeTitle')).waitFor();
     },
   },
   { name: 'review', options: WITH_DATA, steps: reviewBackup },
@@ -86,4 +106,11 @@ export const scenes: Scene[] = [
   { name: 'unreadable', steps: (app) => pickFile(app, { name: 'notes.txt', text: 'Milk' }) },
   { name: 'newer-version', steps: (app) => pickFile(app, { name: 'backup.json', text: '{"version":2}' }) },
   { name: 'too-large', steps: (app) => pickFile(app, { name: 'film.mp4', text: '', sizeBytes: 2 ** 30 }) },
+  {
+    name: 'picker-failed',
+    steps: async (app) => {
+      await app.evaluate(({ services }) => services.files.queuePick(new Error('Injected failure of pickFile')));
+      await pressOnBackupScreen(app, app.t('backup.restore.action'));
+    },
+  },
 ];

@@ -1,3 +1,5 @@
+import type { QueuedFile } from '../../dev/fakeFiles';
+import { MAX_IMPORT_ENTRY_COUNT } from '../../domain/import/importLimits';
 import { pressRow } from '../support/backupSteps';
 import { pickImportFile, readFixture } from '../support/importSteps';
 import type { AppDriver } from '../support/openApp';
@@ -13,6 +15,14 @@ async function importOutlookFixture(app: AppDriver) {
   await previewFixture(app, 'outlook.ics');
   await pressButton(app, app.t('import.preview.confirm', { count: 2 }));
   await app.page.getByText(app.t('import.done.title', { count: 2 })).waitFor();
+}
+
+function createCalendarFile(eventCount: number): QueuedFile {
+  const events = Array.from(
+    { length: eventCount },
+    (_, index) => `BEGIN:VEVENT\nUID:${index}\nDTSTART:20270401T090000Z\nSUMMARY:Meeting\nEND:VEVENT\n`,
+  );
+  return { name: 'calendar.ics', text: `BEGIN:VCALENDAR\nVERSION:2.0\n${events.join('')}END:VCALENDAR\n` };
 }
 
 export const scenes: Scene[] = [
@@ -72,4 +82,13 @@ export const scenes: Scene[] = [
   { name: 'unknown-format', steps: (app) => pickImportFile(app, { name: 'notes.txt', text: 'Milk' }) },
   { name: 'archive', steps: (app) => pickImportFile(app, { name: 'calendars.zip', text: '' }) },
   { name: 'too-large', steps: (app) => pickImportFile(app, { name: 'all.ics', text: '', sizeBytes: 2 ** 30 }) },
+  {
+    name: 'too-many-entries',
+    steps: async (app) => {
+      await pickImportFile(app, createCalendarFile(MAX_IMPORT_ENTRY_COUNT + 1));
+      await app.page.getByText(app.t('import.refusals.tooManyEntries.title')).waitFor();
+    },
+  },
+  { name: 'empty', steps: (app) => pickImportFile(app, createCalendarFile(0)) },
+  { name: 'unreadable', steps: (app) => pickImportFile(app, { name: 'calendar.ics', text: '', unreadable: true }) },
 ];

@@ -17,6 +17,13 @@ async function restartWithCorruptStorage(app: AppDriver) {
   await restartWithManifest(app, '{');
 }
 
+async function restartWithCorruptSnapshot(app: AppDriver) {
+  await app.evaluate(({ store, actions }) => actions.writeSnapshotIfDue(store));
+  await app.evaluate(({ services }) => services.snapshotFile.corrupt());
+  await restartWithManifest(app, '{');
+  await app.page.getByText(app.t('recovery.snapshot.unreadable')).waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'with-snapshot', options: { sampleData: true }, steps: restartWithCorruptStorage },
   {
@@ -25,6 +32,15 @@ export const scenes: Scene[] = [
     steps: async (app) => {
       await restartWithCorruptStorage(app);
       await pressRow(app, app.t('recovery.snapshot.title'));
+    },
+  },
+  { name: 'snapshot-unreadable', options: { sampleData: true }, steps: restartWithCorruptSnapshot },
+  {
+    name: 'snapshot-newer-version',
+    steps: async (app) => {
+      await app.evaluate(({ services }) => services.snapshotFile.write('{"version":2}'));
+      await restartWithManifest(app, '{"version":2}');
+      await app.page.getByText(app.t('recovery.snapshot.newerVersion')).waitFor();
     },
   },
   { name: 'without-snapshot', steps: restartWithCorruptStorage },
