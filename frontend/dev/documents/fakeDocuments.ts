@@ -15,6 +15,8 @@ export interface FakeDocuments {
   /** Sets the photo that `recoverPendingDocument` returns once. */
   setPendingFile(file: FakeFile): void;
   setCameraPermission(isGranted: boolean): void;
+  /** Makes `pickDocument` fail with the reason `pickerFailed`. */
+  setPickerFails(pickerFails: boolean): void;
   countTemporaryFiles(): number;
 }
 
@@ -24,6 +26,7 @@ export function createFakeDocuments(chooseFile: FileChooser = async () => null):
   const temporaryFilesByUri = new Map<string, FakeFile>();
   let pendingFile: FakeFile | null = null;
   let isCameraGranted = true;
+  let isPickerFailing = false;
   let copyCount = 0;
 
   function copyAndValidate(file: FakeFile | null): PickResult {
@@ -38,6 +41,7 @@ export function createFakeDocuments(chooseFile: FileChooser = async () => null):
     documentPicker: {
       async pickDocument(source) {
         if (source === 'camera' && !isCameraGranted) return { status: 'failed', reason: 'cameraDenied' };
+        if (isPickerFailing) return { status: 'failed', reason: 'pickerFailed' };
         return copyAndValidate(queuedFiles.shift() ?? (await chooseFile(source)));
       },
       async recoverPendingDocument() {
@@ -63,6 +67,9 @@ export function createFakeDocuments(chooseFile: FileChooser = async () => null):
     },
     setCameraPermission(isGranted) {
       isCameraGranted = isGranted;
+    },
+    setPickerFails(pickerFails) {
+      isPickerFailing = pickerFails;
     },
     countTemporaryFiles: () => temporaryFilesByUri.size,
   };

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
 import { createPdf } from '../documents/createPdf';
-import { pressButton, scanText } from '../support/aiSteps';
+import { scanText } from '../support/aiSteps';
+import { pressRow } from '../support/backupSteps';
+import { pressButton } from '../support/reminderSteps';
 import { startApiServer } from '../support/startApiServer';
 import { testFlow } from '../support/testFlow';
 
@@ -65,7 +67,7 @@ testFlow('previews the masked text of a real PDF without a request', BROWSER_OPT
   ];
   await app.navigate('Scan');
   const fileChooser = app.page.waitForEvent('filechooser');
-  await pressButton(app, app.t('scan.sources.file.title'));
+  await pressRow(app, app.t('scan.sources.file.title'));
   await (await fileChooser).setFiles({ name: 'bill.pdf', mimeType: 'application/pdf', buffer: createPdf([{ lines }]) });
 
   const previewedText = await app.page.getByTestId('document-preview').textContent();

@@ -1,8 +1,11 @@
 import type { FakeFile } from '../../dev/documents/fakeFiles';
 import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
+import type { TripSuggestion } from '../../domain/ai/proposals';
 import type { ExtractionFailureReason } from '../../services/documents/TextExtractor';
-import { pressButton, scanText } from '../support/aiSteps';
+import { scanText } from '../support/aiSteps';
+import { pressRow } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
+import { pressButton } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 const SIGNED_IN = { premium: true, signedIn: true };
@@ -36,7 +39,7 @@ async function scanFailingFile(app: AppDriver, fault: FileFault) {
       extractText: async () => ({ status: 'failed', reason }),
     });
   }, fault);
-  await pressButton(app, app.t('scan.sources.file.title'));
+  await pressRow(app, app.t('scan.sources.file.title'));
 }
 
 async function submitEmail(app: AppDriver, email = 'alice.fenwick@example.com') {
@@ -48,6 +51,11 @@ async function submitEmail(app: AppDriver, email = 'alice.fenwick@example.com') 
 async function askForSuggestions(app: AppDriver) {
   await app.navigate('Trip', { tripId: await app.evaluate(({ store }) => store.getState().data.trips[0]!.id) });
   await pressButton(app, app.t('ai.trip.suggest'));
+}
+
+function queueSuggestions(app: AppDriver, suggestions: TripSuggestion[]) {
+  const usage = { periodStart: '2027-03-01', resetAt: '2027-04-01T00:00:00Z', used: 1, limit: 30 };
+  return app.evaluate(({ services }, body) => services.api.queueReply({ status: 200, body }), { suggestions, usage });
 }
 
 async function openAiSettings(app: AppDriver) {
@@ -111,7 +119,7 @@ export const scenes: Scene[] = [
           extractText: ({ onProgress }) => new Promise(() => onProgress({ pageNumber: 3, pageCount: 8 })),
         });
       });
-      await pressButton(app, app.t('scan.sources.file.title'));
+      await pressRow(app, app.t('scan.sources.file.title'));
     },
   },
   {
@@ -136,6 +144,20 @@ export const scenes: Scene[] = [
     name: 'scan-unsupported',
     options: SIGNED_IN,
     steps: (app) => scanFailingFile(app, { name: 'bills.zip', mimeType: 'application/zip' }),
+  },
+  {
+    name: 'scan-picker-failed',
+    options: SIGNED_IN,
+    async steps(app) {
+      await app.evaluate(({ services }) => services.documents.setPickerFails(true));
+      await app.navigate('Scan');
+      await pressRow(app, app.t('scan.sources.file.title'));
+    },
+  },
+  {
+    name: 'scan-extraction-failed',
+    options: SIGNED_IN,
+    steps: (app) => scanFailingFile(app, { reason: 'extractionFailed' }),
   },
   { name: 'consent', options: SIGNED_IN, steps: scanInvoice },
   {
@@ -199,12 +221,20 @@ export const scenes: Scene[] = [
     options: WITH_TRIP,
     async steps(app) {
       await askForSuggestions(app);
-      await app.evaluate(({ services }) => {
-        const usage = { periodStart: '2027-03-01', resetAt: '2027-04-01T00:00:00Z', used: 1, limit: 30 };
-        services.api.queueReply({ status: 200, body: { suggestions: [], usage } });
-      });
+      await queueSuggestions(app, []);
       await pressButton(app, app.t('ai.send'));
       await app.page.getByText(app.t('ai.trip.none')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'trip-all-listed',
+    options: WITH_TRIP,
+    async steps(app) {
+      await askForSuggestions(app);
+      const items = await app.evaluate(({ store }) => store.getState().data.trips[0]!.items);
+      await queueSuggestions(app, [{ text: items[0]!.text, reason: 'Needed on every trip.' }]);
+      await pressButton(app, app.t('ai.send'));
+      await app.page.getByText(app.t('ai.trip.allListed')).scrollIntoViewIfNeeded();
     },
   },
   {
@@ -243,7 +273,7 @@ export const scenes: Scene[] = [
     options: SIGNED_IN,
     async steps(app) {
       await openAiSettings(app);
-      await pressButton(app, app.t('ai.settings.signOut.label'));
+      await pressRow(app, app.t('ai.settings.signOut.label'));
     },
   },
   {
@@ -251,7 +281,7 @@ export const scenes: Scene[] = [
     options: SIGNED_IN,
     async steps(app) {
       await openAiSettings(app);
-      await pressButton(app, app.t('ai.settings.deletion.label'));
+      await pressRow(app, app.t('ai.settings.deletion.label'));
     },
   },
 ];
