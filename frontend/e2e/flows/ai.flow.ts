@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
 import { createPdf } from '../documents/createPdf';
 import { scanText } from '../support/aiSteps';
-import { pressRow } from '../support/backupSteps';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton, pressRow } from '../support/pressSteps';
 import { startApiServer } from '../support/startApiServer';
 import { testFlow } from '../support/testFlow';
 

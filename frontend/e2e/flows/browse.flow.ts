@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { chooseOption, openTab, searchFor } from '../support/browseSteps';
 import type { AppDriver } from '../support/openApp';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton } from '../support/pressSteps';
 import { testFlow } from '../support/testFlow';
 
 async function swipeMonthLeft(app: AppDriver): Promise<void> {

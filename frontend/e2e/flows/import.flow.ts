@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { getFixturePath } from '../support/importSteps';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton } from '../support/pressSteps';
 import { testFlow } from '../support/testFlow';
 
 testFlow(

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 
-import { dragFirstHandle, pressLastButton } from '../support/listSteps';
+import { dragFirstHandle } from '../support/listSteps';
 import type { AppDriver } from '../support/openApp';
+import { pressButton, pressRow } from '../support/pressSteps';
 import { testFlow } from '../support/testFlow';
 
 async function createList(app: AppDriver, pastedText: string) {
   await app.navigate('ShoppingLists');
-  await pressLastButton(app, 'New list');
+  await pressButton(app, 'New list');
   await app.page.getByRole('textbox', { name: 'Name' }).fill('Market');
-  await pressLastButton(app, 'Create');
+  await pressButton(app, 'Create');
   await app.page.getByRole('textbox', { name: 'Add an item' }).fill(pastedText);
   await app.waitUntilSettled();
 }
@@ -25,10 +26,10 @@ testFlow(
   async (app) => {
     await createList(app, '• Milk\n• Eggs');
     await app.page.keyboard.type('Bread\nTea\n', { delay: 20 });
-    await pressLastButton(app, 'Edit');
+    await pressButton(app, 'Edit');
     await dragFirstHandle(app, (startY) => startY + 115);
     await app.page.mouse.up();
-    await pressLastButton(app, 'Finish');
+    await pressButton(app, 'Finish');
     await app.page.getByRole('checkbox', { name: 'Tea' }).click();
 
     await app.restart();
@@ -41,8 +42,8 @@ testFlow('holding a dragged item at the edge scrolls it to the end of a long lis
   await createList(app, Array.from({ length: 24 }, (_, index) => `Item ${index}`).join('\n'));
   await app.restart();
   await app.navigate('ShoppingLists');
-  await pressLastButton(app, 'Market');
-  await pressLastButton(app, 'Edit');
+  await pressRow(app, 'Market');
+  await pressButton(app, 'Edit');
 
   await dragFirstHandle(app, (startY) => startY + 420);
   await app.page.waitForFunction(() => {

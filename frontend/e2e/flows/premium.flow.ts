@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
 
 import type { AppDriver } from '../support/openApp';
+import { pressButton } from '../support/pressSteps';
 import { testFlow } from '../support/testFlow';
-
-async function pressButton(app: AppDriver, name: string | RegExp): Promise<void> {
-  await app.page.getByRole('button', { name, exact: true }).last().click();
-  await app.waitUntilSettled();
-}
 
 async function returnToHub(app: AppDriver, screenCount: number): Promise<void> {
   for (let index = 0; index < screenCount; index++) await pressButton(app, 'Back');

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 
 import { MINUTE_MS } from '../../domain/time/dates';
 import type { AppDriver } from '../support/openApp';
-import { addReminder, pressButton, resumeAfter, swipeFirstRow } from '../support/reminderSteps';
+import { pressButton } from '../support/pressSteps';
+import { addReminder, resumeAfter, swipeFirstRow } from '../support/reminderSteps';
 import { testFlow } from '../support/testFlow';
 
 function waitForRow({ page }: AppDriver, name: string): Promise<void> {

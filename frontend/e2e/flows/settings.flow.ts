@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { deleteAllData, pressRow } from '../support/backupSteps';
+import { deleteAllData } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton, pressRow } from '../support/pressSteps';
 import { testFlow } from '../support/testFlow';
 
 const readData = (app: AppDriver) => app.evaluate(({ store }) => store.getState().data);

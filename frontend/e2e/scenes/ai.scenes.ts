@@ -3,9 +3,8 @@ import { SAMPLE_DOCUMENTS } from '../../dev/documents/sampleDocuments';
 import type { TripSuggestion } from '../../domain/ai/proposals';
 import type { ExtractionFailureReason } from '../../services/documents/TextExtractor';
 import { scanText } from '../support/aiSteps';
-import { pressRow } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton, pressRow } from '../support/pressSteps';
 import type { Scene } from '../support/Scene';
 
 const SIGNED_IN = { premium: true, signedIn: true };

@@ -1,8 +1,8 @@
 import { MAX_BACKUP_SIZE_BYTES } from '../../constants/limits';
 import type { QueuedFile } from '../../dev/fakeFiles';
-import { pressRow, queueCurrentBackup } from '../support/backupSteps';
+import { queueCurrentBackup } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton, pressRow } from '../support/pressSteps';
 import type { Scene } from '../support/Scene';
 
 const WITH_DATA = { sampleData: true, premium: true } as const;

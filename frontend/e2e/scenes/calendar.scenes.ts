@@ -1,6 +1,7 @@
 import { chooseOption, openTab } from '../support/browseSteps';
 import type { AppDriver } from '../support/openApp';
-import { addReminder, pressButton } from '../support/reminderSteps';
+import { pressButton } from '../support/pressSteps';
+import { addReminder } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 function createScene(

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Reminder } from '../../domain/records/reminder';
 import { DAY_MS, HOUR_MS } from '../../domain/time/dates';
 import type { AppDriver } from '../support/openApp';
-import { addReminder, pressButton, resumeAfter } from '../support/reminderSteps';
+import { pressButton } from '../support/pressSteps';
+import { addReminder, resumeAfter } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 /** The sample reminders' titles depend on the language, so they are found by their fields. */

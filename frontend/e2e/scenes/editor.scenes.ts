@@ -1,6 +1,7 @@
 import type { ReminderDraft } from '../../domain/records/reminder';
 import type { AppDriver } from '../support/openApp';
-import { addReminder, pressButton } from '../support/reminderSteps';
+import { pressButton } from '../support/pressSteps';
+import { addReminder } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 const FREE = { sampleData: true };

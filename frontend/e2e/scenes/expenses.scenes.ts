@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 
-import { pressLastButton } from '../support/listSteps';
 import type { AppDriver } from '../support/openApp';
+import { pressRow } from '../support/pressSteps';
 import type { Scene } from '../support/Scene';
 
 const SUBSCRIBER = { premium: true, sampleData: true } as const;
@@ -15,10 +15,10 @@ async function openSampleBill(app: AppDriver, index = 2): Promise<void> {
 }
 
 /** Returns the scenes of a form's sheet as it opens, and after a search without a match. */
-function createSheetScenes(name: string, buttonKey: ParseKeys, searchKey: ParseKeys): Scene[] {
+function createSheetScenes(name: string, rowKey: ParseKeys, searchKey: ParseKeys): Scene[] {
   async function openSheet(app: AppDriver): Promise<void> {
     await app.navigate('ExpenseForm');
-    await pressLastButton(app, app.t(buttonKey));
+    await pressRow(app, app.t(rowKey));
   }
 
   async function searchWithoutMatch(app: AppDriver): Promise<void> {

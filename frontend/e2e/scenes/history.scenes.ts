@@ -2,7 +2,8 @@ import { createOccurrenceId } from '../../domain/occurrences/occurrenceIds';
 import { DAY_MS } from '../../domain/time/dates';
 import { chooseOption } from '../support/browseSteps';
 import type { AppDriver } from '../support/openApp';
-import { addReminder, pressButton, resumeAfter } from '../support/reminderSteps';
+import { pressButton } from '../support/pressSteps';
+import { addReminder, resumeAfter } from '../support/reminderSteps';
 import type { Scene } from '../support/Scene';
 
 function createScene(name: string, steps?: (app: AppDriver) => Promise<unknown>, sampleData = true): Scene {

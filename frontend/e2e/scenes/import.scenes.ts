@@ -1,9 +1,8 @@
 import type { QueuedFile } from '../../dev/fakeFiles';
 import { MAX_IMPORT_ENTRY_COUNT } from '../../domain/import/importLimits';
-import { pressRow } from '../support/backupSteps';
 import { pickImportFile, readFixture } from '../support/importSteps';
 import type { AppDriver } from '../support/openApp';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton, pressRow } from '../support/pressSteps';
 import type { Scene } from '../support/Scene';
 
 async function previewFixture(app: AppDriver, name: string) {

@@ -1,6 +1,7 @@
 import type { ListCollection } from '../../domain/lists/listRecords';
-import { openFirstList, pressLastButton } from '../support/listSteps';
+import { openFirstList } from '../support/listSteps';
 import type { AppDriver } from '../support/openApp';
+import { pressButton, pressRow } from '../support/pressSteps';
 import type { Scene } from '../support/Scene';
 
 const EMPTY = { premium: true } as const;
@@ -61,7 +62,7 @@ function createTripScene(name: string, destination: string): Scene {
     steps: async (app) => {
       await addVariedRecords(app);
       await app.navigate('Trips');
-      await pressLastButton(app, destination);
+      await pressRow(app, destination);
     },
   };
 }
@@ -87,7 +88,7 @@ function createListScenes(name: string, collection: ListCollection): Scene[] {
 
 async function openReminderChecklist(app: AppDriver): Promise<void> {
   await app.navigate('Editor');
-  await pressLastButton(app, app.t('checklist.title'));
+  await pressRow(app, app.t('checklist.title'));
 }
 
 export const scenes: Scene[] = [
@@ -98,16 +99,13 @@ export const scenes: Scene[] = [
     options: EMPTY,
     steps: async (app) => {
       await app.navigate('ShoppingLists');
-      await pressLastButton(app, app.t('shopping.add'));
-      await pressLastButton(app, app.t('checklist.create'));
+      await pressButton(app, app.t('shopping.add'));
+      await pressButton(app, app.t('checklist.create'));
     },
   },
   createListScene('list-item-sheet', 'shoppingLists', async (app) => {
-    await pressLastButton(app, app.t('common.actions.edit'));
-    await pressLastButton(
-      app,
-      await app.evaluate(({ store }) => store.getState().data.shoppingLists[0]!.items[0]!.text),
-    );
+    await pressButton(app, app.t('common.actions.edit'));
+    await pressButton(app, await app.evaluate(({ store }) => store.getState().data.shoppingLists[0]!.items[0]!.text));
   }),
   createListScene('list-paste-rejected', 'shoppingLists', (app) =>
     app.page.getByRole('textbox').fill(`- Flour\n- Sugar\n- ${'A very long line. '.repeat(12)}`),
@@ -116,31 +114,31 @@ export const scenes: Scene[] = [
 
   ...createOverviewScenes('trips', 'Trips'),
   ...createListScenes('trip', 'trips'),
-  createListScene('trip-menu', 'trips', (app) => pressLastButton(app, app.t('common.actions.more'))),
+  createListScene('trip-menu', 'trips', (app) => pressButton(app, app.t('common.actions.more'))),
   createTripScene('trip-ongoing', 'Bordeaux'),
   createTripScene('trip-past', 'Chamonix'),
   createListScene('trip-form', 'trips', async (app) => {
-    await pressLastButton(app, app.t('common.actions.more'));
-    await pressLastButton(app, app.t('trips.edit'));
+    await pressButton(app, app.t('common.actions.more'));
+    await pressButton(app, app.t('trips.edit'));
   }),
   createListScene('trip-form-errors', 'trips', async (app) => {
     await app.navigate('TripForm');
-    await pressLastButton(app, app.t('common.actions.save'));
+    await pressButton(app, app.t('common.actions.save'));
   }),
   createListScene('trip-form-source', 'trips', async (app) => {
     await app.navigate('TripForm');
-    await pressLastButton(app, app.t('trips.form.source'));
+    await pressRow(app, app.t('trips.form.source'));
   }),
 
   ...createOverviewScenes('procedures', 'Procedures'),
   ...createListScenes('procedure', 'procedures'),
-  createListScene('procedure-editing', 'procedures', (app) => pressLastButton(app, app.t('common.actions.edit'))),
+  createListScene('procedure-editing', 'procedures', (app) => pressButton(app, app.t('common.actions.edit'))),
   {
     name: 'procedure-template',
     options: EMPTY,
     steps: async (app) => {
       await app.navigate('Procedures');
-      await pressLastButton(app, app.t('procedures.templates.moving.title'));
+      await pressRow(app, app.t('procedures.templates.moving.title'));
     },
   },
   { name: 'reminder-checklist-empty', steps: openReminderChecklist },

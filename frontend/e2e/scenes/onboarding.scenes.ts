@@ -1,6 +1,6 @@
 import { queueCurrentBackup } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton } from '../support/pressSteps';
 import type { Scene } from '../support/Scene';
 
 const FIRST_LAUNCH = { onboarded: false } as const;

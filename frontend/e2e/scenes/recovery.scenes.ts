@@ -1,7 +1,6 @@
 import { MANIFEST_KEY } from '../../store/persistence/storageKeys';
-import { pressRow } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
-import { pressButton } from '../support/reminderSteps';
+import { pressButton, pressRow } from '../support/pressSteps';
 import type { Scene } from '../support/Scene';
 
 async function restartWithManifest(app: AppDriver, manifest: string) {

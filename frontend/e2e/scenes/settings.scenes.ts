@@ -1,5 +1,5 @@
-import { pressRow } from '../support/backupSteps';
 import type { AppDriver } from '../support/openApp';
+import { pressRow } from '../support/pressSteps';
 import type { Scene } from '../support/Scene';
 
 const openSettings = (app: AppDriver) => app.navigate('Settings');

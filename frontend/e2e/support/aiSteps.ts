@@ -1,5 +1,5 @@
-import { pressRow } from './backupSteps';
 import type { AppDriver } from './openApp';
+import { pressRow } from './pressSteps';
 
 /** Opens Scan and takes a photo whose text is `text`. */
 export async function scanText(app: AppDriver, text: string): Promise<void> {

@@ -1,10 +1,5 @@
 import type { AppDriver } from './openApp';
-import { pressButton } from './reminderSteps';
-
-/** Presses the button whose accessible name starts with `label`; a row's name continues with its value and hint. */
-export function pressRow(app: AppDriver, label: string): Promise<void> {
-  return pressButton(app, new RegExp(`^${label}`));
-}
+import { pressButton } from './pressSteps';
 
 /** Exports the current data, and makes that file the result of the next pick. */
 export function queueCurrentBackup(app: AppDriver): Promise<void> {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { QueuedFile } from '../../dev/fakeFiles';
 import type { AppDriver } from './openApp';
-import { pressButton } from './reminderSteps';
+import { pressButton } from './pressSteps';
 
 export function getFixturePath(name: string): string {
   return path.join(__dirname, '../../__tests__/fixtures/import', name);

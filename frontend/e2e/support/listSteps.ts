@@ -9,12 +9,6 @@ export async function openFirstList(app: AppDriver, collection: ListCollection):
   else await app.navigate('Procedure', { procedureId: id });
 }
 
-/** Presses the last button whose name contains `name`: that of the topmost sheet, when one is open. */
-export async function pressLastButton(app: AppDriver, name: string): Promise<void> {
-  await app.page.getByRole('button', { name }).last().click();
-  await app.waitUntilSettled();
-}
-
 /** Presses the first drag handle and moves the pointer vertically, without releasing it. */
 export async function dragFirstHandle(app: AppDriver, getTargetY: (startY: number) => number): Promise<void> {
   const box = await app.page.getByTestId('drag-handle').first().boundingBox();

@@ -26,12 +26,6 @@ export async function resumeAfter(app: AppDriver, durationMs: number): Promise<v
   await app.waitUntilSettled();
 }
 
-/** `name` is the whole accessible name when it is a string. */
-export async function pressButton(app: AppDriver, name: string | RegExp): Promise<void> {
-  await app.page.getByRole('button', { name, exact: true }).last().click();
-  await app.waitUntilSettled();
-}
-
 export async function swipeFirstRow(app: AppDriver): Promise<void> {
   const row = app.page.getByTestId('occurrence-row').first();
   await row.scrollIntoViewIfNeeded();
