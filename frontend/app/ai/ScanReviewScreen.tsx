@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { ReviewFields } from '../../components/ai/ReviewFields';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { createSchemaResolver } from '../../components/createSchemaResolver';
 import { StackScreen } from '../../components/StackScreen';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { createReviewSchema, toReviewedReminder, toReviewValues } from '../../domain/ai/reviewForm';
@@ -23,7 +23,7 @@ export function ScanReviewScreen({ navigation, route }: RootScreenProps<'ScanRev
   const store = useStore();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createReviewSchema(localeTag)),
+    resolver: createSchemaResolver(createReviewSchema(localeTag)),
     defaultValues: toReviewValues(proposal, useDefaultCurrency(), localeTag),
   });
   // The proposal cost one use, so leaving asks even when the user has changed nothing.

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { createSchemaResolver } from '../../components/createSchemaResolver';
 import { ExpenseIconPicker } from '../../components/expenses/ExpenseIconPicker';
 import { ExpensePeriodField } from '../../components/expenses/ExpensePeriodField';
 import { ExpenseScheduleRows } from '../../components/expenses/ExpenseScheduleRows';
@@ -53,7 +53,7 @@ export function ExpenseFormScreen({ navigation, route }: Props): ReactElement {
   // The ID is fixed for the form's life, so that saving twice stores one expense.
   const [expenseId] = useState(() => expense?.id ?? store.services.device.createUuid());
   const { control, formState, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(createExpenseFormSchema(localeTag)),
+    resolver: createSchemaResolver(createExpenseFormSchema(localeTag)),
     defaultValues: toExpenseFormValues(source, { today, currency, locale: localeTag }),
   });
   const createsReminder = useWatch({ control, name: 'reminder' }).type === 'new';

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
+import { createSchemaResolver } from '../../components/createSchemaResolver';
 import { IconButton } from '../../components/IconButton';
 import { MoneyField } from '../../components/money/MoneyField';
 import { Note } from '../../components/Note';
@@ -29,7 +29,7 @@ export function IncomeFormScreen({ navigation }: RootScreenProps<'IncomeForm'>):
   const { canEdit } = usePremiumAccess();
   const [initialIncome] = useState(store.getState().data.monthlyIncome);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ income: createMoneyInputSchema(localeTag) })),
+    resolver: createSchemaResolver(z.object({ income: createMoneyInputSchema(localeTag) })),
     defaultValues: { income: toMoneyInput(initialIncome, currency, localeTag) },
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { createSchemaResolver } from '../../components/createSchemaResolver';
 import { DateRow } from '../../components/editor/DateRow';
 import { SourceTripRow } from '../../components/lists/SourceTripRow';
 import { Note } from '../../components/Note';
@@ -39,7 +39,7 @@ export function TripFormScreen({ navigation, route }: RootScreenProps<'TripForm'
   const editedTrip = trips.find(({ id }) => id === route.params?.tripId);
   const sourceTrips = listSourceTrips(trips, editedTrip);
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(tripFormSchema),
+    resolver: createSchemaResolver(tripFormSchema),
     defaultValues: {
       destination: editedTrip?.destination ?? '',
       startDate: editedTrip?.startDate ?? '',

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useStore } from '../../hooks/useStore';
 import type { ApiError } from '../../services/api/Api';
 import { requestSignInCode } from '../../store/accountActions';
 import { Button } from '../Button';
+import { createSchemaResolver } from '../createSchemaResolver';
 import { Note } from '../Note';
 import { StackScreen } from '../StackScreen';
 import { TextField } from '../TextField';
@@ -27,7 +27,7 @@ export function EmailStep({ initialEmail, onCodeSent, onClose }: Props): ReactEl
   const { createSignal } = useAbortOnBlur();
   const [apiError, setApiError] = useState<ApiError | null>(null);
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: createSchemaResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { useAppState, useStore } from '../../hooks/useStore';
 import { saveCategory } from '../../store/categoryActions';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { createSchemaResolver } from '../createSchemaResolver';
 import { DiscardSheet } from '../DiscardSheet';
 import { IconTile } from '../IconTile';
 import { TextField } from '../TextField';
@@ -42,7 +42,7 @@ export function CategoryFormSheet({ visible, category, onClose, onSaved }: Props
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const otherNames = categories.filter(({ id }) => id !== category?.id).map(({ name }) => name);
   const { control, formState, handleSubmit, reset } = useForm({
-    resolver: zodResolver(createCategoryFormSchema([...otherNames, t('categories.uncategorized')])),
+    resolver: createSchemaResolver(createCategoryFormSchema([...otherNames, t('categories.uncategorized')])),
     defaultValues: getInitialFields(category, categories),
   });
   const { isDirty, errors } = formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { toSingleLine } from '../../domain/checklist/checklistText';
 import { createTextSchema } from '../../domain/records/fields';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { createSchemaResolver } from '../createSchemaResolver';
 import { DiscardSheet } from '../DiscardSheet';
 import { TextField } from '../TextField';
 
@@ -40,7 +40,9 @@ export function TextEntrySheet({
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, formState, handleSubmit, reset } = useForm({
-    resolver: zodResolver(z.object({ text: z.string().transform(toSingleLine).pipe(createTextSchema(maxLength)) })),
+    resolver: createSchemaResolver(
+      z.object({ text: z.string().transform(toSingleLine).pipe(createTextSchema(maxLength)) }),
+    ),
     defaultValues: { text: initialText },
   });
   const { isDirty, errors } = formState;
