@@ -1,3 +1,4 @@
+import { getDocumentModel } from '../../domain/documents/documentModel';
 import type { MaskPlaceholders } from '../../domain/documents/maskPersonalData';
 import { prepareDocumentText, type PreparedDocument } from '../../domain/documents/prepareDocumentText';
 import { getTermIndex } from '../../domain/documents/termIndex';
@@ -22,8 +23,9 @@ export async function readPickedDocument(
   if (pickResult.status !== 'picked') return pickResult;
   try {
     const extraction = textExtractor.extractText(pickResult.document, extractionOptions);
-    // The extraction runs off the JavaScript thread, so building the check's index now adds no wait.
+    // The extraction runs off the JavaScript thread, so building the check's tables now adds no wait.
     getTermIndex();
+    getDocumentModel();
     const result = await extraction;
     return result.status === 'extracted' ? prepareDocumentText(result.text, placeholders) : result;
   } finally {
