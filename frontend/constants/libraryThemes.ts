@@ -1,23 +1,26 @@
-import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as defaultNavigationTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+// Paper's Babel plugin has no entry for MD3LightTheme or MD3DarkTheme, and importing either bundles the whole library.
+import { configureFonts, DefaultTheme as defaultPaperTheme, type MD3Theme } from 'react-native-paper';
 
-import type { ThemeColors } from './themeColors';
+import { applyOpacity, type ThemeColors } from './themeColors';
 import { FONTS } from './tokens';
 
 const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: '400' } });
 const PAPER_MEDIUM_FONTS = configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: '400' } });
 
 export function createPaperTheme(colors: ThemeColors, isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { surface, primary, onPrimary, primaryContainer, onPrimaryContainer } = colors;
   const { labelLarge, labelMedium, labelSmall, titleMedium, titleSmall } = PAPER_MEDIUM_FONTS;
   return {
-    ...baseTheme,
+    ...defaultPaperTheme,
+    dark: isDark,
     fonts: { ...PAPER_FONTS, labelLarge, labelMedium, labelSmall, titleMedium, titleSmall },
     colors: {
-      ...baseTheme.colors,
+      ...defaultPaperTheme.colors,
       ...colors,
       onBackground: colors.onSurface,
+      surfaceDisabled: applyOpacity(colors.onSurface, 0.12),
+      onSurfaceDisabled: applyOpacity(colors.onSurface, 0.38),
       onError: surface,
       onErrorContainer: colors.error,
       secondary: primary,
@@ -44,7 +47,7 @@ export function createPaperTheme(colors: ThemeColors, isDark: boolean): MD3Theme
 export function createNavigationTheme(colors: ThemeColors, isDark: boolean): NavigationTheme {
   return {
     dark: isDark,
-    fonts: DefaultTheme.fonts,
+    fonts: defaultNavigationTheme.fonts,
     colors: {
       primary: colors.primary,
       background: colors.background,

@@ -8,8 +8,7 @@ import { findFiles } from './findFiles';
 const APP_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist');
 const PLATFORMS = ['ios', 'android'];
-// A ceiling against growth. The goal of 6 MB is not met: see docs/performance.md.
-const MAX_BYTECODE_BYTES = 7_300_000;
+const MAX_BYTECODE_BYTES = 6_000_000;
 const DEVELOPMENT_SOURCE = /(^|\/)frontend\/(dev|__tests__|e2e|benchmarks|scripts)\//;
 
 function reportFailure(message: string): void {

@@ -14,6 +14,7 @@ export type TermKind = 'clinical' | 'ambiguous' | 'suggestive' | 'weak' | 'ordin
 
 /**
  * Comma-separated terms of each kind. Case and accents are ignored, and the last word also matches its plural.
+ * Write them without accents: Hermes stores a string that has one at two bytes a character.
  * `a/b c` is "a c" or "b c", `_` joins the words of one alternative, `#` is any number and a final `*` is any ending.
  */
 export type TermLists = Record<TermKind, string>;

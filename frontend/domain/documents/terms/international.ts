@@ -124,7 +124,7 @@ export const INTERNATIONAL_TERMS: TermLists = {
     adorna, retoma, asoma, fibrociment, fibrocemento, psychedel*, psicodel*, dichotom*, dicotom*, catastroph*,
     chronicle, chronique du, cronica de, neural, neuron*, rhinoceros, rhino, dermalogica, jeremie, euphemi*, eufemia,
     intimate, intimation, intimid*, immunit*, inmunidad, enteros, entero, hemos, thomas, enemies, ennemie, broma,
-    chroma, monocroma, autónoma, cromosoma, graffitis, isocèle, espiègle, myosotis, poultice, proctor, timpani,
+    chroma, monocroma, autonoma, cromosoma, graffitis, isocele, espiegle, myosotis, poultice, proctor, timpani,
     photogenic, hysteresis, xenophobi*, homophobi*, xenofobia, homofobia, decodons, encodons, idolatr*, kuwaitis,
     inmunda, blasfemia,
   `,
