@@ -9,9 +9,9 @@ export type DocumentModel = Map<string, number>;
 
 // Training puts ordinary windows at -100 and medical ones at 100. Its corpus is mostly hard cases, so the thresholds
 // restore what holds for real papers: most have no medical term, and one that nothing explains is medical.
-const THRESHOLD_WITHOUT_MEDICAL_TERMS = -10;
+const THRESHOLD_WITHOUT_MEDICAL_TERMS = -20;
 const THRESHOLD_WITH_EVERYDAY_TERMS = -25;
-const THRESHOLD_WITH_ONLY_MEDICAL_TERMS = -50;
+const THRESHOLD_WITH_ONLY_MEDICAL_TERMS = -40;
 
 export function parseDocumentModel(weightGroups: WeightGroups): DocumentModel {
   const model: DocumentModel = new Map();
