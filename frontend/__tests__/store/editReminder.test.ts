@@ -1,6 +1,6 @@
 import { listDatesKeepingTimes } from '../../domain/reminders/saveReminder';
 import { finishOccurrence, moveOccurrence, toggleOccurrenceCheckMark } from '../../store/occurrenceActions';
-import { pauseReminder } from '../../store/reminderActions';
+import { endReminder, pauseReminder } from '../../store/reminderActions';
 import { buildChecklist, buildDraft, parseDateTime, TODAY } from '../support/builders';
 import { getOccurrenceId, launchTestStore, type TestStore } from '../support/launchTestStore';
 
@@ -97,6 +97,22 @@ describe('a change of daily times', () => {
     expect(app.describeRadar().today).toEqual(['10:00 upcoming', '20:00 upcoming']);
   });
 
+  test('restarts an ended series from tomorrow when a dose is done today', async () => {
+    finishOccurrence(app.store, getOccurrenceId(id, '08:00'), 'done');
+    endReminder(app.store, id);
+    app.editReminder(id, { times: ['09:00', '21:00'] });
+
+    expect(await app.listPendingTimes()).toEqual(['2027-03-11 09:00', '2027-03-11 21:00']);
+  });
+
+  test('that restarts an ended series keeps the other doses of a later handled day', async () => {
+    finishOccurrence(app.store, getOccurrenceId(id, '2027-03-11 08:00'), 'skipped');
+    endReminder(app.store, id);
+    app.editReminder(id, { times: ['09:00', '21:00'] });
+
+    expect(await app.listPendingTimes()).toEqual(['09:00', '21:00', '2027-03-11 20:00']);
+  });
+
   test('followed by another edit keeps a moved dose', () => {
     moveOccurrence(app.store, getOccurrenceId(id, '08:00'), parseDateTime('10:00'));
     app.editReminder(id, { times: ['09:00', '21:00'] });
@@ -121,6 +137,34 @@ describe('an unpaid bill', () => {
     app.editReminder(id, { times: ['18:00'] });
 
     expect(app.describeRadar()).toMatchObject({ overdue: [], today: ['18:00 upcoming'] });
+  });
+
+  test('stays overdue when a skipped occurrence is later that day', async () => {
+    const id = app.addReminder({ recurrence: 'monthly' });
+    await app.resumeAt('12:00');
+    moveOccurrence(app.store, getOccurrenceId(id, '2027-04-10 09:00'), parseDateTime('18:00'));
+    finishOccurrence(app.store, getOccurrenceId(id, '18:00'), 'skipped');
+    app.editReminder(id, { startDate: '2027-04-10' });
+
+    expect(app.describeRadar().overdue).toEqual(['09:00 overdue']);
+  });
+
+  test('stays overdue when another occurrence was moved to later that day', async () => {
+    const id = app.addReminder({ recurrence: 'monthly' });
+    await app.resumeAt('12:00');
+    moveOccurrence(app.store, getOccurrenceId(id, '2027-04-10 09:00'), parseDateTime('18:00'));
+    app.editReminder(id, { startDate: '2027-04-10' });
+
+    expect(app.describeRadar()).toMatchObject({ overdue: ['09:00 overdue'], today: ['18:00 upcoming'] });
+  });
+
+  test('stays overdue when its paused series moves to later that day', async () => {
+    const id = app.addReminder({ recurrence: 'monthly' });
+    await app.resumeAt('12:00');
+    pauseReminder(app.store, id);
+    app.editReminder(id, { times: ['18:00'] });
+
+    expect(app.describeRadar().overdue).toEqual(['09:00 overdue']);
   });
 
   test('that was missed as a one-off leaves Overdue when it gets a new date', async () => {

@@ -1,7 +1,7 @@
 import { MIN_DATE } from '../../constants/limits';
 import { listReminderRowsFrom } from '../history/reminderHistory';
 import { keepsMissedOnRadar } from '../occurrences/finishedOccurrences';
-import { hasSlot, listRuleSlots, listUnsuspendedSlots, toSingleDayRange } from '../occurrences/listSlots';
+import { hasSlot, listRuleSlots, listSlots, listUnsuspendedSlots, toSingleDayRange } from '../occurrences/listSlots';
 import { MISSED_AFTER_MS, type Occurrence, type OccurrenceContext } from '../occurrences/Occurrence';
 import { createOccurrenceId, parseOccurrenceId } from '../occurrences/occurrenceIds';
 import { pinOccurrence } from '../occurrences/openOccurrences';
@@ -79,7 +79,11 @@ function carryExceptions(previous: Reminder, draft: ReminderDraft, context: Occu
     const isPostponed = toInstant(movedFrom, previous.timezone) <= context.now;
     return isPostponed || excludedDates.includes(movedFrom.date) || hasRuleSlot(draft, movedFrom);
   };
+  // The edit restarts an ended series. When the new daily times apply from tomorrow, so does the restart.
+  const restartsDailySeries = previous.endedAt !== undefined && draft.recurrence === 'daily';
+  const today = toLocalDate(context.now, previous.timezone);
   const keptSlots = keptDates
+    .filter((date) => !restartsDailySeries || date > today)
     .flatMap((date) => listUnsuspendedSlots(previous, toSingleDayRange(date)))
     .map(({ dueAt, ...slot }) => slot);
   const otherSlots = (previous.addedSlots ?? []).filter((slot) => !keptDates.includes(slot.date) && isStillValid(slot));
@@ -90,15 +94,32 @@ function carryExceptions(previous: Reminder, draft: ReminderDraft, context: Occu
   };
 }
 
-function staysDueAfterEdit(previous: Reminder, next: Reminder, occurrence: Occurrence, now: number): boolean {
+/** Tells whether `next` has a pending slot later on `date` that `previous` did not have. */
+function addsUpcomingSlot(previous: Reminder, next: Reminder, date: string, context: OccurrenceContext): boolean {
+  const range = toSingleDayRange(date);
+  const previousTimes = listUnsuspendedSlots(previous, range).map(({ time }) => time);
+  return listSlots(next, range).some(
+    (slot) =>
+      slot.dueAt > context.now &&
+      !previousTimes.includes(slot.time) &&
+      !context.history.getRow(createOccurrenceId(next.id, slot)),
+  );
+}
+
+function staysDueAfterEdit(
+  previous: Reminder,
+  next: Reminder,
+  occurrence: Occurrence,
+  context: OccurrenceContext,
+): boolean {
   const sameDaySlots = listUnsuspendedSlots(next, toSingleDayRange(occurrence.date));
   if (sameDaySlots.some((slot) => slot.time === occurrence.time)) return true;
   // A one-off's new date replaces only what the previous schedule yielded.
   if (next.recurrence === 'none') return !hasSlot(previous, occurrence);
   // An unpaid bill stays, unless the edit only postpones it to later that day.
-  if (keepsMissedOnRadar(next)) return !sameDaySlots.some((slot) => slot.dueAt > now);
+  if (keepsMissedOnRadar(next)) return !addsUpcomingSlot(previous, next, occurrence.date, context);
   // A dose stays, unless today's new times replace it.
-  return sameDaySlots.length === 0 || occurrence.date < toLocalDate(now, next.timezone);
+  return sameDaySlots.length === 0 || occurrence.date < toLocalDate(context.now, next.timezone);
 }
 
 /** Applies `draft` to `reminder`. History is untouched, and a new schedule adds no occurrence in the past. */
@@ -118,6 +139,6 @@ export function editReminder(reminder: Reminder, draft: ReminderDraft, context: 
     const isRescheduled = (key: LocalDateTime): boolean => hasSlot(previous, key) && !hasRuleSlot(next, key);
     next.unresolvedMissedIds = next.unresolvedMissedIds.filter((id) => !isRescheduled(parseOccurrenceId(id)));
   }
-  const rebased = rebaseSchedule(previous, next, context, (due) => staysDueAfterEdit(previous, next, due, context.now));
+  const rebased = rebaseSchedule(previous, next, context, (due) => staysDueAfterEdit(previous, next, due, context));
   return pinPastOneOff(rebased, context);
 }
