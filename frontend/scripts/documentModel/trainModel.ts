@@ -10,7 +10,7 @@ import type { CorpusDocument } from './readCorpus';
 
 // Chosen by cross-validation.
 const MIN_WINDOW_COUNT = 3;
-const MAX_FEATURE_COUNT = 9000;
+const MAX_FEATURE_COUNT = 8000;
 const COST = 0.1;
 const FIXTURE_COST = 1;
 const NGRAM_SCALE = 0.3;

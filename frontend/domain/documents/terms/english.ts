@@ -146,7 +146,10 @@ export const ENGLISH_TERMS: TermLists = {
     star health, aiims, pathlabs, ipd no, opd no, opd card, medication, drowsiness, varifocal, coinsurance, wheelchair,
     dietitian, stop smoking, contact lens, pupil distance, low vision, operative note, hamstring, sight impaired,
     labor/labour and delivery, dislocated, cast room, iv drip, npi #, clear/orthodontic aligner, stem cell,
-    kidney/liver donor/transplant, immune system,
+    kidney/liver donor/transplant, immune system, discharge slip/card/lounge/papers,
+    discharged from ward/hospital/the_ward, discharged to home, admitted # discharged, admitted # # discharged,
+    pill pack/bottle, this drug/medicine, patient named, shot/vaccine record, lab/laboratory requisition,
+    pharmacy label, medical excuse/invoice/receipt, sickness certificate/absence,
   `,
   ambiguous: `
     prescription, rx, medicine, medical*, medic, dosage, drug, chemist, dispens*, patient, hospital, infirmary,
@@ -345,6 +348,6 @@ export const ENGLISH_TERMS: TermLists = {
     water twice/once a_day/daily,
     opposite/outside/behind/past/after/beside/next_to/near the dentist/medical_centre/medical_center/health_centre/nursing_home/dental_practice/dental_clinic,
     medical/health centre/center drive/road/station/stop, penicillin/painkiller cocktail, main/traffic artery,
-    confusion, rejection, singular, augmenting,
+    confusion, rejection, singular, augmenting, anticoagulant bait,
   `,
 };

@@ -123,6 +123,8 @@ export const SPANISH_TERMS: TermLists = {
     copago, coaseguro, enfermedad comun, acido folico, electrodependiente*, centro/gabinete auditivo,
     lesionado/lesion medular, reposo total/en_domicilio, en coma, trasplante de medula/higado/rinon,
     coordinacion de trasplantes, sarna, cirugia de columna, mal de altura,
+    carnet/carne/tarjeta/libreta/registro/internacional/constancia/comprobante de vacunacion/vacunas,
+    hoja/nota/resumen de alta_medica/egreso, atencion por especialista, excusa/incapacidad medic*, sus gastos medicos,
   `,
   ambiguous: `
     receta, prescripcion, medico, medica, medicina, doctor, doctora, paciente, hospital, hospitalari*, clinica, clinico,
