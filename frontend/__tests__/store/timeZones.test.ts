@@ -74,6 +74,14 @@ test('an occurrence that a change moves into the past is overdue and alerts once
   expect(app.listDeliveredTimes()).toEqual(['23:00']);
 });
 
+test('that alert also fires when one that an earlier change caused is still displayed', async () => {
+  app.addReminder({ times: ['23:30'], alertOffsetsMin: [0, 60] });
+  await app.travelTo(TOKYO);
+  await app.travelTo('Australia/Sydney');
+
+  expect(app.services.notifier.getState().deliveryLog).toHaveLength(2);
+});
+
 test('that alert is not repeated while the system refuses another request', async () => {
   app.addReminder(DAILY_AT_20);
   const { notifier } = app.services;

@@ -1,10 +1,11 @@
+import type { Alert } from '../../domain/notifications/listAlerts';
 import {
   createAlertId,
   parseAlertId,
   REPEATING_REFRESH_PROMPT_ID,
   TEST_NOTIFICATION_ID,
 } from '../../domain/notifications/notificationIds';
-import { planNotificationSchedule, type NotificationSchedule } from '../../domain/notifications/notificationSchedule';
+import { planNotificationSchedule } from '../../domain/notifications/notificationSchedule';
 import { findOccurrence } from '../../domain/occurrences/findOccurrences';
 import { isFinished, type Occurrence } from '../../domain/occurrences/Occurrence';
 import { parseOccurrenceId } from '../../domain/occurrences/occurrenceIds';
@@ -61,7 +62,7 @@ async function submitRequests(
   store: AppStore,
   requests: NotificationRequest[],
   scheduledIds: string[],
-  displayedIds: string[],
+  deliveredIds: string[],
 ): Promise<boolean> {
   const { notifier, device } = store.services;
   const { submittedRequests } = store.runtime;
@@ -72,7 +73,7 @@ async function submitRequests(
     if (isScheduled && submittedRequests.get(request.id) === serialized) continue;
     // Submitting a request again after its time would show it twice.
     const hasFallenDue = request.trigger.type === 'date' && request.trigger.fireAt <= device.getNow();
-    const wasSubmitted = isScheduled || displayedIds.includes(request.id) || submittedRequests.has(request.id);
+    const wasSubmitted = isScheduled || deliveredIds.includes(request.id) || submittedRequests.has(request.id);
     if (hasFallenDue && wasSubmitted) continue;
     try {
       await notifier.schedule(request);
@@ -85,10 +86,9 @@ async function submitRequests(
   return hasSucceeded;
 }
 
-function clearLateAlerts(store: AppStore, schedule: NotificationSchedule, displayedIds: string[]): void {
-  const isSubmitted = (id: string): boolean => store.runtime.submittedRequests.has(id) || displayedIds.includes(id);
-  const lateAlerts = [...schedule.alerts, ...schedule.refreshPromptAlerts].filter(({ kind }) => kind === 'late');
-  for (const { reminder, occurrence } of lateAlerts.filter((alert) => isSubmitted(createAlertId(alert)))) {
+function clearLateAlerts(store: AppStore, lateAlerts: Alert[]): void {
+  const isSubmitted = (alert: Alert): boolean => store.runtime.submittedRequests.has(createAlertId(alert));
+  for (const { reminder, occurrence } of lateAlerts.filter(isSubmitted)) {
     const rule = toRule((current) => updateOpenOccurrence(current, occurrence, { needsLateAlert: undefined }));
     writeChange(store, (state) => applyRule(state, pickReminders(state, [reminder.id]), rule));
   }
@@ -112,6 +112,10 @@ async function reconcileNotifications(store: AppStore): Promise<void> {
   const requestIds = new Set(requests.map(({ id }) => id));
   const obsoleteIds = scheduledIds.filter((id) => !requestIds.has(id) && !isAwaitingDelivery(state, id));
   const handledIds = displayedIds.filter((id) => isHandled(state, id));
+  const lateAlerts = [...schedule.alerts, ...schedule.refreshPromptAlerts].filter(({ kind }) => kind === 'late');
+  // A displayed alert with a late alert's ID can predate the time zone change, so it does not count as its delivery.
+  const lateAlertIds = lateAlerts.map(createAlertId);
+  const deliveredIds = displayedIds.filter((id) => !lateAlertIds.includes(id));
 
   // Obsolete requests go first, because iOS drops those beyond 64. `cancelAll` would leave none if the process died.
   for (const id of obsoleteIds) await notifier.cancel(id);
@@ -119,8 +123,8 @@ async function reconcileNotifications(store: AppStore): Promise<void> {
     if (!requestIds.has(id)) store.runtime.submittedRequests.delete(id);
   }
   const canSchedule = permission === 'granted' || permission === 'channelDisabled';
-  const isScheduled = canSchedule && (await submitRequests(store, requests, scheduledIds, displayedIds));
-  clearLateAlerts(store, schedule, displayedIds);
+  const isScheduled = canSchedule && (await submitRequests(store, requests, scheduledIds, deliveredIds));
+  clearLateAlerts(store, lateAlerts);
   for (const id of handledIds) await notifier.dismiss(id);
 
   store.runtime.nextAlertAt = schedule.alerts[0]?.fireAt ?? null;
