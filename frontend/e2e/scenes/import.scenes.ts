@@ -58,14 +58,17 @@ export const scenes: Scene[] = [
     name: 'saving',
     steps: async (app) => {
       await previewFixture(app, 'outlook.ics');
-      // Drops the short timer that starts the write.
-      await app.evaluate(() => {
+      // Drops the short timer that starts the write. axe-core needs such timers afterwards.
+      const originalSetTimeout = await app.page.evaluateHandle(() => {
         const { setTimeout } = window;
         Object.assign(window, {
           setTimeout: (callback: () => void, delayMs = 0) => (delayMs < 50 ? 0 : setTimeout(callback, delayMs)),
         });
+        return setTimeout;
       });
       await pressButton(app, app.t('import.preview.confirm', { count: 2 }));
+      await app.waitUntilSettled();
+      await originalSetTimeout.evaluate((setTimeout) => void Object.assign(window, { setTimeout }));
     },
   },
   { name: 'done', steps: importOutlookFixture },
