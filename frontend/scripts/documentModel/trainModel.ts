@@ -5,6 +5,7 @@ import {
   STEM_PREFIX,
   TERM_COUNT_PREFIX,
 } from '../../domain/documents/listWindowFeatures';
+import { getOrCreate } from '../../domain/getOrCreate';
 import { fitLinearSvm, type Example } from './fitLinearSvm';
 import type { CorpusDocument } from './readCorpus';
 
@@ -67,11 +68,11 @@ export function trainModel(documents: CorpusDocument[]): WeightGroups {
     .sort((first, second) => Math.abs(second.weight) - Math.abs(first.weight))
     .slice(0, MAX_FEATURE_COUNT);
 
-  const groups = new Map<number, string[]>();
+  const groups = new Map<string, string[]>();
   for (const { feature, weight } of fitWeights(documents, strongestFeatures)) {
     const roundedWeight = Math.round(weight * WEIGHT_RESOLUTION);
-    if (roundedWeight !== 0) groups.set(roundedWeight, [...(groups.get(roundedWeight) ?? []), feature]);
+    if (roundedWeight !== 0) getOrCreate(groups, String(roundedWeight), () => []).push(feature);
   }
-  const sortedGroups = [...groups].sort(([first], [second]) => first - second);
+  const sortedGroups = [...groups].sort(([first], [second]) => Number(first) - Number(second));
   return Object.fromEntries(sortedGroups.map(([weight, features]) => [weight, features.sort().join(' ')]));
 }
