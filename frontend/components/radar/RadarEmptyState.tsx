@@ -6,7 +6,7 @@ import type { IconName } from '../../constants/icons';
 import { useIsSpaceLimited } from '../../hooks/useIsSpaceLimited';
 import { useAppState } from '../../hooks/useStore';
 import { EmptyState } from '../EmptyState';
-import { PermissionBanner } from '../notifications/PermissionBanner';
+import { needsPermissionBanner, PermissionBanner } from '../notifications/PermissionBanner';
 import { ExportSuggestion } from './ExportSuggestion';
 
 const RING_ICONS: IconName[] = ['pill', 'receipt-text', 'calendar', 'home'];
@@ -15,7 +15,7 @@ export function RadarEmptyState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSpaceLimited = useIsSpaceLimited();
-  const hasPermissionBanner = useAppState(({ permission }) => permission !== null && permission !== 'granted');
+  const hasPermissionBanner = useAppState(({ permission }) => needsPermissionBanner(permission));
   return (
     <>
       <PermissionBanner />
