@@ -36,13 +36,15 @@ function checkSources(sourceMapPath: string): void {
 function exportRelease(): void {
   // Metro's cache in TMPDIR is shared by all checkouts, and holds the absolute path of each DOM component.
   const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'aviso-release-'));
-  const platformFlags = PLATFORMS.map((platform) => `--platform ${platform}`).join(' ');
   try {
-    execSync(`npx expo export ${platformFlags} --source-maps --output-dir dist`, {
-      cwd: APP_DIRECTORY,
-      env: { ...process.env, TMPDIR: cacheDirectory },
-      stdio: 'inherit',
-    });
+    // One platform at a time, as a native build does. Concurrent exports share module IDs, which makes the size vary.
+    for (const platform of PLATFORMS) {
+      execSync(`npx expo export --platform ${platform} --source-maps --output-dir dist/${platform}`, {
+        cwd: APP_DIRECTORY,
+        env: { ...process.env, TMPDIR: cacheDirectory },
+        stdio: 'inherit',
+      });
+    }
   } finally {
     rmSync(cacheDirectory, { recursive: true });
   }
@@ -50,7 +52,7 @@ function exportRelease(): void {
 
 exportRelease();
 for (const platform of PLATFORMS) {
-  for (const bytecodePath of findFiles(path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform), '.hbc')) {
+  for (const bytecodePath of findFiles(path.join(OUTPUT_DIRECTORY, platform, '_expo/static/js'), '.hbc')) {
     checkSize(bytecodePath);
     checkSources(`${bytecodePath}.map`);
   }
